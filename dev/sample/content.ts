@@ -1,0 +1,7 @@
+import type { AreaSample } from './sampleContext';
+
+export const contentSample: AreaSample = {
+  buildSample: () => [],
+  buildActiveRecords: () => [],
+  buildHistory: () => [],
+};

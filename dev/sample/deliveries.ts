@@ -1,0 +1,7 @@
+import type { AreaSample } from './sampleContext';
+
+export const deliveriesSample: AreaSample = {
+  buildSample: () => [],
+  buildActiveRecords: () => [],
+  buildHistory: () => [],
+};

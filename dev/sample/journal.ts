@@ -1,0 +1,7 @@
+import type { AreaSample } from './sampleContext';
+
+export const journalSample: AreaSample = {
+  buildSample: () => [],
+  buildActiveRecords: () => [],
+  buildHistory: () => [],
+};

@@ -1,0 +1,7 @@
+import type { AreaSample } from './sampleContext';
+
+export const librarySample: AreaSample = {
+  buildSample: () => [],
+  buildActiveRecords: () => [],
+  buildHistory: () => [],
+};

@@ -1,0 +1,7 @@
+import type { AreaSample } from './sampleContext';
+
+export const projectsSample: AreaSample = {
+  buildSample: () => [],
+  buildActiveRecords: () => [],
+  buildHistory: () => [],
+};

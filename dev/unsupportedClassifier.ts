@@ -1,0 +1,5 @@
+import type { Classifier } from '../src/services/capture/classifier';
+
+export function createUnsupportedClassifier(): Classifier {
+  return {};
+}

@@ -1,0 +1,55 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect } from '@playwright/test';
+
+import { getTranslator } from '../../src/services/localization';
+import { openPreview, test } from '../preview';
+
+const VARIANTS = [
+  {
+    variant: 'light-en',
+    theme: 'light',
+    language: 'en',
+    region: 'IE',
+    viewport: { width: 390, height: 844 },
+  },
+  { variant: 'dark-es', theme: 'dark', language: 'es', region: 'ES', viewport: { width: 390, height: 844 } },
+  {
+    variant: 'narrow-es',
+    theme: 'light',
+    language: 'es',
+    region: 'ES',
+    viewport: { width: 320, height: 640 },
+  },
+];
+const SETTLE_MS = 400;
+
+async function listSeriousViolations(page) {
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`));
+}
+
+/**
+ * Writes `screenshots/<feature>/<name>.<variant>.png` for each state, and scans it with axe.
+ * A state holds the options of `openPreview`, and optionally `height` (for a long screen) and
+ * `prepare(page, t)`, which brings the screen into that state in either language.
+ */
+export function defineScreenshots(feature, states, variants = VARIANTS) {
+  for (const [name, { prepare, height, ...stateOptions }] of Object.entries(states)) {
+    for (const { variant, viewport, ...variantOptions } of variants) {
+      test(`${feature} ${name} ${variant}`, async ({ page }) => {
+        await page.setViewportSize({ ...viewport, height: height ?? viewport.height });
+        await openPreview(page, { ...variantOptions, ...stateOptions });
+        await prepare?.(page, getTranslator(variantOptions.language).t);
+        await page.waitForTimeout(SETTLE_MS);
+        await page.screenshot({ path: `screenshots/${feature}/${name}.${variant}.png` });
+        if (variant === variants[0].variant) expect(await listSeriousViolations(page)).toEqual([]);
+      });
+    }
+  }
+}
+
+export function clickButton(page, name) {
+  return page.getByRole('button', { name, exact: true }).last().click();
+}

@@ -1,0 +1,19 @@
+import { getSampleId } from '../../dev/sample/sampleContext';
+import { clickButton, defineScreenshots } from './defineScreenshots';
+
+const taskId = getSampleId('task', 'lease');
+
+defineScreenshots('tasks', {
+  list: { path: 'area/tasks' },
+  empty: { path: 'area/tasks', scenario: 'empty' },
+  detail: { path: `record/task/${taskId}` },
+  form: { path: `form/task?id=${taskId}` },
+  formError: { path: 'form/task', prepare: (page, t) => clickButton(page, t('common.save')) },
+  discard: {
+    path: 'form/task',
+    async prepare(page, t) {
+      await page.getByRole('textbox', { name: t('fields.title') }).fill('Buy stamps');
+      await clickButton(page, t('common.close'));
+    },
+  },
+});

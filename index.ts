@@ -1,0 +1,13 @@
+import { registerRootComponent } from 'expo';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import { createElement } from 'react';
+
+import { App } from './src/App';
+import { registerBackgroundTask } from './src/platform/backgroundTask';
+import { createDeviceServices } from './src/platform/deviceServices';
+
+const services = createDeviceServices();
+
+void preventAutoHideAsync();
+registerBackgroundTask(services);
+registerRootComponent(() => createElement(App, { services }));

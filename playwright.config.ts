@@ -1,0 +1,35 @@
+import { defineConfig } from '@playwright/test';
+import { execFileSync } from 'node:child_process';
+
+const PORT = 8790;
+
+// PREVIEW_URL points the tests at a preview that is already running, such as `npm run dev`.
+const previewUrl = process.env.PREVIEW_URL;
+const executablePath =
+  process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
+
+export default defineConfig({
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  fullyParallel: true,
+  reporter: 'line',
+  use: {
+    baseURL: previewUrl ?? `http://127.0.0.1:${PORT}`,
+    viewport: { width: 390, height: 844 },
+    timezoneId: 'Europe/Madrid',
+    actionTimeout: 20_000,
+    launchOptions: { executablePath },
+  },
+  projects: [
+    { name: 'journeys', testDir: 'e2e/journeys' },
+    { name: 'screenshots', testDir: 'e2e/screenshots', use: { reducedMotion: 'reduce' } },
+  ],
+  webServer: previewUrl
+    ? undefined
+    : {
+        command: `npm run export --workspace dev && serve dev/dist --single --no-clipboard --no-request-logging --listen tcp://127.0.0.1:${PORT}`,
+        env: { NO_UPDATE_CHECK: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+        port: PORT,
+        timeout: 600_000,
+      },
+});

@@ -1,0 +1,64 @@
+import { useState, type Ref } from 'react';
+import { TextInput, type TextInputProps } from 'react-native';
+
+import { fontFamilies, space, textStyles } from '../../theme/measurements';
+import { createStyleHook, useActiveScheme, usePalette } from '../../theme/theme';
+import { Typography } from '../UI/Typography';
+import { FieldBox } from './FieldFrame';
+
+export interface TextBoxProps extends Omit<TextInputProps, 'style'> {
+  accessibilityLabel: string;
+  /** A unit or a currency symbol. */
+  suffix?: string;
+  hasError?: boolean;
+  ref?: Ref<TextInput>;
+}
+
+/** A themed text input that is not bound to a form. */
+export function TextBox({ suffix, hasError, onFocus, onBlur, ...props }: TextBoxProps) {
+  const styles = useStyles();
+  const palette = usePalette();
+  const scheme = useActiveScheme();
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <FieldBox isActive={isFocused} hasError={hasError}>
+      <TextInput
+        {...props}
+        keyboardAppearance={scheme}
+        maxFontSizeMultiplier={2}
+        placeholderTextColor={palette.secondaryText}
+        onFocus={(event) => {
+          setIsFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setIsFocused(false);
+          onBlur?.(event);
+        }}
+        style={[styles.input, props.multiline && styles.multiline]}
+      />
+      {suffix ? (
+        <Typography variant="caption" tone="secondaryText" style={styles.suffix}>
+          {suffix}
+        </Typography>
+      ) : null}
+    </FieldBox>
+  );
+}
+
+const useStyles = createStyleHook((palette) => ({
+  input: {
+    flex: 1,
+    minWidth: 0,
+    paddingHorizontal: space.lg,
+    paddingVertical: 14,
+    fontSize: textStyles.body.fontSize,
+    fontFamily: fontFamilies.regular,
+    color: palette.text,
+    // The box around the input shows the focus.
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+  multiline: { minHeight: 92, maxHeight: 240, textAlignVertical: 'top' },
+  suffix: { paddingRight: space.lg },
+}));

@@ -1,0 +1,109 @@
+import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { space } from '../../theme/measurements';
+import { createStyleHook } from '../../theme/theme';
+import { IconButton } from './IconButton';
+import { Typography } from './Typography';
+import { useRefreshControl } from './useRefreshControl';
+
+export interface PageProps {
+  title?: string;
+  /** A line above a large title. */
+  eyebrow?: string;
+  /** A tab's first screen has a large title until this is set. */
+  isScrolled?: boolean;
+  /** Icon buttons at the end of the header. */
+  actions?: ReactNode;
+  /** Stays below the header while the content scrolls, such as a segmented control. */
+  toolbar?: ReactNode;
+  children: ReactNode;
+}
+
+/** The frame of every screen in a tab: safe area, header and back button. */
+export function Page({ title, eyebrow, isScrolled, actions, toolbar, children }: PageProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const navigation = useNavigation();
+  const route = useRoute();
+  const isFirstScreen = useNavigationState((state) => state.routes[0]?.key === route.key);
+  const isLarge = isFirstScreen && !isScrolled;
+
+  return (
+    <View
+      style={[styles.page, { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }]}
+    >
+      <View style={[styles.header, isFirstScreen && styles.tallHeader]}>
+        {!isFirstScreen && (
+          <View style={styles.back}>
+            <IconButton
+              icon="arrow-back"
+              variant="plain"
+              accessibilityLabel={t('common.back')}
+              onPress={navigation.goBack}
+            />
+          </View>
+        )}
+        <View style={[styles.titles, isLarge && styles.largeTitles]}>
+          {isLarge && eyebrow ? (
+            <Typography variant="caption" tone="secondaryText" numberOfLines={1}>
+              {eyebrow}
+            </Typography>
+          ) : null}
+          {title ? (
+            <Typography role="heading" variant={isLarge ? 'display' : 'heading'} numberOfLines={1}>
+              {title}
+            </Typography>
+          ) : null}
+        </View>
+        {actions}
+      </View>
+      {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
+      {children}
+    </View>
+  );
+}
+
+/** The scrolling body of a page that has no growing list. */
+export function PageScroll({ children, onRefresh }: { children: ReactNode; onRefresh?(): Promise<unknown> }) {
+  const styles = useStyles();
+  const refreshControl = useRefreshControl(onRefresh);
+  return (
+    <ScrollView
+      contentContainerStyle={styles.content}
+      keyboardShouldPersistTaps="handled"
+      automaticallyAdjustKeyboardInsets
+      refreshControl={refreshControl}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const useStyles = createStyleHook((palette) => ({
+  page: { flex: 1, backgroundColor: palette.background },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    gap: space.xs,
+    paddingLeft: space.lg,
+    paddingRight: space.lg - 2,
+    paddingVertical: space.sm,
+  },
+  tallHeader: { minHeight: 70 },
+  back: { marginLeft: -10 },
+  titles: { flex: 1, minHeight: 44, justifyContent: 'center' },
+  largeTitles: { justifyContent: 'flex-end', minHeight: 0 },
+  toolbar: { paddingHorizontal: space.lg, paddingBottom: space.sm, gap: space.sm },
+  content: {
+    flexGrow: 1,
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingTop: space.xs,
+    paddingBottom: space.xxl,
+  },
+}));

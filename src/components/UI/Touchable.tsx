@@ -1,0 +1,22 @@
+import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+
+export interface TouchableProps extends Omit<PressableProps, 'style'> {
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The base of every control: a button by default, dimmed while pressed or disabled. */
+export function Touchable({ style, role = 'button', disabled, ...props }: TouchableProps) {
+  return (
+    <Pressable
+      {...props}
+      role={role}
+      disabled={disabled}
+      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  pressed: { opacity: 0.55 },
+  disabled: { opacity: 0.35 },
+});

@@ -1,0 +1,3 @@
+import type { AreaQueries } from '../areaQueryTypes';
+
+export const calendarQueries: AreaQueries = { getSummary: async () => null };

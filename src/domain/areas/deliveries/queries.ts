@@ -1,0 +1,3 @@
+import type { AreaQueries } from '../areaQueryTypes';
+
+export const deliveriesQueries: AreaQueries = { getSummary: async () => null };

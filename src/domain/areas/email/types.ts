@@ -1,0 +1,4 @@
+export interface MailReader {
+  /** Null when the device has not supplied a count. */
+  getUnreadCount(): Promise<number | null>;
+}

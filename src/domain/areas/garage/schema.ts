@@ -1,0 +1,76 @@
+import { z } from 'zod';
+
+import { normalizeText } from '../../../utils/text';
+import { createGeneralDocument, defineCollection } from '../../records/defineCollection';
+import {
+  amountMinorSchema,
+  currencySchema,
+  idSchema,
+  localDateSchema,
+  makeOptional,
+  titleSchema,
+} from '../../records/fieldSchemas';
+
+export const DISTANCE_UNITS = ['km', 'mi'] as const;
+export const VOLUME_UNITS = ['L', 'gal'] as const;
+
+const odometerSchema = z.int().min(0).max(9_999_999);
+
+/** Mileage is not stored: it is the highest odometer reading among the vehicle's logs. */
+export const vehicleSchema = z.object({
+  name: titleSchema,
+  distanceUnit: z.enum(DISTANCE_UNITS),
+  volumeUnit: z.enum(VOLUME_UNITS),
+  registrationDue: makeOptional(localDateSchema),
+});
+
+export const mileageLogSchema = z.object({
+  vehicleId: idSchema,
+  date: localDateSchema,
+  odometer: odometerSchema,
+});
+
+export const fuelLogSchema = mileageLogSchema.extend({
+  /** In the vehicle's `volumeUnit`. */
+  volume: z.number().positive().max(10_000),
+  costMinor: amountMinorSchema,
+  currency: currencySchema,
+  isFullTank: z.boolean().default(true),
+});
+
+export const serviceLogSchema = mileageLogSchema.extend({
+  description: titleSchema,
+  costMinor: amountMinorSchema,
+  currency: currencySchema,
+});
+
+function getLogIndexValues({ date, odometer, vehicleId }: z.output<typeof mileageLogSchema>) {
+  return { date, sortKey: String(odometer).padStart(7, '0'), parentId: vehicleId, isActive: false };
+}
+
+export const garageCollections = {
+  vehicle: defineCollection({
+    area: 'garage',
+    schema: vehicleSchema,
+    getIndexValues: (vehicle) => ({ sortKey: normalizeText(vehicle.name) }),
+    getSearchDocument: (vehicle) => createGeneralDocument(vehicle.name),
+  }),
+  mileageLog: defineCollection({
+    area: 'garage',
+    schema: mileageLogSchema,
+    getIndexValues: getLogIndexValues,
+    getSearchDocument: () => null,
+  }),
+  fuelLog: defineCollection({
+    area: 'garage',
+    schema: fuelLogSchema,
+    getIndexValues: getLogIndexValues,
+    getSearchDocument: () => null,
+  }),
+  serviceLog: defineCollection({
+    area: 'garage',
+    schema: serviceLogSchema,
+    getIndexValues: getLogIndexValues,
+    getSearchDocument: (log) => createGeneralDocument(log.description),
+  }),
+};

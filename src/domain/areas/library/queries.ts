@@ -1,0 +1,3 @@
+import type { AreaQueries } from '../areaQueryTypes';
+
+export const libraryQueries: AreaQueries = { getSummary: async () => null };

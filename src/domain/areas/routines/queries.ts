@@ -1,0 +1,3 @@
+import type { AreaQueries } from '../areaQueryTypes';
+
+export const routinesQueries: AreaQueries = { getSummary: async () => null };

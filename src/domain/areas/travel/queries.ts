@@ -1,0 +1,3 @@
+import type { AreaQueries } from '../areaQueryTypes';
+
+export const travelQueries: AreaQueries = { getSummary: async () => null };

@@ -1,0 +1,22 @@
+import { NumberParser } from '@internationalized/number';
+
+import { memoizeByKey } from '../../utils/memoize';
+
+const DECIMAL_POINT = { pattern: /^-?(\d*|[1-9]\d{0,2}(,\d{3})+)(\.\d*)?$/, locale: 'en-US' };
+const DECIMAL_COMMA = { pattern: /^-?(\d*|[1-9]\d{0,2}(\.\d{3})+)(,\d*)?$/, locale: 'de-DE' };
+
+const getParser = memoizeByKey((locale: string) => new NumberParser(locale));
+
+export const hasDecimalComma = memoizeByKey((locale: string) => (1.5).toLocaleString(locale).includes(','));
+
+/**
+ * Reads a number typed with either decimal separator, since the keypad follows the device and not
+ * the app. `locale` decides only when both readings are well formed, as in "1.250".
+ * Returns NaN for anything else.
+ */
+export function parseDecimal(text: string, locale: string): number {
+  const compactText = text.replace(/[\s'’]/g, '');
+  const notations = hasDecimalComma(locale) ? [DECIMAL_COMMA, DECIMAL_POINT] : [DECIMAL_POINT, DECIMAL_COMMA];
+  const notation = notations.find(({ pattern }) => pattern.test(compactText));
+  return notation && /\d/.test(compactText) ? getParser(notation.locale).parse(compactText) : NaN;
+}

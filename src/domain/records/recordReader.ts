@@ -1,0 +1,54 @@
+import type { Instant, LocalDate } from '../dates/localDate';
+import type { AnyRecord, CollectionName, FieldsOf, RecordOf } from './collections';
+
+export interface Page {
+  limit: number;
+  offset: number;
+}
+
+type FieldName<Name extends CollectionName> = keyof FieldsOf<Name> & string;
+
+/** Every condition but `where` uses an index; see `IndexValues`. Deleted records never match. */
+export interface RecordFilter<Name extends CollectionName> extends Partial<Page> {
+  isActive?: boolean;
+  parentId?: string;
+  /** Inclusive bounds on the indexed date. */
+  from?: LocalDate;
+  to?: LocalDate;
+  hasDate?: boolean;
+  /** Equality on fields. It scans the rows that the other conditions select, so combine it with one. */
+  where?: Partial<Record<FieldName<Name>, string | number | boolean | null>>;
+  /** By date, then sort key. Ascending by default; records without a date sort first. */
+  order?: 'asc' | 'desc';
+}
+
+export interface DeletedRecord {
+  record: AnyRecord;
+  deletedAt: Instant;
+}
+
+/** Read access to the records. Records that fail their schema are left out. */
+export interface RecordReader {
+  getRecord<Name extends CollectionName>(collection: Name, id: string): Promise<RecordOf<Name> | null>;
+  /** The records with these IDs from any collection, in the order of `ids`. */
+  getRecords(ids: readonly string[]): Promise<AnyRecord[]>;
+  listRecords<Name extends CollectionName>(
+    collection: Name,
+    filter?: RecordFilter<Name>,
+  ): Promise<RecordOf<Name>[]>;
+  /** For each of `parentIds`, its last child by date and sort key. One index lookup per parent. */
+  listLatestChildren<Name extends CollectionName>(
+    collection: Name,
+    parentIds: readonly string[],
+  ): Promise<RecordOf<Name>[]>;
+  /** Only the indexed dates, without parsing records: for streaks, grids and occurrence logs. */
+  listDates<Name extends CollectionName>(collection: Name, filter?: RecordFilter<Name>): Promise<LocalDate[]>;
+  countRecords<Name extends CollectionName>(collection: Name, filter?: RecordFilter<Name>): Promise<number>;
+  /** The children of `parentId` in every collection. With `deletedAt`, those deleted at that instant. */
+  listChildReferences(
+    parentId: string,
+    deletedAt?: Instant,
+  ): Promise<{ collection: CollectionName; id: string }[]>;
+  /** Records deleted since `since` whose parent is not deleted, newest first. */
+  listDeletedRecords(since: Instant, page: Page): Promise<DeletedRecord[]>;
+}

@@ -1,0 +1,29 @@
+import { NavigationContainerRefContext, StackActions } from '@react-navigation/native';
+import { useCallback, useContext } from 'react';
+
+import { getRecordDestination, type Destination } from '../domain/agenda/agendaItem';
+import type { RecordReference } from '../domain/records/collections';
+
+function buildAction(destination: Destination) {
+  switch (destination.type) {
+    case 'record':
+      return StackActions.push('Record', { collection: destination.collection, id: destination.id });
+    case 'area':
+      return StackActions.push('Area', { area: destination.area, section: destination.section });
+    case 'event':
+      return StackActions.push('Event', { id: destination.id, date: destination.date });
+    case 'reminder':
+      return StackActions.push('Reminder', { id: destination.id });
+  }
+}
+
+/** Opens a destination inside the current tab. From a sheet, close the sheet first. */
+export function useOpenDestination(): (destination: Destination) => void {
+  const container = useContext(NavigationContainerRefContext);
+  return useCallback((destination) => container?.dispatch(buildAction(destination)), [container]);
+}
+
+export function useOpenRecord(): (reference: RecordReference) => void {
+  const openDestination = useOpenDestination();
+  return useCallback((reference) => openDestination(getRecordDestination(reference)), [openDestination]);
+}

@@ -1,0 +1,54 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from '@react-navigation/native-stack';
+import { useMemo, type ComponentType, type ReactElement } from 'react';
+
+import { ConfirmationProvider } from '../components/UI/ConfirmationProvider';
+import { useServices } from '../hooks/useRuntime';
+import { useActiveScheme, usePalette } from '../theme/theme';
+import { createLinking } from './linking';
+import { sheetRoutes } from './routes';
+import { NotificationTapHandler } from './screens/Notifications/NotificationTapHandler';
+import { TabNavigator } from './TabNavigator';
+
+const RootStack = createNativeStackNavigator();
+
+const SHEET_OPTIONS: NativeStackNavigationOptions = {
+  presentation: 'transparentModal',
+  animation: 'fade',
+  contentStyle: { backgroundColor: 'transparent' },
+};
+
+function renderScreenLayout({ children }: { children: ReactElement }) {
+  return <ConfirmationProvider>{children}</ConfirmationProvider>;
+}
+
+export function RootNavigator() {
+  const { links } = useServices();
+  const palette = usePalette();
+  const baseTheme = useActiveScheme() === 'dark' ? DarkTheme : DefaultTheme;
+  const linking = useMemo(() => createLinking(links), [links]);
+  const theme = useMemo(
+    () => ({ ...baseTheme, colors: { ...baseTheme.colors, background: palette.background } }),
+    [baseTheme, palette],
+  );
+
+  return (
+    <NavigationContainer linking={linking} theme={theme} documentTitle={{ enabled: false }}>
+      <RootStack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout}>
+        <RootStack.Screen name="Tabs" component={TabNavigator} />
+        {sheetRoutes.map(({ name, Component }) => (
+          <RootStack.Screen
+            key={name}
+            name={name}
+            component={Component as ComponentType}
+            options={SHEET_OPTIONS}
+          />
+        ))}
+      </RootStack.Navigator>
+      <NotificationTapHandler />
+    </NavigationContainer>
+  );
+}

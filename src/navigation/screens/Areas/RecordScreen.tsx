@@ -1,0 +1,62 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useState, type ComponentType } from 'react';
+
+import { Page } from '../../../components/UI/Page';
+import { QueryContent } from '../../../components/UI/QueryContent';
+import type { QueryContext } from '../../../domain/context';
+import {
+  getCollectionDefinition,
+  isCollectionName,
+  type AnyRecord,
+} from '../../../domain/records/collections';
+import { useDataQuery } from '../../../hooks/useDataQuery';
+import { areaViews } from '../../areaViews';
+import type { DetailScreens, RouteProps } from '../../routeDefinition';
+import { MissingPage } from './MissingPage';
+
+const detailScreens: DetailScreens = Object.assign(
+  {},
+  ...Object.values(areaViews).map((view) => view.detailScreens),
+);
+
+/** The record itself, or its parent when only the parent has a detail screen. */
+async function loadDisplayedRecord(
+  { reader }: QueryContext,
+  collection: string,
+  id: string,
+): Promise<AnyRecord | null> {
+  const record = isCollectionName(collection) ? await reader.getRecord(collection, id) : null;
+  if (!record || detailScreens[record.collection]) return record;
+  const { parentId } = getCollectionDefinition(record.collection).getIndexValues(record);
+  const [parent] = parentId ? await reader.getRecords([parentId]) : [];
+  return parent ?? record;
+}
+
+function RecordDetail({ record }: { record: AnyRecord }) {
+  const Detail = detailScreens[record.collection] as ComponentType<{ record: AnyRecord }> | undefined;
+  if (Detail) return <Detail record={record} />;
+  const { area } = getCollectionDefinition(record.collection);
+  if (!area) return <MissingPage />;
+  const { Screen } = areaViews[area];
+  return <Screen />;
+}
+
+export function RecordScreen({ route }: RouteProps<'Record'>) {
+  const { collection, id } = route.params;
+  const query = useDataQuery(['record', collection, id], (context) =>
+    loadDisplayedRecord(context, collection, id),
+  );
+  // A screen that is sliding away after its record was deleted keeps showing that record.
+  const isFocused = useIsFocused();
+  const [lastRecord, setLastRecord] = useState(query.data);
+  if (query.data && query.data !== lastRecord) setLastRecord(query.data);
+  const record = query.data ?? (isFocused ? null : lastRecord);
+
+  if (record) return <RecordDetail key={record.id} record={record} />;
+  if (query.data === null) return <MissingPage />;
+  return (
+    <Page>
+      <QueryContent query={query}>{() => null}</QueryContent>
+    </Page>
+  );
+}

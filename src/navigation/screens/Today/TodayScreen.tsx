@@ -1,0 +1,118 @@
+import { useNavigation } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
+import { useMemo, useState } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+
+import { AgendaFailure } from '../../../components/Agenda/AgendaFailure';
+import { AgendaRow } from '../../../components/Agenda/AgendaRow';
+import { TodayInsights } from '../../../components/Insights/TodayInsights';
+import { LoadStrip } from '../../../components/Today/LoadStrip';
+import { NeedsYou } from '../../../components/Today/NeedsYou';
+import { useTimelineSections } from '../../../components/Today/useTimelineSections';
+import { Card } from '../../../components/UI/Card';
+import { IconButton } from '../../../components/UI/IconButton';
+import { InlineNotice } from '../../../components/UI/InlineNotice';
+import { Page } from '../../../components/UI/Page';
+import { RecordList } from '../../../components/UI/RecordList';
+import { SegmentedControl } from '../../../components/UI/SegmentedControl';
+import { Skeleton } from '../../../components/UI/Skeleton';
+import { requiresAttention } from '../../../domain/agenda/agendaItem';
+import { buildTimeline } from '../../../domain/agenda/timeline';
+import { getHorizonRange, HORIZONS, type Horizon } from '../../../domain/dates/horizon';
+import { useAgenda } from '../../../hooks/useAgenda';
+import { useEnvironment } from '../../../hooks/useEnvironment';
+import { capitalizeText } from '../../../utils/text';
+import { AreaCards } from './AreaCards';
+
+const COMPACT_HEADER_OFFSET = 40;
+
+export function TodayScreen() {
+  const { t, formatter, today } = useEnvironment();
+  const navigation = useNavigation();
+  const queryClient = useQueryClient();
+  const [horizon, setHorizon] = useState<Horizon>('today');
+  const [isScrolled, setIsScrolled] = useState(false);
+  const isToday = horizon === 'today';
+  const range = useMemo(() => getHorizonRange(horizon, today), [horizon, today]);
+  const agenda = useAgenda(range);
+  const periods = useMemo(
+    () => (isToday ? [] : buildTimeline(agenda.items, horizon, range)),
+    [agenda.items, horizon, isToday, range],
+  );
+  const sections = useTimelineSections(horizon, periods);
+
+  const header = (
+    <>
+      <SegmentedControl
+        accessibilityLabel={t('today.horizon')}
+        options={HORIZONS}
+        value={horizon}
+        getLabel={(option) => t(`today.horizons.${option}`)}
+        onChange={setHorizon}
+      />
+      {!isToday && <LoadStrip horizon={horizon} periods={periods} />}
+      <AgendaFailure agenda={agenda} />
+      <NeedsYou
+        key={horizon}
+        items={agenda.isLoading ? undefined : agenda.items.filter(requiresAttention)}
+        isCollapsed={!isToday}
+      />
+    </>
+  );
+  const emptyTimeline = (
+    <Card>
+      {agenda.isLoading ? (
+        <Skeleton variant="inline" />
+      ) : (
+        <InlineNotice
+          message={t('today.nothingPlanned')}
+          action={{ label: t('today.captureSomething'), onPress: () => navigation.navigate('Capture') }}
+        />
+      )}
+    </Card>
+  );
+
+  return (
+    <Page
+      title={t(`today.horizons.${horizon}`)}
+      eyebrow={
+        isToday
+          ? capitalizeText(formatter.formatDate(today, 'weekdayLong'))
+          : formatter.formatDateRange(range)
+      }
+      isScrolled={isScrolled}
+      actions={
+        <>
+          <IconButton
+            icon="search-outline"
+            accessibilityLabel={t('common.search')}
+            onPress={() => navigation.navigate('Search')}
+          />
+          <IconButton
+            icon="settings-outline"
+            accessibilityLabel={t('settings.title')}
+            onPress={() => navigation.navigate('Settings')}
+          />
+        </>
+      }
+    >
+      <RecordList
+        sections={sections}
+        getKey={(item) => item.key}
+        renderItem={(item) => <AgendaRow item={item} emphasis={horizon === 'year' ? 'date' : 'none'} />}
+        header={header}
+        empty={!isToday && emptyTimeline}
+        footer={
+          <>
+            <ErrorBoundary fallback={null}>
+              <TodayInsights />
+            </ErrorBoundary>
+            <AreaCards />
+          </>
+        }
+        onRefresh={() => queryClient.invalidateQueries()}
+        onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > COMPACT_HEADER_OFFSET)}
+      />
+    </Page>
+  );
+}

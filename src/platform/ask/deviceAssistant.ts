@@ -1,0 +1,5 @@
+import type { Assistant } from '../../services/ask/assistant';
+
+export function createDeviceAssistant(): Assistant {
+  return {};
+}

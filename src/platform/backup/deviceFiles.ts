@@ -1,0 +1,5 @@
+import type { FileService } from '../../services/backup/fileService';
+
+export function createDeviceFiles(): FileService {
+  return {};
+}

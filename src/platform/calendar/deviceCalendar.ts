@@ -1,0 +1,5 @@
+import type { CalendarSource } from '../../services/calendar/calendarSource';
+
+export function createDeviceCalendar(): CalendarSource {
+  return {};
+}

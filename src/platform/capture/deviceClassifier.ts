@@ -1,0 +1,5 @@
+import type { Classifier } from '../../services/capture/classifier';
+
+export function createDeviceClassifier(): Classifier {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { Dictation } from '../../services/capture/dictation';
+
+export function createDeviceDictation(): Dictation {
+  return {};
+}

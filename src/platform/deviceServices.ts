@@ -1,0 +1,50 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import Constants from 'expo-constants';
+import { randomUUID } from 'expo-crypto';
+
+import type { Services } from '../services/services';
+import { createDeviceAssistant } from './ask/deviceAssistant';
+import { createDeviceFiles } from './backup/deviceFiles';
+import { createDeviceCalendar } from './calendar/deviceCalendar';
+import { createDeviceClassifier } from './capture/deviceClassifier';
+import { createDeviceDictation } from './capture/deviceDictation';
+import { openDeviceDatabase } from './database';
+import { createDeviceHealth } from './health/deviceHealth';
+import { createDeviceLock } from './lock/deviceLock';
+import { createDeviceMail } from './mail/deviceMail';
+import { NativeDateTimePicker } from './NativeDateTimePicker';
+import { createDeviceNotifications } from './notifications/deviceNotifications';
+import { createDevicePermissions } from './permissions/devicePermissions';
+import { getDeviceRegion } from './region';
+import { createDeviceCloud } from './sync/deviceCloud';
+import { deviceHaptics, deviceLifecycle, deviceLinks } from './system';
+import { createDeviceLocation } from './weather/deviceLocation';
+import { createDeviceWeather } from './weather/deviceWeather';
+
+export function createDeviceServices(): Services {
+  return {
+    appVersion: Constants.expoConfig?.version ?? '',
+    getNow: () => new Date(),
+    getRegion: getDeviceRegion,
+    createId: randomUUID,
+    openDatabase: () => openDeviceDatabase('mirador.db'),
+    keyValueStore: AsyncStorage,
+    lifecycle: deviceLifecycle,
+    links: deviceLinks,
+    haptics: deviceHaptics,
+    DateTimePicker: NativeDateTimePicker,
+    permissions: createDevicePermissions(),
+    calendar: createDeviceCalendar(),
+    health: createDeviceHealth(),
+    mail: createDeviceMail(),
+    weather: createDeviceWeather(),
+    location: createDeviceLocation(),
+    notifications: createDeviceNotifications(),
+    classifier: createDeviceClassifier(),
+    dictation: createDeviceDictation(),
+    assistant: createDeviceAssistant(),
+    cloud: createDeviceCloud(),
+    lock: createDeviceLock(),
+    files: createDeviceFiles(),
+  };
+}

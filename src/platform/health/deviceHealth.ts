@@ -1,0 +1,5 @@
+import type { HealthSource } from '../../services/health/healthSource';
+
+export function createDeviceHealth(): HealthSource {
+  return {};
+}

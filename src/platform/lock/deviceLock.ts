@@ -1,0 +1,5 @@
+import type { LockService } from '../../services/lock/lockService';
+
+export function createDeviceLock(): LockService {
+  return {};
+}

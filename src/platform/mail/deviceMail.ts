@@ -1,0 +1,5 @@
+import type { MailSource } from '../../services/mail/mailSource';
+
+export function createDeviceMail(): MailSource {
+  return {};
+}

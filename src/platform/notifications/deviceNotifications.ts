@@ -1,0 +1,5 @@
+import type { NotificationService } from '../../services/notifications/notificationService';
+
+export function createDeviceNotifications(): NotificationService {
+  return {};
+}

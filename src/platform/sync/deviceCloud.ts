@@ -1,0 +1,5 @@
+import type { CloudService } from '../../services/sync/cloudService';
+
+export function createDeviceCloud(): CloudService {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { LocationSource } from '../../services/weather/locationSource';
+
+export function createDeviceLocation(): LocationSource {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { WeatherSource } from '../../services/weather/weatherSource';
+
+export function createDeviceWeather(): WeatherSource {
+  return {};
+}

@@ -1,0 +1,16 @@
+import type { DeviceSources } from '../domain/context';
+
+export interface DataChange {
+  /** `local` is a command on this device, `remote` is sync, and `source` is device data such as the calendar. */
+  origin: 'local' | 'remote' | 'source';
+  /** The collections that were written or the device sources that changed. */
+  topics: ReadonlySet<string> | 'all';
+}
+
+export function describeSourceChange(...sources: (keyof DeviceSources)[]): DataChange {
+  return { origin: 'source', topics: new Set(sources) };
+}
+
+export function includesTopic({ topics }: DataChange, topic: string): boolean {
+  return topics === 'all' || topics.has(topic);
+}

@@ -1,0 +1,25 @@
+import type { Unsubscribe } from '../utils/emitter';
+import { startNotificationScheduling } from './notifications/startNotificationScheduling';
+import type { Runtime } from './runtime';
+import { startSync } from './sync/startSync';
+import { startTimerTracking } from './timers/startTimerTracking';
+import { startWeatherRefresh } from './weather/startWeatherRefresh';
+
+/** Permissions, calendars and health data can change while the app is away, and send no event. */
+function startForegroundRefresh({ services, dataChanges }: Runtime): Unsubscribe {
+  return services.lifecycle.subscribe((state) => {
+    if (state === 'active') dataChanges.emit({ origin: 'source', topics: 'all' });
+  });
+}
+
+/** Starts the work that follows data changes while the app is open. The result stops it. */
+export function startBackgroundWork(runtime: Runtime): Unsubscribe {
+  const stopFunctions = [
+    startForegroundRefresh(runtime),
+    startSync(runtime),
+    startWeatherRefresh(runtime),
+    startTimerTracking(runtime),
+    startNotificationScheduling(runtime),
+  ];
+  return () => stopFunctions.forEach((stop) => stop());
+}

@@ -1,0 +1,63 @@
+import type { RecordReader } from '../domain/records/recordReader';
+import type { StoredRecord } from '../domain/records/storedRecord';
+import type { SearchReader } from '../domain/search/searchReader';
+import { createConnection } from './connection';
+import { migrateDatabase } from './migrations';
+import { RECORD_COLUMNS, toStoredRecord, writeRecordRows, type RecordRow } from './recordRows';
+import type { Repository } from './repository';
+import { clearSearchIndex, createSearchReader } from './searchIndex';
+import type { SqlDatabase } from './sqlDatabase';
+import { createSqlRecordReader } from './sqlRecordReader';
+
+const CHANGE_BATCH_SIZE = 500;
+
+export interface LocalRepository extends Repository {
+  reader: RecordReader;
+  search: SearchReader;
+  /** The stored form of these records by ID, tombstones and unreadable records included. */
+  getStoredRecords(ids: readonly string[]): Promise<Map<string, StoredRecord>>;
+  /** IDs of the records that queries have left out because they fail their schema. They stay stored. */
+  unreadableRecordIds: ReadonlySet<string>;
+}
+
+/** Rejects when the file is not a database or is from a newer version. It never replaces the file. */
+export async function openLocalRepository(database: SqlDatabase): Promise<LocalRepository> {
+  const connection = createConnection(database);
+  await migrateDatabase(connection);
+  const unreadableRecordIds = new Set<string>();
+
+  return {
+    reader: createSqlRecordReader(connection, (id) => unreadableRecordIds.add(id)),
+    search: createSearchReader(connection),
+    unreadableRecordIds,
+
+    async getStoredRecords(ids) {
+      const rows = await connection.query<RecordRow>(
+        `SELECT ${RECORD_COLUMNS} FROM json_each(?) CROSS JOIN record ON record.id = value`,
+        [JSON.stringify(ids)],
+      );
+      return new Map(rows.map((row) => [row.id, toStoredRecord(row)]));
+    },
+
+    saveRecords: (records) =>
+      connection.runTransaction((transaction) => writeRecordRows(transaction, records, { isPending: true })),
+
+    async listChanges(cursor) {
+      const rows = await connection.query<RecordRow & { sequence: number }>(
+        `SELECT ${RECORD_COLUMNS}, sequence FROM record WHERE sequence > ? ORDER BY sequence LIMIT ?`,
+        [Number(cursor), CHANGE_BATCH_SIZE],
+      );
+      return {
+        records: rows.map(toStoredRecord),
+        cursor: rows.at(-1)?.sequence.toString() ?? cursor,
+        hasMore: rows.length === CHANGE_BATCH_SIZE,
+      };
+    },
+
+    deleteAll: () =>
+      connection.runTransaction(async (transaction) => {
+        await transaction.execAsync('DELETE FROM record');
+        await clearSearchIndex(transaction);
+      }),
+  };
+}

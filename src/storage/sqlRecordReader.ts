@@ -1,0 +1,92 @@
+import {
+  isCollectionName,
+  type AnyRecord,
+  type CollectionName,
+  type RecordOf,
+} from '../domain/records/collections';
+import type { RecordReader } from '../domain/records/recordReader';
+import { parseStoredRecord } from '../domain/records/storedRecord';
+import type { Connection } from './connection';
+import { buildOrderedSelection, buildSelection } from './recordFilterSql';
+import { RECORD_COLUMNS, toStoredRecord, type RecordRow } from './recordRows';
+import type { SqlValue } from './sqlDatabase';
+
+/** `onUnreadableRecord` receives the ID of each record that was left out because it fails its schema. */
+export function createSqlRecordReader(
+  connection: Connection,
+  onUnreadableRecord: (id: string) => void,
+): RecordReader {
+  function parseRow(row: RecordRow): AnyRecord | null {
+    const record = parseStoredRecord(toStoredRecord(row));
+    if (!record && isCollectionName(row.collection)) onUnreadableRecord(row.id);
+    return record;
+  }
+
+  async function selectRecords<Name extends CollectionName>(sql: string, parameters: SqlValue[]) {
+    const rows = await connection.query<RecordRow>(`SELECT ${RECORD_COLUMNS} ${sql}`, parameters);
+    return rows.map(parseRow).filter((record) => record !== null) as RecordOf<Name>[];
+  }
+
+  return {
+    async getRecord<Name extends CollectionName>(collection: Name, id: string) {
+      const sql = 'FROM record WHERE id = ? AND +collection = ? AND deleted_at IS NULL';
+      const [record] = await selectRecords<Name>(sql, [id, collection]);
+      return record ?? null;
+    },
+
+    getRecords: (ids) =>
+      selectRecords('FROM json_each(?) CROSS JOIN record ON record.id = value WHERE deleted_at IS NULL', [
+        JSON.stringify(ids),
+      ]),
+
+    listRecords(collection, filter = {}) {
+      const { sql, parameters } = buildOrderedSelection(collection, filter);
+      return selectRecords(sql, parameters);
+    },
+
+    listLatestChildren: (collection, parentIds) =>
+      selectRecords(
+        `FROM json_each(?) AS parent CROSS JOIN record ON record.row_id = (
+           SELECT row_id FROM record INDEXED BY record_by_parent
+           WHERE parent_id = parent.value AND collection = ? AND deleted_at IS NULL
+           ORDER BY date DESC, sort_key DESC LIMIT 1)`,
+        [JSON.stringify(parentIds), collection],
+      ),
+
+    async listDates(collection, filter = {}) {
+      const { sql, parameters } = buildOrderedSelection(collection, { ...filter, hasDate: true });
+      const rows = await connection.query<{ date: string }>(`SELECT date ${sql}`, parameters);
+      return rows.map(({ date }) => date);
+    },
+
+    async countRecords(collection, filter = {}) {
+      const { sql, parameters } = buildSelection(collection, filter);
+      const [row] = await connection.query<{ rowCount: number }>(
+        `SELECT count(*) AS rowCount ${sql}`,
+        parameters,
+      );
+      return row?.rowCount ?? 0;
+    },
+
+    async listChildReferences(parentId, deletedAt) {
+      const rows = await connection.query<{ collection: string; id: string }>(
+        'SELECT collection, id FROM record INDEXED BY record_by_parent WHERE parent_id = ? AND deleted_at IS ?',
+        [parentId, deletedAt ?? null],
+      );
+      return rows.flatMap(({ collection, id }) => (isCollectionName(collection) ? [{ collection, id }] : []));
+    },
+
+    async listDeletedRecords(since, { limit, offset }) {
+      const rows = await connection.query<RecordRow & { deletedAt: string }>(
+        `SELECT ${RECORD_COLUMNS} FROM record LEFT JOIN record AS parent ON parent.id = record.parent_id
+         WHERE record.deleted_at >= ? AND parent.deleted_at IS NULL
+         ORDER BY record.deleted_at DESC LIMIT ? OFFSET ?`,
+        [since, limit, offset],
+      );
+      return rows.flatMap((row) => {
+        const record = parseRow(row);
+        return record ? [{ record, deletedAt: row.deletedAt }] : [];
+      });
+    },
+  };
+}
