@@ -82,7 +82,11 @@ export function Row({
     <View style={styles.row}>
       {leadingControl ? <View style={styles.leadingControl}>{leadingControl}</View> : null}
       {onPress ? (
-        <Touchable onPress={onPress} style={styles.body}>
+        <Touchable
+          aria-label={[title, subtitle, detail, value].filter(Boolean).join(', ')}
+          onPress={onPress}
+          style={styles.body}
+        >
           {content}
         </Touchable>
       ) : (

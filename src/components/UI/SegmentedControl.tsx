@@ -37,6 +37,7 @@ export function SegmentedControl<Value extends string>({
         <Touchable
           key={option}
           role="tab"
+          aria-label={getLabel(option)}
           aria-selected={option === value}
           onPress={() => selectOption(option)}
           style={styles.segment}

@@ -1,5 +1,6 @@
+import { Unsupported } from '../../domain/errors';
 import type { Classifier } from '../../services/capture/classifier';
 
 export function createDeviceClassifier(): Classifier {
-  return {};
+  return { classify: () => Promise.reject(new Unsupported('on-device model')) };
 }

@@ -1,0 +1,6 @@
+import type { PermissionAdapter } from '../permissions/permissionAdapter';
+
+export const healthPermission: PermissionAdapter = {
+  getStatus: async () => 'unavailable',
+  request: async () => 'unavailable',
+};
