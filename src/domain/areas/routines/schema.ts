@@ -4,6 +4,7 @@ import { createGeneralDocument, defineCollection } from '../../records/defineCol
 import { idSchema, localDateSchema, titleSchema } from '../../records/fieldSchemas';
 
 export const ROUTINE_SCHEDULES = ['daily', 'weekdays', 'weekly'] as const;
+export type RoutineSchedule = (typeof ROUTINE_SCHEDULES)[number];
 
 export const routineSchema = z.object({
   title: titleSchema,
@@ -19,6 +20,7 @@ export const routineCollections = {
     schema: routineSchema,
     getIndexValues: () => ({}),
     getSearchDocument: (routine) => createGeneralDocument(routine.title),
+    describe: ({ title, schedule }, { t }) => ({ title, subtitle: t(`routines.schedules.${schedule}`) }),
   }),
   routineLog: defineCollection({
     area: 'routines',

@@ -1,3 +1,42 @@
+import type { QueryContext } from '../../context';
+import type { Page } from '../../records/recordReader';
 import type { AreaQueries } from '../areaQueryTypes';
+import type { Timer } from './commands';
+import { getRemainingSec } from './countdown';
 
-export const timersQueries: AreaQueries = { getSummary: async () => null };
+/** Running and paused timers, oldest first. */
+export function listActiveTimers({ reader }: QueryContext): Promise<Timer[]> {
+  return reader.listRecords('timer', { isActive: true });
+}
+
+/** The running timers, the one that ends first at index 0. */
+export async function listRunningTimers(context: QueryContext): Promise<Timer[]> {
+  const timers = await listActiveTimers(context);
+  return timers
+    .filter(({ state }) => state === 'running')
+    .sort((left, right) => getRemainingSec(left, context.now) - getRemainingSec(right, context.now));
+}
+
+/** Idle and finished timers, the most recently used first. */
+export function listStoppedTimers({ reader }: QueryContext, page: Page): Promise<Timer[]> {
+  return reader.listRecords('timer', { isActive: false, order: 'desc', ...page });
+}
+
+/** The running timer that ends first, or else a paused one, or else the most recently used. */
+export async function findFeaturedTimer(context: QueryContext): Promise<Timer | null> {
+  const [runningTimers, activeTimers, stoppedTimers] = await Promise.all([
+    listRunningTimers(context),
+    listActiveTimers(context),
+    listStoppedTimers(context, { limit: 1, offset: 0 }),
+  ]);
+  return runningTimers[0] ?? activeTimers[0] ?? stoppedTimers[0] ?? null;
+}
+
+export const timersQueries: AreaQueries = {
+  async getSummary(context) {
+    const runningTimers = await listRunningTimers(context);
+    if (runningTimers.length > 0) return context.t('timers.runningCount', { count: runningTimers.length });
+    const count = await context.reader.countRecords('timer');
+    return count > 0 ? context.t('timers.timerCount', { count }) : null;
+  },
+};
