@@ -1,1 +1,24 @@
-export type FileService = object;
+export interface SharedFile {
+  name: string;
+  mimeType: string;
+  /** The text in pieces, so that a large file is never one string in memory. */
+  chunks: readonly string[];
+}
+
+/** Nothing is read until `readText` or `readBytes` is called, so a file can be refused by its size. */
+export interface PickedFile {
+  name: string;
+  sizeBytes: number;
+  /** Decodes UTF-8. */
+  readText(): Promise<string>;
+  readBytes(): Promise<Uint8Array>;
+  /** Call when finished: it removes the temporary copy that the picker may have made. */
+  release(): void;
+}
+
+export interface FileService {
+  /** Opens the share sheet and resolves when it closes. No copy remains on the device. */
+  shareFile(file: SharedFile): Promise<void>;
+  /** Null when the user cancels. */
+  pickFile(): Promise<PickedFile | null>;
+}

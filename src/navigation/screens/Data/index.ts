@@ -1,3 +1,14 @@
-import type { RouteDefinition } from '../../routeDefinition';
+import { defineScreen, type RouteDefinition } from '../../routeDefinition';
+import { LockSettingsScreen } from './LockSettingsScreen';
 
-export const dataRoutes: RouteDefinition[] = [];
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList {
+      LockSettings: undefined;
+    }
+  }
+}
+
+export const dataRoutes: RouteDefinition[] = [
+  defineScreen('LockSettings', 'settings/lock', LockSettingsScreen),
+];
