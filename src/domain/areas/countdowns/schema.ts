@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { joinDetails } from '../../../utils/text';
 import { createGeneralDocument, defineCollection } from '../../records/defineCollection';
 import { clockTimeSchema, localDateSchema, makeOptional, titleSchema } from '../../records/fieldSchemas';
 
@@ -13,7 +14,14 @@ export const countdownCollections = {
   countdown: defineCollection({
     area: 'countdowns',
     schema: countdownSchema,
-    getIndexValues: (countdown) => ({ date: countdown.targetDate }),
+    getIndexValues: (countdown) => ({ date: countdown.targetDate, sortKey: countdown.targetTime ?? '' }),
     getSearchDocument: (countdown) => createGeneralDocument(countdown.title),
+    describe: ({ title, targetDate }, { formatter }) => ({
+      title,
+      subtitle: joinDetails(
+        formatter.formatCalendarDate(targetDate),
+        formatter.formatDayDistance(targetDate),
+      ),
+    }),
   }),
 };

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { joinDetails } from '../../../utils/text';
 import { createGeneralDocument, defineCollection } from '../../records/defineCollection';
 import {
   bodySchema,
@@ -27,5 +28,14 @@ export const deliveryCollections = {
       isActive: arrivedOn === null,
     }),
     getSearchDocument: (delivery) => createGeneralDocument(delivery.label, delivery.carrier, delivery.notes),
+    describe: ({ label, carrier, expectedDate, arrivedOn }, { t, formatter }) => ({
+      title: label,
+      subtitle: joinDetails(
+        arrivedOn
+          ? t('deliveries.arrivedOn', { day: formatter.formatOnDay(arrivedOn) })
+          : expectedDate && t('deliveries.expectedOn', { day: formatter.formatOnDay(expectedDate) }),
+        carrier,
+      ),
+    }),
   }),
 };

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { normalizeText } from '../../../utils/text';
+import { joinDetails, normalizeText } from '../../../utils/text';
 import { toLocalDate } from '../../dates/localDate';
 import { createGeneralDocument, defineCollection } from '../../records/defineCollection';
 import {
@@ -11,16 +11,12 @@ import {
   shortTextSchema,
   titleSchema,
 } from '../../records/fieldSchemas';
+import { annualDateSchema, formatAnnualDate } from './annualDate';
+
+export { annualDateSchema, type AnnualDate } from './annualDate';
 
 export const INTERACTION_TYPES = ['call', 'visit', 'message'] as const;
-
-/** A date that recurs each year. `year` is null when the first year is unknown. */
-export const annualDateSchema = z.object({
-  month: z.int().min(1).max(12),
-  day: z.int().min(1).max(31),
-  year: makeOptional(z.int().min(1800).max(2200)),
-});
-export type AnnualDate = z.output<typeof annualDateSchema>;
+export type InteractionType = (typeof INTERACTION_TYPES)[number];
 
 export const personSchema = z.object({
   name: titleSchema,
@@ -44,7 +40,15 @@ export const peopleCollections = {
     area: 'people',
     schema: personSchema,
     getIndexValues: (person) => ({ sortKey: normalizeText(person.name) }),
-    getSearchDocument: (person) => createGeneralDocument(person.name, person.notes, person.phone),
+    getSearchDocument: ({ name, notes, phone, importantDates }) =>
+      createGeneralDocument(name, notes, phone, ...importantDates.map(({ label }) => label)),
+    describe: ({ name, birthday, isFamily }, { t, formatter }) => ({
+      title: name,
+      subtitle: joinDetails(
+        isFamily && t('people.family'),
+        birthday && t('people.birthdayOn', { date: formatAnnualDate(formatter, birthday) }),
+      ),
+    }),
   }),
   interaction: defineCollection({
     area: 'people',
@@ -56,5 +60,9 @@ export const peopleCollections = {
       isActive: false,
     }),
     getSearchDocument: ({ note }) => (note ? createGeneralDocument(note) : null),
+    describe: ({ type, at, note }, { t, formatter }) => ({
+      title: t(`people.interactions.${type}`),
+      subtitle: joinDetails(formatter.formatDay(toLocalDate(new Date(at))), note),
+    }),
   }),
 };
