@@ -1,11 +1,18 @@
 import type { SearchDocument } from '../domain/records/defineCollection';
-import type { SearchReader } from '../domain/search/searchReader';
+import type { SearchReader, TermGroup } from '../domain/search/searchReader';
+import { normalizeText } from '../utils/text';
 import type { Connection } from './connection';
-import type { SqlDatabase } from './sqlDatabase';
+import type { SqlDatabase, SqlValue } from './sqlDatabase';
 
-/** Each row shares its rowid with the record that it indexes. */
+/**
+ * Each row shares its rowid with the record that it indexes. Text and query terms both pass through
+ * `normalizeText`, because the tokenizer removes diacritics from Latin letters only.
+ */
 export const CREATE_SEARCH_INDEX = `
-  CREATE VIRTUAL TABLE search_index USING fts5 (title, body, tokenize = 'unicode61 remove_diacritics 2')`;
+  CREATE VIRTUAL TABLE search_index USING fts5 (
+    title, body, tokenize = 'unicode61 remove_diacritics 2', prefix = '1 2 3'
+  );
+  CREATE VIRTUAL TABLE search_vocabulary USING fts5vocab (search_index, row)`;
 
 export interface SearchEntry {
   id: string;
@@ -22,7 +29,9 @@ export async function writeSearchEntries(
     `DELETE FROM search_index WHERE rowid IN (SELECT row_id FROM json_each(?) CROSS JOIN record ON record.id = value)`,
     [JSON.stringify(entries.map(({ id }) => id))],
   );
-  const rows = entries.flatMap(({ id, document }) => (document ? [[id, document.title, document.body]] : []));
+  const rows = entries.flatMap(({ id, document }) =>
+    document ? [[id, normalizeText(document.title), normalizeText(document.body)]] : [],
+  );
   await database.runAsync(
     `INSERT INTO search_index (rowid, title, body)
      SELECT row_id, value ->> 1, value ->> 2 FROM json_each(?) CROSS JOIN record ON record.id = value ->> 0`,
@@ -34,20 +43,61 @@ export async function clearSearchIndex(database: SqlDatabase): Promise<void> {
   await database.execAsync('DELETE FROM search_index');
 }
 
-function quotePrefix(term: string): string {
-  return `"${term.replaceAll('"', '""')}"*`;
+function quoteWord(term: string): string {
+  return `"${normalizeText(term).replaceAll('"', '""')}"`;
 }
 
+function quotePrefix(term: string): string {
+  return `${quoteWord(term)}*`;
+}
+
+function buildExpression(termGroups: readonly TermGroup[], quoteTerm: (term: string) => string): string {
+  return termGroups.map((terms) => `(${terms.map(quoteTerm).join(' OR ')})`).join(' AND ');
+}
+
+const SELECT_MATCHES = `SELECT id FROM search_index CROSS JOIN record ON row_id = search_index.rowid
+  WHERE search_index MATCH ?`;
+const SELECT_NEWEST = `${SELECT_MATCHES} ORDER BY search_index.rowid DESC LIMIT ?`;
+const SELECT_NEWEST_ACTIVE = `${SELECT_MATCHES} AND is_active ORDER BY search_index.rowid DESC LIMIT ?`;
+// The subquery applies the limit before the join. A title counts five times as much as a body.
+const SELECT_MOST_RELEVANT = `
+  SELECT id FROM (
+    SELECT rowid AS match_id, bm25(search_index, 5, 1) AS score FROM search_index
+    WHERE search_index MATCH ? ORDER BY score, match_id DESC LIMIT ?
+  ) CROSS JOIN record ON row_id = match_id ORDER BY score, match_id DESC`;
+
 export function createSearchReader(connection: Connection): SearchReader {
+  async function selectIds(sql: string, ...parameters: SqlValue[]): Promise<string[]> {
+    const rows = await connection.query<{ id: string }>(sql, parameters);
+    return rows.map(({ id }) => id);
+  }
+
   return {
-    async findRecordIds(terms, limit) {
-      if (terms.length === 0) return [];
-      const rows = await connection.query<{ id: string }>(
-        `SELECT id FROM search_index CROSS JOIN record ON row_id = search_index.rowid
-         WHERE search_index MATCH ? ORDER BY search_index.rowid DESC LIMIT ?`,
-        [terms.map(quotePrefix).join(' '), limit],
+    findRecordIds: async (terms, limit) =>
+      terms.length === 0 ? [] : selectIds(SELECT_NEWEST, terms.map(quotePrefix).join(' '), limit),
+
+    async findCandidateIds(termGroups, tierLimit) {
+      if (termGroups.length === 0) return [];
+      const prefixes = buildExpression(termGroups, quotePrefix);
+      const tiers = await Promise.all([
+        selectIds(SELECT_MOST_RELEVANT, `title: (${buildExpression(termGroups, quoteWord)})`, tierLimit),
+        selectIds(SELECT_NEWEST_ACTIVE, `title: (${prefixes})`, tierLimit),
+        selectIds(SELECT_NEWEST, `title: (${prefixes})`, tierLimit),
+        selectIds(SELECT_NEWEST, prefixes, tierLimit),
+      ]);
+      return [...new Set(tiers.flat())];
+    },
+
+    findRelatedIds: async (terms, limit) =>
+      terms.length === 0 ? [] : selectIds(SELECT_MOST_RELEVANT, buildExpression([terms], quotePrefix), limit),
+
+    async listWords(prefixes) {
+      const rows = await connection.query<{ term: string }>(
+        `SELECT DISTINCT term FROM json_each(?) CROSS JOIN search_vocabulary
+         ON term >= value AND term <= value || char(0x10FFFF)`,
+        [JSON.stringify(prefixes)],
       );
-      return rows.map(({ id }) => id);
+      return rows.map(({ term }) => term);
     },
   };
 }

@@ -1,4 +1,5 @@
-import type { RouteDefinition } from '../../routeDefinition';
+import { defineScreen, type RouteDefinition } from '../../routeDefinition';
+import { SearchScreen } from './SearchScreen';
 
 declare global {
   namespace ReactNavigation {
@@ -8,4 +9,4 @@ declare global {
   }
 }
 
-export const askRoutes: RouteDefinition[] = [];
+export const askRoutes: RouteDefinition[] = [defineScreen('Search', 'search', SearchScreen)];

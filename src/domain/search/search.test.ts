@@ -1,0 +1,90 @@
+import { createTestRuntime } from '../../../test/createTestRuntime';
+import { deleteRecord, patchRecord, putRecord } from '../records/changes';
+import { createExcerpt, splitByMatches } from './highlight';
+import { searchRecords } from './searchRecords';
+
+const records = [
+  putRecord('person', 'ines', { name: 'Inés Muñoz' }),
+  putRecord('person', 'andrei', { name: 'Андрей' }),
+  putRecord('task', 'dentist', { title: 'Book the dentist' }),
+  putRecord('note', 'wifi', { title: 'Router', body: 'The password is 4821, under the sofa' }),
+];
+
+function putNotes(count, fields) {
+  return Array.from({ length: count }, (_, index) => putRecord('note', `note${index}`, fields));
+}
+
+async function findIds(context, query) {
+  const { groups } = await searchRecords(context, query);
+  return groups.flatMap(({ hits }) => hits.map(({ record }) => record.id));
+}
+
+test.each([
+  ['ines', ['ines']],
+  ['MUÑ', ['ines']],
+  ['munoz inés', ['ines']],
+  ['андрей', ['andrei']],
+  ['sofa', ['wifi']],
+  ['dentsit', ['dentist']],
+  ['dentust', ['dentist']],
+  ['dntist', ['dentist']],
+  ['denntist', ['dentist']],
+  ['sentist', ['dentist']],
+  ['edntist', ['dentist']],
+  ['book dentsi', ['dentist']],
+  ['4822', []],
+  ['giraffe', []],
+  ['"a" OR (', []],
+  ['title: NEAR(* ^', []],
+  ['router OR dentist', []],
+  ['  ', []],
+])('searching for %j finds %j', async (query, expectedIds) => {
+  const { context } = await createTestRuntime({ records });
+  expect(await findIds(context, query)).toEqual(expectedIds);
+});
+
+test('ranks an old title match above 300 newer body matches', async () => {
+  const newerNotes = putNotes(300, { title: 'Diary', body: 'Saw the dentist' });
+  const { context } = await createTestRuntime({ records: [...records, ...newerNotes] });
+  expect((await findIds(context, 'dent'))[0]).toBe('dentist');
+});
+
+test('ranks an old person above 300 newer titles that mention the name', async () => {
+  const newerNotes = putNotes(300, { title: 'Things to tell Inés next week' });
+  const { context } = await createTestRuntime({ records: [...records, ...newerNotes] });
+  expect((await findIds(context, 'ines'))[0]).toBe('ines');
+});
+
+test('groups results by area, the best match first', async () => {
+  const note = putRecord('note', 'gift', { title: 'Gift ideas', body: 'A scarf for Inés' });
+  const { context } = await createTestRuntime({ records: [...records, note] });
+  const { groups } = await searchRecords(context, 'ines');
+  expect(groups.map(({ area }) => area)).toEqual(['people', 'notes']);
+});
+
+test('reports more results than the limit', async () => {
+  const { context } = await createTestRuntime({ records: putNotes(4, { title: 'Diary' }) });
+  expect((await searchRecords(context, 'diary', 3)).hasMore).toBe(true);
+});
+
+test.each([
+  ['deleted', deleteRecord({ collection: 'task', id: 'dentist' })],
+  ['renamed', patchRecord('task', 'dentist', { title: 'Book the vet' })],
+])('does not find a %s record by its old title', async (_, change) => {
+  const { context, runtime } = await createTestRuntime({ records });
+  await runtime.commitChanges([change]);
+  expect(await findIds(context, 'dentist')).toEqual([]);
+});
+
+test('highlights the matched start of an accented word', () => {
+  expect(splitByMatches('Ine\u0301s Muñoz', ['mun'])).toEqual([
+    { text: 'Inés ', isMatch: false },
+    { text: 'Muñ', isMatch: true },
+    { text: 'oz', isMatch: false },
+  ]);
+});
+
+test('cuts an excerpt around the first match', () => {
+  const text = 'one two three four five six seven eight nine ten eleven twelve';
+  expect(createExcerpt(text, ['seven'], 20)).toBe('…six seven eight nine…');
+});
