@@ -1,1 +1,4 @@
-export type MailSource = object;
+export interface MailSource {
+  /** Null when the device does not share its unread count. */
+  getUnreadCount(): Promise<number | null>;
+}

@@ -1,5 +1,20 @@
 import type { ClockTime, DateRange, LocalDate } from '../../dates/localDate';
 
+export const CALENDAR_KINDS = ['event', 'reminder'] as const;
+export type CalendarKind = (typeof CALENDAR_KINDS)[number];
+
+/** A calendar of events or a list of reminders. */
+export interface DeviceCalendar {
+  id: string;
+  kind: CalendarKind;
+  title: string;
+  accountName: string;
+  color: string | null;
+  isWritable: boolean;
+  /** Where the device puts new items. */
+  isDefault: boolean;
+}
+
 /** One occurrence of a device event. Occurrences of a repeating event share `id`. */
 export interface DeviceEvent {
   id: string;
@@ -13,6 +28,7 @@ export interface DeviceEvent {
   endTime: ClockTime | null;
   location: string;
   notes: string;
+  isRecurring: boolean;
 }
 
 export interface DeviceReminder {
@@ -22,10 +38,13 @@ export interface DeviceReminder {
   dueDate: LocalDate | null;
   dueTime: ClockTime | null;
   notes: string;
+  isRecurring: boolean;
 }
 
 /** Reads the calendars that the user has chosen to show. */
 export interface CalendarReader {
+  /** Hidden calendars included. */
+  listCalendars(kind: CalendarKind): Promise<DeviceCalendar[]>;
   /** Every occurrence that overlaps `range`, ordered by start. */
   listEvents(range: DateRange): Promise<DeviceEvent[]>;
   listOpenReminders(): Promise<DeviceReminder[]>;

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
-import { normalizeText } from '../../../utils/text';
-import { defineCollection, type Sensitivity } from '../../records/defineCollection';
+import { joinDetails, normalizeText } from '../../../utils/text';
+import type { ClockTime } from '../../dates/localDate';
+import { defineCollection, type Localizer, type Sensitivity } from '../../records/defineCollection';
 import {
   bodySchema,
   clockTimeSchema,
@@ -12,6 +13,8 @@ import {
   titleSchema,
 } from '../../records/fieldSchemas';
 
+export const MAX_DOSE_COUNT = 12;
+
 /** Null means the owner's own record. It stays set when the person is deleted. */
 const patientIdSchema = makeOptional(idSchema);
 
@@ -19,7 +22,7 @@ export const medicationSchema = z.object({
   name: titleSchema,
   dosage: shortTextSchema,
   /** Taken every day at each of these times. Empty means as needed. */
-  doseTimes: z.array(clockTimeSchema).max(12).default([]),
+  doseTimes: z.array(clockTimeSchema).max(MAX_DOSE_COUNT).default([]),
   personId: patientIdSchema,
   notes: bodySchema,
 });
@@ -40,6 +43,14 @@ function getSensitivity({ personId }: { personId: string | null }): Sensitivity 
   return personId === null ? 'ownerHealth' : 'familyHealth';
 }
 
+/** "Every day at 08:00 and 20:00", or "As needed". */
+export function describeSchedule(doseTimes: readonly ClockTime[], { t, formatter }: Localizer): string {
+  if (doseTimes.length === 0) return t('health.medications.asNeeded');
+  return t('health.medications.schedule', {
+    times: formatter.formatList(doseTimes.map(formatter.formatTime)),
+  });
+}
+
 export const healthCollections = {
   medication: defineCollection({
     area: 'health',
@@ -49,6 +60,10 @@ export const healthCollections = {
       title: medication.name,
       body: medication.notes,
       sensitivity: getSensitivity(medication),
+    }),
+    describe: (medication, localizer) => ({
+      title: medication.name,
+      subtitle: joinDetails(medication.dosage, describeSchedule(medication.doseTimes, localizer)),
     }),
   }),
   doseLog: defineCollection({
@@ -70,6 +85,10 @@ export const healthCollections = {
       title: appointment.name,
       body: `${appointment.location}\n${appointment.notes}`,
       sensitivity: getSensitivity(appointment),
+    }),
+    describe: ({ name, date, time, location }, { formatter }) => ({
+      title: name,
+      subtitle: joinDetails(formatter.formatDay(date), time && formatter.formatTime(time), location),
     }),
   }),
 };

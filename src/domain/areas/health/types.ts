@@ -9,7 +9,24 @@ export interface HealthDay {
   restingHeartRate: number | null;
 }
 
+/** `move` is in kilocalories, `moveTime` and `exercise` in minutes, and `stand` in hours. */
+export type RingKind = 'move' | 'moveTime' | 'exercise' | 'stand' | 'steps';
+
+export interface ActivityRing {
+  kind: RingKind;
+  value: number;
+  goal: number;
+}
+
+/** A period asleep, in epoch milliseconds. */
+export interface SleepInterval {
+  startMs: number;
+  endMs: number;
+}
+
 export interface HealthReader {
+  /** Outermost first. None without permission or without data. */
+  listRings(date: LocalDate): Promise<ActivityRing[]>;
   /** One entry per date of `range`, or none without permission. */
   listDays(range: DateRange): Promise<HealthDay[]>;
 }
