@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import { normalizeText } from '../../../utils/text';
-import { createGeneralDocument, defineCollection } from '../../records/defineCollection';
+import { joinDetails, normalizeText } from '../../../utils/text';
+import { createGeneralDocument, defineCollection, type Localizer } from '../../records/defineCollection';
 import {
   amountMinorSchema,
   currencySchema,
@@ -23,6 +23,9 @@ export const vehicleSchema = z.object({
   volumeUnit: z.enum(VOLUME_UNITS),
   registrationDue: makeOptional(localDateSchema),
 });
+
+/** A new vehicle can come with its first odometer reading. */
+export const vehicleInputSchema = vehicleSchema.extend({ odometer: makeOptional(odometerSchema) });
 
 export const mileageLogSchema = z.object({
   vehicleId: idSchema,
@@ -48,29 +51,51 @@ function getLogIndexValues({ date, odometer, vehicleId }: z.output<typeof mileag
   return { date, sortKey: String(odometer).padStart(7, '0'), parentId: vehicleId, isActive: false };
 }
 
+function describeExpense(
+  { costMinor, currency, date }: z.output<typeof fuelLogSchema | typeof serviceLogSchema>,
+  { formatter }: Localizer,
+): string {
+  return joinDetails(formatter.formatMoney({ amountMinor: costMinor, currency }), formatter.formatDay(date));
+}
+
 export const garageCollections = {
   vehicle: defineCollection({
     area: 'garage',
     schema: vehicleSchema,
     getIndexValues: (vehicle) => ({ sortKey: normalizeText(vehicle.name) }),
     getSearchDocument: (vehicle) => createGeneralDocument(vehicle.name),
+    describe: (vehicle, { t, formatter }) => ({
+      title: vehicle.name,
+      subtitle: vehicle.registrationDue
+        ? t('garage.registration.due', { day: formatter.formatOnDay(vehicle.registrationDue) })
+        : '',
+    }),
   }),
   mileageLog: defineCollection({
     area: 'garage',
     schema: mileageLogSchema,
     getIndexValues: getLogIndexValues,
     getSearchDocument: () => null,
+    describe: (log, { t, formatter }) => ({
+      title: t('garage.mileage'),
+      subtitle: joinDetails(formatter.formatNumber(log.odometer), formatter.formatDay(log.date)),
+    }),
   }),
   fuelLog: defineCollection({
     area: 'garage',
     schema: fuelLogSchema,
     getIndexValues: getLogIndexValues,
     getSearchDocument: () => null,
+    describe: (log, localizer) => ({
+      title: localizer.t('garage.fuel'),
+      subtitle: describeExpense(log, localizer),
+    }),
   }),
   serviceLog: defineCollection({
     area: 'garage',
     schema: serviceLogSchema,
     getIndexValues: getLogIndexValues,
     getSearchDocument: (log) => createGeneralDocument(log.description),
+    describe: (log, localizer) => ({ title: log.description, subtitle: describeExpense(log, localizer) }),
   }),
 };

@@ -1,10 +1,12 @@
 import { z } from 'zod';
 
+import { joinDetails } from '../../../utils/text';
 import { createGeneralDocument, defineCollection } from '../../records/defineCollection';
 import {
   amountMinorSchema,
   bodySchema,
   currencySchema,
+  describeFieldError,
   idSchema,
   instantSchema,
   localDateSchema,
@@ -19,14 +21,16 @@ export const billSchema = z.object({
   name: titleSchema,
   amountMinor: amountMinorSchema,
   currency: currencySchema,
-  /** The first occurrence. */
+  /** The first occurrence of the current schedule. */
   dueDate: localDateSchema,
   repeat: z.enum(BILL_REPEAT_RULES).default('none'),
   notes: bodySchema,
+  /** Every occurrence up to this date is paid, so that finding what is owed skips the history. */
+  paidThrough: makeOptional(localDateSchema),
 });
 
 /** One paid occurrence. Its ID is `deriveRecordId('billPayment', billId, dueDate)`. */
-const billPaymentSchema = z.object({
+export const billPaymentSchema = z.object({
   billId: idSchema,
   dueDate: localDateSchema,
   paidOn: localDateSchema,
@@ -34,15 +38,22 @@ const billPaymentSchema = z.object({
   currency: currencySchema,
 });
 
-export const watchItemSchema = z.object({
-  symbol: z.string().trim().min(1).max(10).toUpperCase(),
-  name: shortTextSchema,
-  currency: currencySchema,
-  lastPrice: makeOptional(z.number().min(0)),
-  alertAbove: makeOptional(z.number().min(0)),
-  alertBelow: makeOptional(z.number().min(0)),
-  fetchedAt: makeOptional(instantSchema),
-});
+const priceSchema = z.number().min(0).max(1e9);
+
+export const watchItemSchema = z
+  .object({
+    symbol: z.string().trim().min(1).max(10).toUpperCase(),
+    name: shortTextSchema,
+    currency: currencySchema,
+    lastPrice: makeOptional(priceSchema),
+    alertAbove: makeOptional(priceSchema),
+    alertBelow: makeOptional(priceSchema),
+    fetchedAt: makeOptional(instantSchema),
+  })
+  .refine(
+    ({ alertAbove, alertBelow }) => alertAbove === null || alertBelow === null || alertBelow < alertAbove,
+    describeFieldError('alertBelow', 'money.watchlist.errors.alertOrder'),
+  );
 
 /** Its ID is `deriveRecordId('salesDay', date, currency)`. Refunds can make both figures negative. */
 export const salesDaySchema = z.object({
@@ -52,21 +63,36 @@ export const salesDaySchema = z.object({
   currency: currencySchema,
 });
 
-export const retirementPlanSchema = z.object({
-  currentBalanceMinor: amountMinorSchema,
-  monthlyContributionMinor: amountMinorSchema,
-  currency: currencySchema,
-  annualReturnPct: z.number().min(0).max(15),
-  currentAge: z.int().min(0).max(120),
-  retireAge: z.int().min(1).max(120),
-});
+export const retirementPlanSchema = z
+  .object({
+    currentBalanceMinor: amountMinorSchema,
+    monthlyContributionMinor: amountMinorSchema,
+    currency: currencySchema,
+    annualReturnPct: z.number().min(0).max(15),
+    currentAge: z.int().min(0).max(120),
+    retireAge: z.int().min(1).max(120),
+  })
+  .refine(
+    (plan) => plan.retireAge > plan.currentAge,
+    describeFieldError('retireAge', 'money.retirement.errors.ageOrder'),
+  );
 
 export const moneyCollections = {
   bill: defineCollection({
     area: 'money',
     schema: billSchema,
-    getIndexValues: (bill) => ({ date: bill.dueDate }),
+    getIndexValues: (bill) => ({
+      date: bill.dueDate,
+      isActive: bill.repeat !== 'none' || bill.paidThrough === null,
+    }),
     getSearchDocument: (bill) => createGeneralDocument(bill.name, bill.notes),
+    describe: (bill, { t, formatter }) => ({
+      title: bill.name,
+      subtitle: joinDetails(
+        formatter.formatMoney(bill),
+        bill.repeat === 'none' ? formatter.formatDay(bill.dueDate) : t(`repeat.${bill.repeat}`),
+      ),
+    }),
   }),
   billPayment: defineCollection({
     area: 'money',
@@ -79,17 +105,29 @@ export const moneyCollections = {
     schema: watchItemSchema,
     getIndexValues: (item) => ({ sortKey: item.symbol }),
     getSearchDocument: (item) => createGeneralDocument(item.symbol, item.name),
+    describe: (item) => ({ title: item.symbol, subtitle: item.name }),
   }),
   salesDay: defineCollection({
     area: 'money',
     schema: salesDaySchema,
     getIndexValues: (day) => ({ date: day.date, isActive: false }),
     getSearchDocument: () => null,
+    describe: (day, { t, formatter }) => ({
+      title: t('money.sections.sales'),
+      subtitle: joinDetails(
+        formatter.formatMoney({ amountMinor: day.proceedsMinor, currency: day.currency }),
+        formatter.formatDay(day.date),
+      ),
+    }),
   }),
   retirementPlan: defineCollection({
     area: 'money',
     schema: retirementPlanSchema,
     getIndexValues: () => ({}),
     getSearchDocument: () => null,
+    describe: (plan, { t }) => ({
+      title: t('money.retirement.plan'),
+      subtitle: t('money.retirement.ageRange', { from: plan.currentAge, to: plan.retireAge }),
+    }),
   }),
 };
