@@ -1,0 +1,64 @@
+import { addMonths, splitLocalDate } from '../../dates/localDate';
+import { defineParser } from './defineParser';
+import { isPhraseEnd, MONTH, MONTHS, ORDINAL_SUFFIX, WEEKDAY } from './vocabulary';
+
+const DAY = '(?<day>[12]\\d|3[01]|0?[1-9])';
+const YEAR = '(?<year>(?:19|20)\\d\\d)';
+const MONTH_NAME = `(?<month>${MONTH})`;
+
+const AFTER_WEEKDAY = new RegExp(`\\b${WEEKDAY},? $`);
+
+/** "On the 31st", "el 31", and the number in "Friday 13". */
+const dayOfMonthParser = defineParser(
+  `(?<article>the |(?:el|del|al) (?:dia |proximo )?|dia )?${DAY}(?<suffix>${ORDINAL_SUFFIX})?`,
+  ({ article, day, suffix }, { before, after }) => {
+    const isEnglishDay = suffix !== undefined && (article !== undefined || /\b(?:on|by|due) $/.test(before));
+    const isSpanishDay =
+      article !== undefined && article !== 'the ' && !/\b(?:es|era|talla|numero) $/.test(before);
+    const isDay = isEnglishDay || isSpanishDay || AFTER_WEEKDAY.test(before);
+    const isHour = /^ (?:in the|de la|y (?:media|cuarto)|en punto)\b/.test(after) && !suffix;
+    return isDay && !isHour && isPhraseEnd(after) ? { day: Number(day) } : null;
+  },
+);
+
+const dayOfRelativeMonthParser = defineParser(
+  `(?:the |el (?:dia )?)?${DAY}${ORDINAL_SUFFIX}? (?:of |del? )?(?:(?:this|the|este) (?:month|mes)|` +
+    '(?<next>(?:the )?next month|proximo mes|mes (?:que viene|proximo|siguiente))|(?<last>last month|mes pasado))',
+  ({ day, next, last }, { today }) => {
+    const { year, month } = splitLocalDate(addMonths(today, next ? 1 : last ? -1 : 0));
+    return { year, month, day: Number(day) };
+  },
+);
+
+/** Forms with a month name that chrono lacks: "mayo 22", "May the 4th", and the three parts in any order. */
+const monthNameParsers = [
+  `${MONTH_NAME}[ ./-](?:the )?${DAY}${ORDINAL_SUFFIX}?(?:(?:[./-]|,? (?:del? |of )?)${YEAR})?`,
+  `${DAY}${ORDINAL_SUFFIX}?(?:[ ./-]| de | of )${MONTH_NAME}(?:[./-]|,? (?:del? |of )?(?:ano )?)${YEAR}`,
+  `${MONTH_NAME}[ ./-]${YEAR}[./-]${DAY}`,
+  `${DAY}[./-]${YEAR}[./-]${MONTH_NAME}`,
+  `${YEAR}[./-]${DAY}[./-]${MONTH_NAME}`,
+  `${YEAR}(?:[ ./-]|, )${MONTH_NAME}[ ./-]${DAY}${ORDINAL_SUFFIX}?`,
+].map((source) =>
+  defineParser(source, ({ day, month = '', year }, { after }) =>
+    /^(?:[:.]\d| ?[ap]m\b)/.test(after)
+      ? null
+      : { day: Number(day), month: MONTHS.get(month), ...(year && { year: Number(year) }) },
+  ),
+);
+
+/** "El 17 del 11" and "el 17-11". */
+const spanishNumericParser = defineParser(
+  `(?:el|en) (?:dia )?${DAY}(?: del? |-)(?<month>1[0-2]|0?[1-9])(?: del? ${YEAR})?`,
+  ({ day, month, year }, { after }) =>
+    isPhraseEnd(after)
+      ? { day: Number(day), month: Number(month), ...(year && { year: Number(year) }) }
+      : null,
+);
+
+/** Calendar dates that chrono's own parsers do not read. */
+export const calendarParsers = [
+  dayOfMonthParser,
+  dayOfRelativeMonthParser,
+  ...monthNameParsers,
+  spanishNumericParser,
+];

@@ -1,0 +1,108 @@
+import { defineParser, toParts, type DateParts, type Surroundings } from './defineParser';
+import { isPhraseEnd, WEEKDAY } from './vocabulary';
+
+/** Values of the `meridiem` part. chrono knows AM and PM; at night, the small hours are AM and the rest PM. */
+export const MERIDIEM = { am: 0, pm: 1, night: 2 } as const;
+
+const MINUTE_WORDS = new Map([
+  ['half', 30],
+  ['media', 30],
+  ['quarter', 15],
+  ['cuarto', 15],
+]);
+const parseMinutes = (text: string) => MINUTE_WORDS.get(text) ?? Number(text);
+
+const HOUR = '(?<hour>2[0-4]|[01]?\\d)';
+const DAY_PERIOD_NEXT =
+  /^ (?:(?:in the|this|at) (?:morning|afternoon|evening|night)|tonight|(?:de|por|en) la (?:manana|tarde|noche|madrugada)|esta (?:tarde|noche))\b/;
+
+function readMeridiem(hour: string, suffix: string | undefined): DateParts {
+  if (suffix) return { meridiem: suffix.trim().startsWith('a') ? MERIDIEM.am : MERIDIEM.pm };
+  return hour.startsWith('0') ? { meridiem: MERIDIEM.am } : {};
+}
+
+/** Whether a number with no colon and no am or pm is an hour: "at 5" is, "at 5 euros" is not. */
+function isBareHour(prefix: string | undefined, hour: number, { before, after }: Surroundings): boolean {
+  if (DAY_PERIOD_NEXT.test(after)) return true;
+  if (prefix === undefined) return false;
+  if (/\blas? $/.test(prefix)) {
+    const hasPreposition = !prefix.startsWith('la') || /\b(?:son|es|de) $/.test(before);
+    return hasPreposition && (isPhraseEnd(after) || !/^ ?(?:[a-z]+s\b|[%€])/.test(after));
+  }
+  return hour >= 1 && hour <= 12 && (isPhraseEnd(after) || before === '');
+}
+
+const clockParser = defineParser(
+  '(?<prefix>(?:at|around|circa|at about|at around|@) ?|(?:(?:a|sobre|hacia|para|hasta|antes de) )?las? )?' +
+    `${HOUR}(?:(?<separator>[:.h]| (?=\\d\\d ?[ap]m))(?<minute>[0-5]\\d)(?::[0-5]\\d)?| y (?<past>media|cuarto|[0-5]?\\d)(?: minutos)?)?` +
+    "(?<unit> ?(?:o'? ?clock|en punto|-?ish)|(?<hours> ?(?:horas|hrs|hs|h)))?(?<suffix> ?[ap]m|[ap])?" +
+    '(?: menos (?<until>cuarto|[12]?\\d))?',
+  ({ prefix, hour = '', separator, minute, past, unit, hours, suffix, until }, surroundings) => {
+    if (/(?:\d[:.,/]|[$€£#] ?)$/.test(surroundings.before) || /^[:.,/]\d/.test(surroundings.after))
+      return null;
+    // A lone "a" or "p" also ends flat and seat numbers, so it needs "at" or minutes.
+    const hasMeridiem =
+      suffix !== undefined && (suffix.length > 1 || prefix !== undefined || separator === ':');
+    if (suffix !== undefined && !hasMeridiem) return null;
+    const isExplicit = hasMeridiem || separator === ':' || (unit !== undefined && hours === undefined);
+    if (!isExplicit && !isBareHour(prefix, Number(hour), surroundings)) return null;
+    return {
+      hour: Number(hour),
+      minute: until ? -parseMinutes(until) : parseMinutes(minute ?? past ?? '0'),
+      ...readMeridiem(hour, suffix),
+    };
+  },
+);
+
+/** "Half past 7", "a quarter to 8", "20 minutes past 8". */
+const spokenClockParser = defineParser(
+  `(?:a )?(?<minutes>half|quarter|[0-5]?\\d)(?<unit> min(?:ute)?s?)? (?<relation>past|to) ${HOUR}(?: o'? ?clock)?(?<suffix> ?[ap]m)?`,
+  ({ minutes = '', unit, relation, hour = '', suffix }) => {
+    const isNumberRange = relation === 'to' && !unit && minutes !== 'quarter';
+    if (isNumberRange) return null;
+    const minute = parseMinutes(minutes) * (relation === 'to' ? -1 : 1);
+    return { hour: Number(hour), minute, ...readMeridiem(hour, suffix) };
+  },
+);
+
+const namedTimeParsers = [
+  defineParser('(?:12 )?(?:noon|midday)|(?:las 12 del )?medio ?dia', () => ({
+    hour: 12,
+    minute: 0,
+    meridiem: MERIDIEM.pm,
+  })),
+  defineParser('(?:12 )?midnight|media ?noche', (_, { before }) =>
+    /\b(?:at|by|before|around|until|a|la) $/.test(before)
+      ? { hour: 12, minute: 0, meridiem: MERIDIEM.night }
+      : null,
+  ),
+  defineParser(
+    `eod|(?:the )?(?:end of(?: the)?|fin(?:al)? del?)(?: day| dia|(?= (?:this |este )?(?:today|tomorrow|hoy|manana|${WEEKDAY})\\b))`,
+    () => ({ hour: 23, minute: 59 }),
+  ),
+];
+
+function getPeriodMeridiem(period: string): number {
+  if (/morning|manana|madrugada/.test(period)) return MERIDIEM.am;
+  return /night|noche/.test(period) ? MERIDIEM.night : MERIDIEM.pm;
+}
+
+/** A part of the day settles am or pm. It gives no time of its own. */
+const dayPeriodParser = defineParser(
+  '(?<period>(?:in the |at )?(?:early |late )?(?:morning|afternoon|evening|night)|' +
+    '(?:de|por|en|a) la (?:manana|madrugada|tarde|noche)|del mediodia)',
+  ({ period = '' }) => ({ meridiem: getPeriodMeridiem(period) }),
+);
+
+const todayPeriodParser = defineParser(
+  '(?<period>tonight|this (?:morning|afternoon|evening)|esta (?:manana|tarde|noche))',
+  ({ period = '' }, { today }) => ({ ...toParts(today), meridiem: getPeriodMeridiem(period) }),
+);
+
+export const timeParsers = [
+  clockParser,
+  spokenClockParser,
+  ...namedTimeParsers,
+  dayPeriodParser,
+  todayPeriodParser,
+];
