@@ -1,0 +1,84 @@
+/** Word lists, lower-case and without diacritics, as regular expression sources. */
+
+function buildWordPattern(words: string): string {
+  return `(?:${words.trim().split(/\s+/).join('|')})`;
+}
+
+/** English has no imperative ending, so the verbs of errands are listed. */
+export const ENGLISH_ACTION = buildWordPattern(`
+  add adjust answer apply arrange ask assemble attend back backup bake bathe book borrow bring brush buy call cancel
+  carry change charge chase check choose clean clear close collect complete confirm contact cook copy cut declutter
+  decorate defrost deliver deposit do donate download draft drive drop dry dust eat edit email empty enroll exchange
+  exercise feed fetch figure file fill find finish fix fold follow get give go grab hang haul help hire hoover install
+  invite iron issue jog learn leave list load lock look mail make measure meditate meet mend message mop move mow
+  order organi[sz]e pack paint pay phone pick pickup plan plant polish post practi[cs]e prep prepare print prune pull
+  purchase put rake read rearrange rebook recycle redo refill register remove renew reorder repair replace reply repot
+  reschedule research reserve reset respond restock return review revise ring rsvp run scan schedule scrub see sell
+  send service set setup sew shave ship shop shred sign sort spray start stop study submit swap sweep take talk tell
+  text thank throw tidy transfer trim try turn unload unpack unsubscribe update upgrade upload vacuum verify visit
+  vote walk wash watch water weed wipe work wrap write delete create build start finali[sz]e invoice defrag descale
+`);
+
+/** Words that end like a Spanish infinitive, with or without a pronoun, and are not one. */
+const INFINITIVE_LOOKALIKE = buildWordPattern(`
+  alquiler lugar hogar mujer placer ayer cualquier primer tercer taller azucar bar mar par militar celular collar dolar
+  familiar solar oscar javier pilar omar cesar edgar itziar ester esther amir samir nasir peter roger oliver xavier
+  walter alexander jennifer heather amber carlos carla karla marla charla perla parte arte suerte muerte fuerte firme
+  car star year dear near far her their our air hair chair after never ever other another either under over better
+  dinner winter summer water paper computer printer boiler breaker router number mother father brother sister daughter
+  weather power order super calendar guitar sugar wonder whatever whoever whenever however neither together charger
+  manager teacher partner plumber newsletter timer filter shower freezer dryer heater letter corner poker soccer beer
+  september october november december anger character laughter fear war remember consider grammar regular popular
+`);
+
+export const SPANISH_INFINITIVE = `(?!${INFINITIVE_LOOKALIKE}\\b)(?:ir|[a-z]+(?:ar|er|ir))(?:me|te|se|nos|les?|l[oa]s?){0,2}`;
+
+export const RELATION = buildWordPattern(`
+  wife husband partner girlfriend boyfriend fiancee? sister brother cousin aunt auntie uncle niece nephew son daughter
+  kids grandma grandpa mother father friend neighbou?r colleague coworker boss manager classmate roommate flatmate
+  client guy woman man lady teacher coach babysitter landlady recruiter accountant hairdresser barber contact
+  espos[oa] marido mujer pareja novi[oa] herman[oa] prim[oa] ti[oa] sobrin[oa] hij[oa]s? abuel[oa] madre padre
+  cunad[oa] suegr[oa] amig[oa] vecin[oa] companer[oa] colega jef[ea] client[ea] chic[oa] senora? profe profesora?
+  entrenadora? peluquer[oa] gestora? duen[oa] contacto
+`);
+
+/** Words that open a sentence and so are capitalised without being a name. */
+export const SENTENCE_OPENER = buildWordPattern(`
+  the a an this that these those my our your his her their its it i we you he she they there here what when where why
+  how who whoever which if as at in on of to for from by with without and but or so no not do don all every each some
+  any one only never always nothing everything everyone everybody nobody someone something today tomorrow yesterday
+  last next new good great be is are was let just maybe even most many much more both after before sometimes please
+  el la los las lo un una unos unas este esta esto ese esa eso aquel mi mis tu tus su sus nuestr[oa] yo me te se nos
+  le les al del de en con sin por para y o pero si ni ya que quien quienes cuando donde como cada todo toda todos
+  todas nada nadie nunca siempre solo hay es son mas muy hoy ayer manana anoche ningun ninguna mucho muchos algunos
+`);
+
+/** What aphorisms are about. */
+export const ABSTRACT_NOUN = buildWordPattern(`
+  life lives love truth wisdom wise fools? happiness happy success failure courage fear hope faith mind soul heart
+  world men man mankind human knowledge freedom dreams? destiny fate virtue character greatness opportunit(?:y|ies)
+  imagination beauty peace patience kindness friendship experience nature future power thoughts? spirit joy purpose
+  oneself yourself ourselves himself others possibilit(?:y|ies) mistakes? journey change art genius god enemy
+  vida amor verdad sabiduria sabios? necios? tontos? felicidad feliz exito fracaso miedo esperanza fe alma corazon
+  mundo hombres? humanidad humanos? libertad suenos destino virtud belleza paz paciencia amistad experiencia
+  naturaleza pensamientos? espiritu muerte dios arte genio razon inteligencia ignorancia justicia mentiras? enemigos?
+  dolor ciencia historia politica guerra fortuna conciencia pasion silencio mujeres tiempo dinero poder pueblo
+`);
+
+/** Things that people think of making. */
+export const INVENTION = buildWordPattern(`
+  apps? application program tool website site platform service game bot slackbot extension plugin widget podcast blog
+  newsletter startup business marketplace subscription series documentary novel story generator tracker simulator
+  calculator converter manager editor viewer clone dashboard system utility device feature mode channel club course
+  aplicacion programa herramienta web plataforma servicio juego videojuego negocio suscripcion serie documental
+  novela cuento relato articulo red canal curso taller tienda mapa sistema funcion modo boletin corto
+`);
+
+/** What is said of a person: tastes, work, family, health. */
+export const PERSONAL_PREDICATE = buildWordPattern(`
+  likes loves hates prefers enjoys collects plays speaks knows supports drinks eats teaches studies works lives runs
+  owns uses goes takes wants turns moved married retired graduated grew used doesn't can't born allergic vegan
+  vegetarian pregnant birthday engaged started got
+  prefiere odia colecciona toca juega habla conoce estudia trabaja vive cumple cumpleanos cumple alergic[oa] vegan[oa]
+  vegetarian[oa] celiac[oa] embarazada mudo caso nacio jubil[a-z]+ gusta gustan encanta encantan bebe come acaba
+`);
