@@ -29,17 +29,25 @@ export interface DailyWeather {
   wind: number | null;
 }
 
-export interface WeatherSnapshot {
+export interface Coordinates {
   lat: number;
   lon: number;
-  cityName: string;
+}
+
+export interface Forecast {
   current: CurrentWeather;
   hourly: HourlyWeather[];
   daily: DailyWeather[];
+  /** The offset of the forecast's location at the time of the request. */
+  utcOffsetSeconds: number;
+}
+
+export interface WeatherSnapshot extends Coordinates, Forecast {
+  cityName: string;
   fetchedAt: Instant;
 }
 
 export interface WeatherReader {
-  /** The cached forecast for the current location. It never makes a request. */
+  /** The cached forecast for the current location, without past hours and days. It never makes a request. */
   getSnapshot(): Promise<WeatherSnapshot | null>;
 }
