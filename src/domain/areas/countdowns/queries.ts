@@ -2,6 +2,7 @@ import { getRecordDestination } from '../../agenda/agendaItem';
 import type { QueryContext } from '../../context';
 import { addDays, countDaysBetween, type LocalDate } from '../../dates/localDate';
 import type { RecordOf } from '../../records/collections';
+import { prependToFirstPage } from '../../records/prependToFirstPage';
 import type { Page } from '../../records/recordReader';
 import type { AreaQueries } from '../areaQueryTypes';
 
@@ -18,9 +19,11 @@ export function listUpcomingCountdowns({ reader, today }: QueryContext): Promise
 }
 
 /** Most recent first. */
-export function listPastCountdowns({ reader, today }: QueryContext, page: Page): Promise<Countdown[]> {
+function listPastCountdowns({ reader, today }: QueryContext, page: Page): Promise<Countdown[]> {
   return reader.listRecords('countdown', { to: addDays(today, -1), order: 'desc', ...page });
 }
+
+export const listCountdowns = prependToFirstPage(listUpcomingCountdowns, listPastCountdowns);
 
 /** The nearest upcoming countdown, or else the one that passed most recently. */
 export async function findFeaturedCountdown(context: QueryContext): Promise<Countdown | null> {

@@ -2,6 +2,7 @@ import { getRecordDestination, type AgendaItem } from '../../agenda/agendaItem';
 import type { QueryContext } from '../../context';
 import { countDaysBetween, type LocalDate } from '../../dates/localDate';
 import type { Localizer } from '../../records/defineCollection';
+import { prependToFirstPage } from '../../records/prependToFirstPage';
 import type { Page } from '../../records/recordReader';
 import type { AreaQueries } from '../areaQueryTypes';
 import { markDeliveryArrived, type Delivery } from './commands';
@@ -20,9 +21,11 @@ export async function listExpectedDeliveries({ reader }: QueryContext): Promise<
 }
 
 /** Newest first. */
-export function listArrivedDeliveries({ reader }: QueryContext, page: Page): Promise<Delivery[]> {
+function listArrivedDeliveries({ reader }: QueryContext, page: Page): Promise<Delivery[]> {
   return reader.listRecords('delivery', { isActive: false, order: 'desc', ...page });
 }
+
+export const listDeliveries = prependToFirstPage(listExpectedDeliveries, listArrivedDeliveries);
 
 export async function loadDeliveriesCard(context: QueryContext) {
   const [anyDelivery] = await context.reader.listRecords('delivery', { limit: 1 });

@@ -11,7 +11,9 @@ import type { Formatter } from '../../format/formatter';
 import { describeFieldError, makeOptional } from '../../records/fieldSchemas';
 
 /** Stands in for an unknown year, so that 29 February is a valid date. */
-export const LEAP_YEAR = 2000;
+const LEAP_YEAR = 2000;
+const MIN_YEAR = 1800;
+const MAX_YEAR = 2200;
 
 function countDaysInMonth(year: number, month: number): number {
   return new Date(Date.UTC(year, month, 0)).getUTCDate();
@@ -22,7 +24,13 @@ export const annualDateSchema = z
   .object({
     month: z.int().min(1).max(12),
     day: z.int().min(1).max(31),
-    year: makeOptional(z.int().min(1800).max(2200)),
+    year: makeOptional(
+      z
+        .int()
+        .refine((year) => year >= MIN_YEAR && year <= MAX_YEAR, {
+          params: { messageKey: 'people.errors.year' },
+        }),
+    ),
   })
   .refine(
     ({ year, month, day }) => day <= countDaysInMonth(year ?? LEAP_YEAR, month),

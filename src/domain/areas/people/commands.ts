@@ -17,7 +17,7 @@ export function savePerson(
   if (birthday?.year && buildLocalDate(birthday.year, birthday.month, birthday.day) > today) {
     throw new CommandError(`birthday (year ${birthday.year}) must not be after today (${today})`, {
       userMessage: t('people.errors.futureBirthday'),
-      field: 'birthday.year',
+      field: 'birthday',
     });
   }
   return [putRecord('person', id, fields)];

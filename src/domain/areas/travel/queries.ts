@@ -4,8 +4,10 @@ import { getRecordDestination, type AgendaItem } from '../../agenda/agendaItem';
 import type { QueryContext } from '../../context';
 import { addDays, getLaterDate, type DateRange, type LocalDate } from '../../dates/localDate';
 import type { Localizer } from '../../records/defineCollection';
+import { prependToFirstPage } from '../../records/prependToFirstPage';
 import type { Page } from '../../records/recordReader';
 import type { AreaQueries } from '../areaQueryTypes';
+import type { Task } from '../tasks/commands';
 import type { Trip } from './commands';
 
 export type TripStatus = 'planned' | 'active' | 'done';
@@ -58,13 +60,15 @@ export async function findNextTrip(context: QueryContext): Promise<TripOverview 
   return trip ? { trip, packing: await getPackingProgress(context, trip.id) } : null;
 }
 
-export async function loadUpcomingTrips(context: QueryContext): Promise<TripOverview[]> {
-  return loadOverviews(context, await listUpcomingTrips(context));
+/** Newest first. */
+function listPastTrips({ reader, today }: QueryContext, page: Page): Promise<Trip[]> {
+  return reader.listRecords('trip', { to: addDays(today, -1), order: 'desc', ...page });
 }
 
-/** Newest first. */
-export function listPastTrips({ reader, today }: QueryContext, page: Page): Promise<Trip[]> {
-  return reader.listRecords('trip', { to: addDays(today, -1), order: 'desc', ...page });
+export const listTrips = prependToFirstPage(listUpcomingTrips, listPastTrips);
+
+export function listTripTasks({ reader }: QueryContext, tripId: string): Promise<Task[]> {
+  return reader.listRecords('task', { isActive: true, where: { tripId } });
 }
 
 /** The latest trips that end no later than `trip` and have a packing list to copy. */

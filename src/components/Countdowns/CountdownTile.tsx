@@ -1,0 +1,52 @@
+import { StyleSheet, View } from 'react-native';
+
+import type { Countdown } from '../../domain/areas/countdowns/queries';
+import { useDeleteRecord } from '../../hooks/useDeleteRecord';
+import { useEnvironment } from '../../hooks/useEnvironment';
+import { useOpenRecord } from '../../hooks/useOpenDestination';
+import { space } from '../../theme/measurements';
+import { joinDetails } from '../../utils/text';
+import { Card } from '../UI/Card';
+import { IconTile } from '../UI/IconTile';
+import { SwipeActions } from '../UI/SwipeActions';
+import { Touchable } from '../UI/Touchable';
+import { Typography } from '../UI/Typography';
+import { DayCount } from './DayCount';
+
+export function CountdownTile({ countdown }: { countdown: Countdown }) {
+  const { t, formatter } = useEnvironment();
+  const openRecord = useOpenRecord();
+  const deleteRecord = useDeleteRecord();
+  const { title, targetDate, targetTime } = countdown;
+  return (
+    <Card style={styles.card}>
+      <SwipeActions onDelete={() => deleteRecord(countdown, { message: t('countdowns.deleted') })}>
+        <Touchable
+          aria-label={`${title}, ${formatter.formatDayDistance(targetDate)}`}
+          onPress={() => openRecord(countdown)}
+          style={styles.content}
+        >
+          <IconTile area="countdowns" size={36} />
+          <View style={styles.text}>
+            <Typography weight="semibold" numberOfLines={3}>
+              {title}
+            </Typography>
+            <Typography variant="caption" tone="secondaryText">
+              {joinDetails(
+                formatter.formatCalendarDate(targetDate),
+                targetTime && formatter.formatTime(targetTime),
+              )}
+            </Typography>
+          </View>
+          <DayCount countdown={countdown} size="display" alignment="flex-end" />
+        </Touchable>
+      </SwipeActions>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: 0, overflow: 'hidden' },
+  content: { flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.lg },
+  text: { flex: 1 },
+});
