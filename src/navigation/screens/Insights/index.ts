@@ -1,3 +1,12 @@
-import type { RouteDefinition } from '../../routeDefinition';
+import { defineScreen, type RouteDefinition } from '../../routeDefinition';
+import { InsightsScreen } from './InsightsScreen';
 
-export const insightRoutes: RouteDefinition[] = [];
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList {
+      Insights: undefined;
+    }
+  }
+}
+
+export const insightRoutes: RouteDefinition[] = [defineScreen('Insights', 'insights', InsightsScreen)];

@@ -1,0 +1,12 @@
+import { getSampleId } from '../../dev/sample/sampleContext';
+import { clickButton, defineScreenshots } from './defineScreenshots';
+
+const countdownId = getSampleId('countdown', 'wedding');
+
+defineScreenshots('countdowns', {
+  list: { path: 'area/countdowns' },
+  empty: { path: 'area/countdowns', scenario: 'empty' },
+  detail: { path: `record/countdown/${countdownId}` },
+  form: { path: `form/countdown?id=${countdownId}` },
+  formError: { path: 'form/countdown', prepare: (page, t) => clickButton(page, t('common.save')) },
+});

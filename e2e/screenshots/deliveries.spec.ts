@@ -1,0 +1,12 @@
+import { getSampleId } from '../../dev/sample/sampleContext';
+import { clickButton, defineScreenshots } from './defineScreenshots';
+
+const deliveryId = getSampleId('delivery', 'shoes');
+
+defineScreenshots('deliveries', {
+  list: { path: 'area/deliveries' },
+  empty: { path: 'area/deliveries', scenario: 'empty' },
+  detail: { path: `record/delivery/${deliveryId}` },
+  form: { path: `form/delivery?id=${deliveryId}` },
+  formError: { path: 'form/delivery', prepare: (page, t) => clickButton(page, t('common.save')) },
+});

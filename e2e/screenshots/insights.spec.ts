@@ -1,0 +1,7 @@
+import { defineScreenshots } from './defineScreenshots';
+
+defineScreenshots('insights', {
+  today: { path: '', height: 1100 },
+  list: { path: 'insights', height: 1300 },
+  empty: { path: 'insights', scenario: 'empty' },
+});

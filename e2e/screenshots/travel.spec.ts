@@ -1,0 +1,21 @@
+import { getSampleId } from '../../dev/sample/sampleContext';
+import { clickButton, defineScreenshots } from './defineScreenshots';
+
+const tripId = getSampleId('trip', 'lisbon');
+
+defineScreenshots('travel', {
+  list: { path: 'area/travel' },
+  empty: { path: 'area/travel', scenario: 'empty' },
+  detail: { path: `record/trip/${tripId}` },
+  emptyDetail: { path: `record/trip/${getSampleId('trip', 'summer')}` },
+  whileAway: {
+    path: `record/trip/${tripId}`,
+    prepare: (page, t) => page.getByRole('tab', { name: t('travel.sections.away') }).click(),
+  },
+  copyPacking: { path: `copy-packing/${getSampleId('trip', 'summer')}` },
+  form: { path: `form/trip?id=${tripId}` },
+  formError: {
+    path: 'form/trip?destination=Oporto&startDate=2027-07-10&endDate=2027-07-08',
+    prepare: (page, t) => clickButton(page, t('common.save')),
+  },
+});

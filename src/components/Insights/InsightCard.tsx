@@ -1,0 +1,96 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Insight, InsightAction } from '../../domain/insights/insight';
+import { dismissInsight } from '../../domain/insights/loadInsights';
+import { useCheckOff, useCommit } from '../../hooks/useCommit';
+import { useOpenDestination } from '../../hooks/useOpenDestination';
+import { MIN_TOUCH_SIZE, space } from '../../theme/measurements';
+import { Button } from '../UI/Button';
+import { Card } from '../UI/Card';
+import { IconButton } from '../UI/IconButton';
+import { IconTile } from '../UI/IconTile';
+import { Inline } from '../UI/Stack';
+import { Touchable } from '../UI/Touchable';
+import { Typography } from '../UI/Typography';
+
+const TILE_INSET = 8;
+
+function useInsightAction(): (action: InsightAction) => void {
+  const navigation = useNavigation();
+  const openDestination = useOpenDestination();
+  const checkOff = useCheckOff();
+  return (action) => {
+    switch (action.type) {
+      case 'complete':
+        return void checkOff(action.completion, action.title);
+      case 'addTask':
+        return navigation.navigate('TaskForm', {
+          title: action.title,
+          dueDate: action.dueDate,
+          personId: action.personId,
+        });
+      case 'open':
+        return openDestination(action.destination);
+    }
+  };
+}
+
+export function InsightCard({ insight }: { insight: Insight }) {
+  const { t } = useTranslation();
+  const openDestination = useOpenDestination();
+  const runAction = useInsightAction();
+  const commit = useCommit();
+  const { text, evidence, references, action, link } = insight;
+  return (
+    <Card variant="muted" style={styles.card}>
+      <View style={styles.header}>
+        {references.map(({ area, title, destination }) => (
+          <Touchable
+            key={area}
+            aria-label={t('insights.open', { title })}
+            onPress={() => openDestination(destination)}
+            style={styles.reference}
+          >
+            <IconTile area={area} />
+          </Touchable>
+        ))}
+        <Typography variant="caption" tone="secondaryText" style={styles.evidence}>
+          {evidence}
+        </Typography>
+        <IconButton
+          icon="close"
+          variant="subtle"
+          accessibilityLabel={t('insights.dismiss')}
+          onPress={() => commit(dismissInsight(insight), t('insights.dismissed'))}
+        />
+      </View>
+      <Typography>{text}</Typography>
+      <Inline style={styles.actions}>
+        <Button label={action.label} size="small" onPress={() => runAction(action)} />
+        {link && (
+          <Button
+            label={link.label}
+            size="small"
+            variant="outlined"
+            onPress={() => openDestination(link.destination)}
+          />
+        )}
+      </Inline>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingTop: space.sm, paddingBottom: space.sm },
+  header: { flexDirection: 'row', alignItems: 'center', marginLeft: -TILE_INSET, marginRight: -space.md },
+  reference: {
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  evidence: { flex: 1, marginLeft: space.xs },
+  actions: { marginTop: space.xs },
+});
