@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { joinDetails } from '../../../utils/text';
 import { createGeneralDocument, defineCollection } from '../../records/defineCollection';
 import {
   bodySchema,
@@ -10,6 +11,7 @@ import {
 } from '../../records/fieldSchemas';
 
 export const CONTENT_STATUSES = ['idea', 'drafting', 'scheduled', 'published'] as const;
+export type ContentStatus = (typeof CONTENT_STATUSES)[number];
 
 export const contentItemSchema = z.object({
   title: titleSchema,
@@ -25,5 +27,13 @@ export const contentCollections = {
     schema: contentItemSchema,
     getIndexValues: (item) => ({ date: item.publishDate, isActive: item.status !== 'published' }),
     getSearchDocument: (item) => createGeneralDocument(item.title, item.channel, item.body),
+    describe: ({ title, status, channel, publishDate }, { t, formatter }) => ({
+      title,
+      subtitle: joinDetails(
+        t(`content.statuses.${status}`),
+        channel,
+        publishDate && formatter.formatDay(publishDate),
+      ),
+    }),
   }),
 };

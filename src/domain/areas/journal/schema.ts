@@ -9,11 +9,26 @@ export const journalEntrySchema = z.object({
   body: bodySchema,
 });
 
+export type JournalFields = z.output<typeof journalEntrySchema>;
+
+const EXCERPT_LENGTH = 160;
+
+/** The start of `body` on one line. */
+export function getExcerpt(body: string): string {
+  const text = body.trim();
+  const excerpt = text.slice(0, EXCERPT_LENGTH).replace(/\s+/g, ' ');
+  return text.length > EXCERPT_LENGTH ? `${excerpt.replace(/ \S*$/, '')}…` : excerpt;
+}
+
 export const journalCollections = {
   journalEntry: defineCollection({
     area: 'journal',
     schema: journalEntrySchema,
     getIndexValues: (entry) => ({ date: entry.date, isActive: false }),
     getSearchDocument: (entry) => createGeneralDocument(entry.title, entry.body),
+    describe: ({ date, title, body }, { formatter }) => ({
+      title: title || getExcerpt(body),
+      subtitle: formatter.formatDay(date),
+    }),
   }),
 };

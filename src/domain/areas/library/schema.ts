@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { joinDetails } from '../../../utils/text';
 import { createGeneralDocument, defineCollection } from '../../records/defineCollection';
 import {
   bodySchema,
@@ -27,5 +28,9 @@ export const libraryCollections = {
     schema: libraryItemSchema,
     getIndexValues: (item) => ({ date: item.finishedOn, isActive: item.status !== 'finished' }),
     getSearchDocument: (item) => createGeneralDocument(item.title, item.creator, item.body),
+    describe: ({ title, format, creator, status }, { t }) => ({
+      title,
+      subtitle: joinDetails(creator || t(`library.formats.${format}`), t(`library.statuses.${status}`)),
+    }),
   }),
 };

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { joinDetails } from '../../../utils/text';
 import { createGeneralDocument, defineCollection } from '../../records/defineCollection';
 import { bodySchema, localDateSchema, makeOptional, titleSchema } from '../../records/fieldSchemas';
 
@@ -18,5 +19,9 @@ export const projectCollections = {
     schema: projectSchema,
     getIndexValues: (project) => ({ date: project.dueDate, isActive: project.status !== 'done' }),
     getSearchDocument: (project) => createGeneralDocument(project.title, project.body),
+    describe: ({ title, status, dueDate }, { t, formatter }) => ({
+      title,
+      subtitle: joinDetails(t(`projects.statuses.${status}`), dueDate && formatter.formatDay(dueDate)),
+    }),
   }),
 };

@@ -4,7 +4,7 @@ import { getWeekRange, type LocalDate } from '../../dates/localDate';
 import type { Page } from '../../records/recordReader';
 import type { AreaQueries } from '../areaQueryTypes';
 import { logRoutine, type Routine } from './commands';
-import { calculateStreaks, isScheduledOn, type Streaks } from './schedule';
+import { calculateStreaks, isDueOn, type Streaks } from './schedule';
 
 export interface DueRoutine {
   routine: Routine;
@@ -18,10 +18,7 @@ export interface RoutineHistory {
   streaks: Streaks;
 }
 
-/**
- * The routines that are due on `date` or were logged on it, oldest first. A weekly routine is due
- * on every day of a calendar week until one of them is logged.
- */
+/** The routines that are due on `date` or were logged on it, oldest first. */
 export async function listDueRoutines(
   { reader, firstWeekday }: QueryContext,
   date: LocalDate,
@@ -32,10 +29,9 @@ export async function listDueRoutines(
   ]);
   const logsByRoutineId = groupBy(weekLogs, (log) => log.routineId);
   return routines.flatMap((routine) => {
-    const logs = logsByRoutineId.get(routine.id) ?? [];
-    const isDone = logs.some((log) => log.date === date);
-    const isDue = routine.schedule === 'weekly' ? logs.length === 0 : isScheduledOn(routine.schedule, date);
-    return isDone || isDue ? [{ routine, isDone }] : [];
+    const logDates = (logsByRoutineId.get(routine.id) ?? []).map((log) => log.date);
+    const isDue = isDueOn(routine.schedule, date, { logDates, firstWeekday });
+    return isDue ? [{ routine, isDone: logDates.includes(date) }] : [];
   });
 }
 

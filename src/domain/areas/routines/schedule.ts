@@ -1,4 +1,4 @@
-import { addDays, getWeekRange, isWeekend, type LocalDate } from '../../dates/localDate';
+import { addDays, getWeekRange, isInRange, isWeekend, type LocalDate } from '../../dates/localDate';
 import type { RoutineSchedule } from './schema';
 
 export interface Streaks {
@@ -10,6 +10,18 @@ export interface Streaks {
 /** Whether a log on `date` counts towards the streak. */
 export function isScheduledOn(schedule: RoutineSchedule, date: LocalDate): boolean {
   return schedule !== 'weekdays' || !isWeekend(date);
+}
+
+/** A weekly routine is due on every day of a calendar week until one of them is logged. A logged day is due. */
+export function isDueOn(
+  schedule: RoutineSchedule,
+  date: LocalDate,
+  { logDates, firstWeekday }: { logDates: readonly LocalDate[]; firstWeekday: number },
+): boolean {
+  if (logDates.includes(date)) return true;
+  if (schedule !== 'weekly') return isScheduledOn(schedule, date);
+  const week = getWeekRange(date, firstWeekday);
+  return !logDates.some((logDate) => isInRange(logDate, week));
 }
 
 /** A period needs one log: it is a day, or a calendar week for a weekly routine. Its first date identifies it. */

@@ -3,7 +3,7 @@ import { CommandError } from '../../errors';
 import { patchRecord, putRecord, type RecordChange } from '../../records/changes';
 import type { RecordOf } from '../../records/collections';
 import { getRemainingSec } from './countdown';
-import { MAX_DURATION_SEC } from './schema';
+import { durationSecSchema, MAX_DURATION_SEC } from './schema';
 
 export type Timer = RecordOf<'timer'>;
 
@@ -24,10 +24,9 @@ function buildRunningFields(remainingSec: number, now: Date) {
 }
 
 function validateDuration({ t }: QueryContext, durationSec: number): void {
-  if (Number.isInteger(durationSec) && durationSec >= 1 && durationSec <= MAX_DURATION_SEC) return;
+  if (durationSecSchema.safeParse(durationSec).success) return;
   throw new CommandError(`durationSec (${durationSec}) must be an integer from 1 to ${MAX_DURATION_SEC}`, {
     userMessage: t('timers.errors.length'),
-    field: 'durationSec',
   });
 }
 

@@ -1,4 +1,4 @@
-import { padNumber } from '../../dates/localDate';
+import { padNumber, toClockTime } from '../../dates/localDate';
 import type { Localizer } from '../../records/defineCollection';
 import type { TimerFields } from './schema';
 
@@ -40,4 +40,10 @@ export function getTimerName(localizer: Pick<Localizer, 't'>, timer: TimerFields
   return (
     timer.label || localizer.t('timers.unnamed', { length: formatTimerLength(localizer, timer.durationSec) })
   );
+}
+
+/** "Ends at 10:25" for a running timer, and otherwise the name of its state. */
+export function describeTimerState({ t, formatter }: Localizer, { state, endsAt }: TimerFields): string {
+  if (state !== 'running' || endsAt === null) return t(`timers.states.${state}`);
+  return t('timers.endsAt', { time: formatter.formatTime(toClockTime(new Date(endsAt))) });
 }

@@ -1,4 +1,5 @@
 import type { QueryContext } from '../../context';
+import { findFirstRanked, listRankedThenHistory } from '../../records/rankedLists';
 import type { Page } from '../../records/recordReader';
 import type { AreaQueries } from '../areaQueryTypes';
 import type { Timer } from './commands';
@@ -17,19 +18,15 @@ export async function listRunningTimers(context: QueryContext): Promise<Timer[]>
     .sort((left, right) => getRemainingSec(left, context.now) - getRemainingSec(right, context.now));
 }
 
-/** Idle and finished timers, the most recently used first. */
-export function listStoppedTimers({ reader }: QueryContext, page: Page): Promise<Timer[]> {
-  return reader.listRecords('timer', { isActive: false, order: 'desc', ...page });
+/** The active timers, followed by the idle and finished ones with the most recently used first. */
+export function listTimers({ reader }: QueryContext, page: Page): Promise<Timer[]> {
+  return listRankedThenHistory(reader, { collection: 'timer' }, page);
 }
 
 /** The running timer that ends first, or else a paused one, or else the most recently used. */
 export async function findFeaturedTimer(context: QueryContext): Promise<Timer | null> {
-  const [runningTimers, activeTimers, stoppedTimers] = await Promise.all([
-    listRunningTimers(context),
-    listActiveTimers(context),
-    listStoppedTimers(context, { limit: 1, offset: 0 }),
-  ]);
-  return runningTimers[0] ?? activeTimers[0] ?? stoppedTimers[0] ?? null;
+  const [runningTimer] = await listRunningTimers(context);
+  return runningTimer ?? findFirstRanked(context.reader, { collection: 'timer' });
 }
 
 export const timersQueries: AreaQueries = {

@@ -7,9 +7,11 @@ import { formatTimerLength, getTimerName } from './countdown';
 
 export const MAX_DURATION_SEC = 24 * 60 * 60;
 
+export const durationSecSchema = z.int().min(1).max(MAX_DURATION_SEC);
+
 const timerSchema = z.object({
   label: shortTextSchema,
-  durationSec: z.int().min(1).max(MAX_DURATION_SEC),
+  durationSec: durationSecSchema,
   /** Current unless the timer is running; then the remainder is `endsAt` minus now. */
   remainingSec: z.number().min(0).max(MAX_DURATION_SEC),
   state: z.enum(['idle', 'running', 'paused', 'finished']).default('idle'),
@@ -22,6 +24,14 @@ export type TimerFields = z.output<typeof timerSchema>;
 export function isTimerActive({ state }: TimerFields): boolean {
   return state === 'running' || state === 'paused';
 }
+
+/** The form's fields. The commands check the total length. */
+export const timerFormSchema = z.object({
+  label: shortTextSchema,
+  hours: makeOptional(z.int().min(0)),
+  minutes: makeOptional(z.int().min(0)),
+  seconds: makeOptional(z.int().min(0)),
+});
 
 export const timerCollections = {
   timer: defineCollection({

@@ -1,9 +1,22 @@
-import type { AreaView } from '../../routeDefinition';
+import { LibraryCard } from '../../../components/Library/LibraryCard';
+import { defineSheet, type AreaView } from '../../routeDefinition';
+import { LibraryItemDetailScreen } from './LibraryItemDetailScreen';
+import { LibraryItemFormSheet } from './LibraryItemFormSheet';
+import { LibraryScreen } from './LibraryScreen';
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList {
+      /** With `id` it edits that item. The other parameters fill in a new one. */
+      LibraryItemForm: { id?: string; title?: string; creator?: string; format?: string } | undefined;
+    }
+  }
+}
 
 export const libraryView: AreaView = {
-  Card: () => null,
+  Card: LibraryCard,
   cardWidth: 'half',
-  Screen: () => null,
-  detailScreens: {},
-  routes: [],
+  Screen: LibraryScreen,
+  detailScreens: { libraryItem: LibraryItemDetailScreen },
+  routes: [defineSheet('LibraryItemForm', 'form/libraryItem', LibraryItemFormSheet)],
 };
