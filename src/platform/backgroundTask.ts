@@ -1,3 +1,23 @@
+import { BackgroundTaskResult, registerTaskAsync } from 'expo-background-task';
+import { defineTask } from 'expo-task-manager';
+
+import { getRuntime } from '../services/getRuntime';
+import { refreshInBackground } from '../services/refreshInBackground';
 import type { Services } from '../services/services';
 
-export function registerBackgroundTask(_services: Services): void {}
+const TASK_NAME = 'mirador-refresh';
+const MIN_INTERVAL_MINUTES = 60;
+
+/** Call it at module scope of the entry point: the system may start the bundle without mounting a view. */
+export function registerBackgroundTask(services: Services): void {
+  defineTask(TASK_NAME, async () => {
+    try {
+      await refreshInBackground(await getRuntime(services));
+      return BackgroundTaskResult.Success;
+    } catch {
+      return BackgroundTaskResult.Failed;
+    }
+  });
+  // The same work runs on each return to the foreground, so the app works without the task.
+  registerTaskAsync(TASK_NAME, { minimumInterval: MIN_INTERVAL_MINUTES }).catch(() => undefined);
+}

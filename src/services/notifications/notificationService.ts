@@ -1,1 +1,12 @@
-export type NotificationService = object;
+import type { LocalNotification, NotificationTarget } from '../../domain/notifications/notification';
+import type { Unsubscribe } from '../../utils/emitter';
+
+export interface NotificationService {
+  /** The notifications that are scheduled and not yet delivered. */
+  listPending(): Promise<LocalNotification[]>;
+  /** Replaces a pending notification with the same ID. `kindName` labels its kind in the system's settings. */
+  schedule(notification: LocalNotification, kindName: string): Promise<void>;
+  cancel(id: string): Promise<void>;
+  /** Reports each tap once. A tap made while nothing listened, as on a cold start, is reported at once. */
+  subscribeToTaps(listener: (target: NotificationTarget) => void): Unsubscribe;
+}

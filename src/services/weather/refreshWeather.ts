@@ -23,7 +23,7 @@ export const AUTOMATIC_RETRY_DELAY_MS = 5 * 60_000;
 const SOURCE_TIMEOUT_MS = 15_000;
 const MAX_LOGGED_REQUEST_COUNT = 20;
 
-type RefreshTrigger = 'automatic' | 'user';
+type RefreshTrigger = 'automatic' | 'background' | 'user';
 type RefreshOutcome = 'updated' | 'upToDate' | 'failed' | 'retryDeferred' | 'inactive';
 
 // Refreshes run one at a time, so that the second of two finds the first one's cache and sends nothing.
@@ -38,7 +38,7 @@ function isWithin({ services }: Runtime, since: Instant, durationMs: number): bo
 function isRetryDeferred(runtime: Runtime, trigger: RefreshTrigger): boolean {
   const failure = runtime.deviceValues.get(weatherFailureValue);
   if (!failure) return false;
-  const minimumDelayMs = trigger === 'automatic' ? AUTOMATIC_RETRY_DELAY_MS : 0;
+  const minimumDelayMs = trigger === 'user' ? 0 : AUTOMATIC_RETRY_DELAY_MS;
   return isWithin(runtime, failure.failedAt, Math.max(failure.retryAfterMs, minimumDelayMs));
 }
 
@@ -82,13 +82,16 @@ async function updateCache(runtime: Runtime, trigger: RefreshTrigger): Promise<R
   const { services, deviceValues, dataChanges } = runtime;
   const city = deviceValues.get(chosenCityValue);
   const isAreaEnabled = runtime.createContext().settings.enabledAreas.includes('weather');
-  if (!isAreaEnabled && trigger === 'automatic') return 'inactive';
+  if (!isAreaEnabled && trigger !== 'user') return 'inactive';
   if (!city && !(await canLocateDevice(runtime))) return 'inactive';
   const cache = await getCurrentCache(runtime);
   if (cache && isWithin(runtime, cache.fetchedAt, MIN_FETCH_INTERVAL_MS)) return 'upToDate';
   if (isRetryDeferred(runtime, trigger)) return 'retryDeferred';
 
-  const location = city ?? (await locateDevice(runtime).catch(() => null));
+  // The location permission covers the foreground only, so the background task reuses the last area.
+  const knownLocation = trigger === 'background' ? (city ?? cache?.location) : city;
+  if (!knownLocation && trigger === 'background') return 'inactive';
+  const location = knownLocation ?? (await locateDevice(runtime).catch(() => null));
   if (!location) return recordFailure(runtime, 'location');
   let forecast;
   try {

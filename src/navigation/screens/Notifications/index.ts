@@ -1,4 +1,5 @@
-import type { RouteDefinition } from '../../routeDefinition';
+import { defineScreen, type RouteDefinition } from '../../routeDefinition';
+import { NotificationSettingsScreen } from './NotificationSettingsScreen';
 
 declare global {
   namespace ReactNavigation {
@@ -8,4 +9,6 @@ declare global {
   }
 }
 
-export const notificationRoutes: RouteDefinition[] = [];
+export const notificationRoutes: RouteDefinition[] = [
+  defineScreen('NotificationSettings', 'settings/notifications', NotificationSettingsScreen),
+];
