@@ -2,18 +2,21 @@ import type { RecordReader } from '../domain/records/recordReader';
 import type { StoredRecord } from '../domain/records/storedRecord';
 import type { SearchReader } from '../domain/search/searchReader';
 import { createConnection } from './connection';
+import { eraseRecords } from './eraseRecords';
 import { migrateDatabase } from './migrations';
 import { RECORD_COLUMNS, toStoredRecord, writeRecordRows, type RecordRow } from './recordRows';
 import type { Repository } from './repository';
-import { clearSearchIndex, createSearchReader } from './searchIndex';
+import { createSearchReader } from './searchIndex';
 import type { SqlDatabase } from './sqlDatabase';
 import { createSqlRecordReader } from './sqlRecordReader';
+import { createSyncStore, type SyncStore } from './syncStore';
 
 const CHANGE_BATCH_SIZE = 500;
 
 export interface LocalRepository extends Repository {
   reader: RecordReader;
   search: SearchReader;
+  syncStore: SyncStore;
   /** The stored form of these records by ID, tombstones and unreadable records included. */
   getStoredRecords(ids: readonly string[]): Promise<Map<string, StoredRecord>>;
   /** IDs of the records that queries have left out because they fail their schema. They stay stored. */
@@ -24,11 +27,15 @@ export interface LocalRepository extends Repository {
 export async function openLocalRepository(database: SqlDatabase): Promise<LocalRepository> {
   const connection = createConnection(database);
   await migrateDatabase(connection);
+  // Overwrites deleted content instead of leaving it in free pages.
+  await connection.query('PRAGMA secure_delete = ON');
   const unreadableRecordIds = new Set<string>();
+  const syncStore = await createSyncStore(connection, unreadableRecordIds);
 
   return {
     reader: createSqlRecordReader(connection, (id) => unreadableRecordIds.add(id)),
     search: createSearchReader(connection),
+    syncStore,
     unreadableRecordIds,
 
     async getStoredRecords(ids) {
@@ -39,8 +46,15 @@ export async function openLocalRepository(database: SqlDatabase): Promise<LocalR
       return new Map(rows.map((row) => [row.id, toStoredRecord(row)]));
     },
 
-    saveRecords: (records) =>
-      connection.runTransaction((transaction) => writeRecordRows(transaction, records, { isPending: true })),
+    saveRecords(records) {
+      const versions = records.map((record) => ({
+        ...record,
+        versionVector: { [syncStore.deviceId]: record.updatedAt },
+      }));
+      return connection.runTransaction((transaction) =>
+        writeRecordRows(transaction, versions, { syncState: 'pending', unreadableRecordIds }),
+      );
+    },
 
     async listChanges(cursor) {
       const rows = await connection.query<RecordRow & { sequence: number }>(
@@ -54,10 +68,9 @@ export async function openLocalRepository(database: SqlDatabase): Promise<LocalR
       };
     },
 
-    deleteAll: () =>
-      connection.runTransaction(async (transaction) => {
-        await transaction.execAsync('DELETE FROM record');
-        await clearSearchIndex(transaction);
-      }),
+    async deleteAll() {
+      await eraseRecords(connection, 'all');
+      unreadableRecordIds.clear();
+    },
   };
 }

@@ -14,16 +14,20 @@ const MIGRATIONS = [
      sort_key TEXT NOT NULL,
      parent_id TEXT,
      is_active INTEGER NOT NULL,
-     is_pending INTEGER NOT NULL,
+     sync_state TEXT NOT NULL,
+     version_vector TEXT NOT NULL,
      sequence INTEGER NOT NULL,
      data TEXT NOT NULL
    );
    CREATE INDEX record_by_date ON record (collection, date, sort_key) WHERE deleted_at IS NULL;
    CREATE INDEX record_by_activity ON record (collection, is_active, date, sort_key) WHERE deleted_at IS NULL;
    CREATE INDEX record_by_parent ON record (parent_id, collection, deleted_at, date, sort_key) WHERE parent_id IS NOT NULL;
-   CREATE INDEX record_by_deletion ON record (deleted_at) WHERE deleted_at IS NOT NULL;
+   CREATE INDEX record_by_deletion ON record (deleted_at) WHERE deleted_at IS NOT NULL AND data <> '{}';
    CREATE INDEX record_by_sequence ON record (sequence);
-   CREATE INDEX pending_record ON record (sequence) WHERE is_pending = 1;
+   CREATE INDEX pending_record ON record (sequence) WHERE sync_state = 'pending';
+   CREATE INDEX unconfirmed_record ON record (sequence) WHERE sync_state = 'unconfirmed';
+   CREATE TABLE device (id TEXT NOT NULL, sync_checkpoint TEXT NOT NULL);
+   INSERT INTO device VALUES (lower(hex(randomblob(6))), '{}');
    ${CREATE_SEARCH_INDEX}`,
 ];
 

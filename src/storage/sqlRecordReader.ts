@@ -79,7 +79,7 @@ export function createSqlRecordReader(
     async listDeletedRecords(since, { limit, offset }) {
       const rows = await connection.query<RecordRow & { deletedAt: string }>(
         `SELECT ${RECORD_COLUMNS} FROM record LEFT JOIN record AS parent ON parent.id = record.parent_id
-         WHERE record.deleted_at >= ? AND parent.deleted_at IS NULL
+         WHERE record.deleted_at >= ? AND record.data <> '{}' AND parent.deleted_at IS NULL
          ORDER BY record.deleted_at DESC LIMIT ? OFFSET ?`,
         [since, limit, offset],
       );

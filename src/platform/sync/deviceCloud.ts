@@ -1,5 +1,17 @@
-import type { CloudService } from '../../services/sync/cloudService';
+import { requireNativeModule } from 'expo';
 
+import type { CloudService } from '../../services/sync/cloudService';
+import { createCloudKitRepository, unwrapReply, type CloudKitModule } from './cloudKitRepository';
+
+/** The private CloudKit database of the signed-in iCloud account. Android has its own file. */
 export function createDeviceCloud(): CloudService {
-  return {};
+  const cloudKit = requireNativeModule<CloudKitModule>('MiradorCloud');
+  const repository = createCloudKitRepository(cloudKit);
+  return {
+    provider: 'icloud',
+    async openAccount() {
+      const id = unwrapReply(await cloudKit.getAccountId());
+      return id ? { id, name: null, repository } : null;
+    },
+  };
 }

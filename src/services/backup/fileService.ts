@@ -7,6 +7,7 @@ export interface SharedFile {
 
 /** Nothing is read until `readText` or `readBytes` is called, so a file can be refused by its size. */
 export interface PickedFile {
+  /** Some Android providers give an opaque ID here, so tell a file’s format from its content. */
   name: string;
   sizeBytes: number;
   /** Decodes UTF-8. */

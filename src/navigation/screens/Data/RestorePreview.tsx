@@ -1,0 +1,62 @@
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../../components/UI/Button';
+import { Row } from '../../../components/UI/Row';
+import { RowGroup } from '../../../components/UI/RowGroup';
+import { RESTORE_OUTCOMES, type RestoreOutcome } from '../../../domain/backup/restoreRules';
+import { toLocalDate, type Instant } from '../../../domain/dates/localDate';
+import { useFormatter } from '../../../hooks/useEnvironment';
+import type { RestorePlan } from '../../../services/backup/restoreData';
+import type { IconName } from '../../../theme/icons';
+import { StatusCard } from './StatusCard';
+
+const OUTCOME_ICONS: Record<RestoreOutcome, IconName> = {
+  added: 'add-circle-outline',
+  updated: 'refresh-outline',
+  recovered: 'arrow-undo-outline',
+  kept: 'checkmark-circle-outline',
+};
+
+export interface RestorePreviewProps {
+  exportedAt: Instant;
+  plan: RestorePlan;
+  isRestoring: boolean;
+  onRestore(): void;
+  onCancel(): void;
+}
+
+export function RestorePreview({ exportedAt, plan, isRestoring, onRestore, onCancel }: RestorePreviewProps) {
+  const { t } = useTranslation();
+  const { formatDate, formatNumber } = useFormatter();
+  const hasChanges = plan.recordsToWrite.length > 0;
+  return (
+    <>
+      <StatusCard
+        icon="document-text-outline"
+        tone="info"
+        title={t('backup.preview.title', {
+          date: formatDate(toLocalDate(new Date(exportedAt)), 'longWithYear'),
+        })}
+        message={t(hasChanges ? 'backup.preview.message' : 'backup.preview.noChanges')}
+      />
+      <RowGroup>
+        {RESTORE_OUTCOMES.filter((outcome) => plan.counts[outcome] > 0).map((outcome) => (
+          <Row
+            key={outcome}
+            icon={OUTCOME_ICONS[outcome]}
+            title={t(`backup.outcomes.${outcome}.title`)}
+            subtitle={t(`backup.outcomes.${outcome}.detail`)}
+            value={formatNumber(plan.counts[outcome])}
+          />
+        ))}
+      </RowGroup>
+      {hasChanges && <Button label={t('backup.preview.restore')} isBusy={isRestoring} onPress={onRestore} />}
+      <Button
+        label={t(hasChanges ? 'common.cancel' : 'common.done')}
+        variant="muted"
+        isDisabled={isRestoring}
+        onPress={onCancel}
+      />
+    </>
+  );
+}
