@@ -56,6 +56,7 @@ const REWRITES: readonly Rewrite[] = [
     new RegExp(`\\b${buildAlternation(SPANISH_ORDINALS)}(?= (?:dia )?del? (?:${MONTH}|mes|cada)\\b)`, 'g'),
     ([word]) => String(SPANISH_ORDINALS.get(word)),
   ],
+  [/\b(sabado|domingo)s\b/g, ([, weekday = '']) => weekday],
   [/\bla una\b/g, () => 'la 1'],
   [/\b2 (?:thousand|mil)(?: and)? (\d\d?)\b/g, ([, years]) => String(2000 + Number(years))],
   [/(?<=\d ?)([ap]) ?\.? ?m\b(?: ?\.)?/g, ([, letter]) => `${letter}m`],

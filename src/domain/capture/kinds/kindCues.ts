@@ -54,7 +54,7 @@ const hasStatementVerb = matchWords(
   "is|are|was|were|has|had|isn't|wasn't|es|son|era|fue|fueron|estan?|estaba|tienen?|hay|queda(?:n|ron)?",
 );
 const hasPastVerb: Predicate = (input) =>
-  /[a-z]{2}(?:ó|é|aron|ieron)(?![a-zñ])/.test(input.original) ||
+  /[a-z]{2}(?:ó|é|í|aron|ieron)(?![a-zñ])/.test(input.original) ||
   /\b(?:[a-z]{2,}[^e\s]ed|went|came|did|got|paid|left|took|felt|saw|said|told|found|slept|spent|bought|dijo|hizo|dio|tuve|fui)\b/.test(
     input.plain,
   );
@@ -65,6 +65,9 @@ const isProse = requireAll(
   negate(hasDigit),
   ({ wordCount }) => wordCount >= 4,
 );
+const describesHabit = matchWords(
+  '[a-z]+days|weekends|los (?:lunes|martes|miercoles|jueves|viernes|sabados|domingos)',
+);
 const hasAbstractNoun = matchWords(ABSTRACT_NOUN);
 const hasInvention = matchWords(INVENTION);
 
@@ -73,7 +76,7 @@ const taskCues: Cue[] = [
   [
     6,
     matchWords(
-      'remind(?:er)?s?|to ?-?do list|remember to|forget to|recuerdame|recordarme|acordarme|no (?:te )?olvid[a-z]+|tell me (?:later )?to',
+      'remind(?:er|ed)?s?|to ?-?do list|remember to|forget to|recuerdame|recordarme|acordarme|no (?:te )?olvid[a-z]+|tell me (?:later )?to',
     ),
   ],
   [
@@ -112,6 +115,8 @@ const taskCues: Cue[] = [
 ];
 
 const noteCues: Cue[] = [
+  [2.25, describesHabit],
+  [2.25, matchWords('opens|closes|costs|means|happens|measures|abre|cierra|cuesta|mide|tarda|pasa|incluye')],
   [8, matchLabel('note|nota|fyi|apunte')],
   [3, matchOpening('turns out|apparently|til|fyi|resulta que|ojo|al parecer|parece que')],
   [
@@ -128,6 +133,8 @@ const noteCues: Cue[] = [
 ];
 
 const ideaCues: Cue[] = [
+  [3, matchPlain('^(?:create|build|make|write|design|develop|implement) (?:an?|your own) (?:\\S+ ){6}')],
+  [3, matchWords('(?:the|this|a) (?:program|app|application)|algorithm|optional|input|puede ser|podria ser')],
   [8, matchPlain('^(?:[a-z]+ ){0,2}ideas? ?(?:[:,–—-]|(?:for|para|de)\\b)|^idea\\b')],
   [
     6,
@@ -170,6 +177,7 @@ const ideaCues: Cue[] = [
 ];
 
 const quoteCues: Cue[] = [
+  [2, requireAll(matchWords('said|wrote|dijo|decia|escribio'), hasLaterName, negate(hasDigit))],
   [8, matchLabel('quote|cita|frase|refran|proverb|proverbio|dicho|saying')],
   [8, matchOriginal(/^["“«‘'].{6,}["”»’']\.?(?: ?[–—(-].{2,60})?$/s)],
   [
@@ -198,6 +206,10 @@ const quoteCues: Cue[] = [
 ];
 
 const personCues: Cue[] = [
+  [4, matchPlain('\\S+ \\S+ contact(?:o|s|os)?\\b')],
+  [3, matchOriginal(/^(?:Dra?|Mrs?|Ms|Sra?|Prof|Doña|Don)\.? [A-ZÁÉÍÓÚ]/)],
+  [1.5, requireAll(matchWords('named|born|met|lives in|nacid[oa]|vive en'), hasLaterName)],
+  [1.5, requireAll(mayOpenWithName, matchPlain('^[a-z]+ (?:from|del?) [^,\\d]+,[^\\d]+$'))],
   [8, matchLabel('person|persona|contact|contacto')],
   [
     7,

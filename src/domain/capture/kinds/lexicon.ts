@@ -16,7 +16,7 @@ export const ENGLISH_ACTION = buildWordPattern(`
   reschedule research reserve reset respond restock return review revise ring rsvp run scan schedule scrub see sell
   send service set setup sew shave ship shop shred sign sort spray start stop study submit swap sweep take talk tell
   text thank throw tidy transfer trim try turn unload unpack unsubscribe update upgrade upload vacuum verify visit
-  vote walk wash watch water weed wipe work wrap write delete create build start finali[sz]e invoice defrag descale
+  vote walk wash watch water weed wipe work wrap write delete create build finali[sz]e invoice defrag descale
 `);
 
 /** Words that end like a Spanish infinitive, with or without a pronoun, and are not one. */
@@ -31,11 +31,15 @@ const INFINITIVE_LOOKALIKE = buildWordPattern(`
   september october november december anger character laughter fear war remember consider grammar regular popular
 `);
 
-export const SPANISH_INFINITIVE = `(?!${INFINITIVE_LOOKALIKE}\\b)(?:ir|[a-z]+(?:ar|er|ir))(?:me|te|se|nos|les?|l[oa]s?){0,2}`;
+const ENGLISH_SPELLING = '[a-z]*(?:w|k|gh|th|sh|ph|ou|tt|pp|ss|mm|dd|ff)';
+
+export const SPANISH_INFINITIVE = `(?!${INFINITIVE_LOOKALIKE}\\b|${ENGLISH_SPELLING})(?:ir|[a-z]+(?:ar|er|ir))(?:me|te|se|nos|les?|l[oa]s?){0,2}`;
 
 export const RELATION = buildWordPattern(`
   wife husband partner girlfriend boyfriend fiancee? sister brother cousin aunt auntie uncle niece nephew son daughter
   kids grandma grandpa mother father friend neighbou?r colleague coworker boss manager classmate roommate flatmate
+  god(?:son|daughter|mother|father) grand(?:son|daughter|mother|father) mentor tutor intern nanny owner
+  ahijad[oa] madrina padrino niet[oa] yerno nuera caser[oa] socio socia portero monitora?
   client guy woman man lady teacher coach babysitter landlady recruiter accountant hairdresser barber contact
   espos[oa] marido mujer pareja novi[oa] herman[oa] prim[oa] ti[oa] sobrin[oa] hij[oa]s? abuel[oa] madre padre
   cunad[oa] suegr[oa] amig[oa] vecin[oa] companer[oa] colega jef[ea] client[ea] chic[oa] senora? profe profesora?
@@ -55,7 +59,7 @@ export const SENTENCE_OPENER = buildWordPattern(`
 
 /** What aphorisms are about. */
 export const ABSTRACT_NOUN = buildWordPattern(`
-  life lives love truth wisdom wise fools? happiness happy success failure courage fear hope faith mind soul heart
+  life love truth wisdom wise fools? happiness happy success failure courage fear hope faith mind soul heart
   world men man mankind human knowledge freedom dreams? destiny fate virtue character greatness opportunit(?:y|ies)
   imagination beauty peace patience kindness friendship experience nature future power thoughts? spirit joy purpose
   oneself yourself ourselves himself others possibilit(?:y|ies) mistakes? journey change art genius god enemy
@@ -69,6 +73,7 @@ export const ABSTRACT_NOUN = buildWordPattern(`
 export const INVENTION = buildWordPattern(`
   apps? application program tool website site platform service game bot slackbot extension plugin widget podcast blog
   newsletter startup business marketplace subscription series documentary novel story generator tracker simulator
+  essay video film book zine festival shop cafe truck kit library map quiz algorithm simulation browser engine
   calculator converter manager editor viewer clone dashboard system utility device feature mode channel club course
   aplicacion programa herramienta web plataforma servicio juego videojuego negocio suscripcion serie documental
   novela cuento relato articulo red canal curso taller tienda mapa sistema funcion modo boletin corto
@@ -77,8 +82,9 @@ export const INVENTION = buildWordPattern(`
 /** What is said of a person: tastes, work, family, health. */
 export const PERSONAL_PREDICATE = buildWordPattern(`
   likes loves hates prefers enjoys collects plays speaks knows supports drinks eats teaches studies works lives runs
-  owns uses goes takes wants turns moved married retired graduated grew used doesn't can't born allergic vegan
-  vegetarian pregnant birthday engaged started got
+  owns uses takes wants turns moved married retired graduated grew used doesn't can't born allergic vegan
+  vegetarian pregnant birthday engaged started does
   prefiere odia colecciona toca juega habla conoce estudia trabaja vive cumple cumpleanos cumple alergic[oa] vegan[oa]
   vegetarian[oa] celiac[oa] embarazada mudo caso nacio jubil[a-z]+ gusta gustan encanta encantan bebe come acaba
+  cambio tuvo empezo hace da corre
 `);

@@ -1,4 +1,5 @@
-import type { RouteDefinition } from '../../routeDefinition';
+import { defineSheet, type RouteDefinition } from '../../routeDefinition';
+import { CaptureSheet } from './CaptureSheet';
 
 declare global {
   namespace ReactNavigation {
@@ -8,4 +9,4 @@ declare global {
   }
 }
 
-export const captureRoutes: RouteDefinition[] = [];
+export const captureRoutes: RouteDefinition[] = [defineSheet('Capture', 'capture', CaptureSheet)];

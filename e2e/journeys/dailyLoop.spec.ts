@@ -1,0 +1,30 @@
+import { expect } from '@playwright/test';
+
+import { openPreview, test } from '../preview';
+
+test('captures a task, finds it under Week after a reload, checks it off and undoes that', async ({
+  page,
+}) => {
+  const task = page.getByRole('checkbox', { name: /Call Ana about the lease/ });
+  const openWeek = () => page.getByRole('tab', { name: 'Week' }).click();
+  await openPreview(page, { scenario: 'empty', language: 'en' });
+
+  await page.getByRole('button', { name: 'Capture' }).click();
+  await page
+    .getByRole('textbox', { name: 'What’s on your mind?' })
+    .pressSequentially('Call Ana about the lease Friday');
+  await expect(page.getByRole('radio', { name: 'Task' })).toBeChecked();
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect(page.getByText('Task saved for Friday')).toBeVisible();
+
+  await openWeek();
+  await expect(task.first()).toBeVisible();
+
+  await page.reload();
+  await openWeek();
+  await task.first().click();
+  await expect(task).toHaveCount(0);
+
+  await page.getByRole('button', { name: 'Undo' }).click();
+  await expect(task.first()).not.toBeChecked();
+});

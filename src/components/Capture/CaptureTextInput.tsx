@@ -1,0 +1,79 @@
+import { TextInput, View } from 'react-native';
+
+import { MAX_CAPTURE_LENGTH } from '../../domain/capture/analyzeCapture';
+import { useEnvironment } from '../../hooks/useEnvironment';
+import { fontFamilies, space, textStyles } from '../../theme/measurements';
+import { createStyleHook, useActiveScheme, usePalette } from '../../theme/theme';
+import { MicrophoneButton } from '../Dictation/MicrophoneButton';
+import type { DictationControls } from '../Dictation/useDictation';
+import { Typography } from '../UI/Typography';
+
+const COUNTER_THRESHOLD = MAX_CAPTURE_LENGTH - 200;
+
+function LengthCounter({ length }: { length: number }) {
+  const { t, formatter } = useEnvironment();
+  if (length < COUNTER_THRESHOLD) return null;
+  const excessCount = length - MAX_CAPTURE_LENGTH;
+  const count = `${formatter.formatNumber(length)} / ${formatter.formatNumber(MAX_CAPTURE_LENGTH)}`;
+  return (
+    <Typography
+      aria-live="polite"
+      variant="caption"
+      isTabular
+      tone={excessCount > 0 ? 'danger' : 'secondaryText'}
+    >
+      {excessCount > 0 ? `${count} · ${t('capture.tooLong', { count: excessCount })}` : count}
+    </Typography>
+  );
+}
+
+export interface CaptureTextInputProps {
+  text: string;
+  dictation: DictationControls;
+  onChangeText(text: string): void;
+}
+
+/** It has no `maxLength`, which would silently cut a pasted text. The counter says how much to remove. */
+export function CaptureTextInput({ text, dictation, onChangeText }: CaptureTextInputProps) {
+  const { t } = useEnvironment();
+  const styles = useStyles();
+  return (
+    <View>
+      <View style={styles.row}>
+        <TextInput
+          autoFocus
+          multiline
+          accessibilityLabel={t('capture.inputLabel')}
+          placeholder={t('capture.inputLabel')}
+          placeholderTextColor={usePalette().secondaryText}
+          keyboardAppearance={useActiveScheme()}
+          maxFontSizeMultiplier={2}
+          value={text}
+          onChangeText={onChangeText}
+          style={styles.input}
+        />
+        <MicrophoneButton dictation={dictation} />
+      </View>
+      <LengthCounter length={text.trim().length} />
+    </View>
+  );
+}
+
+const useStyles = createStyleHook((palette) => ({
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: space.sm },
+  input: {
+    ...textStyles.heading,
+    fontFamily: fontFamilies.regular,
+    flex: 1,
+    minWidth: 0,
+    minHeight: 56,
+    maxHeight: 168,
+    padding: 0,
+    paddingTop: space.sm,
+    color: palette.text,
+    textAlignVertical: 'top',
+    // The caret shows the focus.
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+}));

@@ -1,0 +1,106 @@
+import fc from 'fast-check';
+
+import { createTestRuntime } from '../../../test/createTestRuntime';
+import { putRecord } from '../records/changes';
+import { localDateSchema } from '../records/fieldSchemas';
+import { analyzeCapture, proposeTarget, readEntry } from './analyzeCapture';
+import { applyEdits, createEdits } from './entryEdits';
+import { loadKnownRecords } from './knownRecords';
+
+let environment;
+
+beforeAll(async () => {
+  const { context } = await createTestRuntime({
+    records: [putRecord('person', 'ana', { name: 'Ana Ruiz' })],
+  });
+  environment = { ...context, locale: 'en-US', known: await loadKnownRecords(context) };
+});
+
+const proposeFor = (text, modelClassification) =>
+  proposeTarget(analyzeCapture(text, environment), modelClassification);
+const readTask = (text) => readEntry(analyzeCapture(text, environment), 'task');
+
+function readEveryEntry(text) {
+  const analysis = analyzeCapture(text, environment);
+  return proposeTarget(analysis).targets.map((target) => readEntry(analysis, target));
+}
+
+test.each([
+  ['descale the kettle', 'task'],
+  ['devolverle el libro a Marta', 'task'],
+  ['the spare key is under the blue pot', 'note'],
+  ['la caldera se revisó en 2026', 'note'],
+  ['what if the hallway had a skylight', 'idea'],
+  ['una web para intercambiar semillas', 'idea'],
+  ['Well begun is half done. - Aristotle', 'quote'],
+  ['«Caminante, no hay camino»', 'quote'],
+  ['Hana loves old lighthouses', 'person'],
+  ['mi vecino se llama Bruno', 'person'],
+])('proposes for "%s" the kind %s', (text, target) => {
+  expect(proposeFor(text)).toMatchObject({ target, isUncertain: false });
+});
+
+test('prefers a confident model to the rules', () => {
+  expect(proposeFor('buy a boat', { kind: 'idea', confidence: 0.5 }).target).toBe('idea');
+});
+
+test('uses the rules when the model is under 0.5', () => {
+  expect(proposeFor('buy a boat', { kind: 'idea', confidence: 0.49 }).target).toBe('task');
+});
+
+test('offers no record in an area that is switched off', () => {
+  const settings = { ...environment.settings, enabledAreas: ['tasks'] };
+  expect(analyzeCapture('timer 10 min pasta', { ...environment, settings }).areaEntry).toBeNull();
+});
+
+test('keeps a chip edit while other words change', () => {
+  const edits = createEdits(readTask('swim Friday'), { date: '2027-02-02' });
+  expect(applyEdits(readTask('swim with Leo Friday'), edits).date).toBe('2027-02-02');
+});
+
+test('drops a chip edit when a new date is typed', () => {
+  const edits = createEdits(readTask('swim Friday'), { date: null });
+  expect(applyEdits(readTask('swim tomorrow'), edits).date).toBe('2027-01-13');
+});
+
+// A pattern that backtracks without bound fails these through Jest's timeout.
+test.each([
+  '😀',
+  '1',
+  '1 ',
+  '1.',
+  '1/',
+  ' ',
+  '\n',
+  'a',
+  'A ',
+  'Ana ',
+  'el ',
+  '" ',
+  ' - ',
+  'É',
+  '\u0301',
+  '3 de mayo ',
+  'at 5 ',
+  '€1,',
+])('reads 2,000 repetitions of %j', (fragment) => {
+  expect(readEveryEntry(`1${fragment.repeat(2000)}`)).toHaveLength(5);
+});
+
+test('reads any text without throwing, and gives only valid dates', () => {
+  const words =
+    `Ana next Friday el 31 29 0 99 2027 9999 Feb mayo de a las at in hace y media menos pm 12:30 1/2 9–12 years
+    before every month timer min L km € trip to called birthday is arrives Easter tonight , . - İ ﬁ 😀`.split(
+      /\s+/,
+    );
+  const sentences = fc.array(fc.constantFrom(...words), { maxLength: 12 }).map((parts) => parts.join(' '));
+  fc.assert(
+    fc.property(fc.oneof(sentences, sentences, fc.string({ unit: 'binary', maxLength: 200 })), (text) => {
+      const dates = readEveryEntry(text).flatMap(({ date, startDate, endDate }) =>
+        [date, startDate, endDate].filter(Boolean),
+      );
+      expect(dates.filter((date) => !localDateSchema.safeParse(date).success)).toEqual([]);
+    }),
+    { seed: 20270112, numRuns: 1000 },
+  );
+});

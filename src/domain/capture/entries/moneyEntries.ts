@@ -1,0 +1,119 @@
+import { capitalizeText } from '../../../utils/text';
+import { parseDecimal } from '../../numbers/parseDecimal';
+import type { EntryOf } from '../captureEntry';
+import { ENGLISH_ACTION, SPANISH_INFINITIVE } from '../kinds/lexicon';
+import { findSpan, removeSpans, type TextSpan } from '../textSpan';
+import { countWords, findDate, foldText, type CaptureInput } from './captureInput';
+
+const NUMBER = '(?<![\\d.,])\\d(?:[\\d.,]{0,14}\\d)?';
+const MONEY = new RegExp(
+  `[$€£] ?${NUMBER}(?![\\d.,]*\\/[lg])|${NUMBER} ?(?:[$€£]|(?:euros?|eur|dollars?|dolares|usd|pounds|gbp|pesos)\\b)(?! ?\\/ ?[lg])`,
+);
+const VOLUME = new RegExp(`${NUMBER} ?(?:l|lts?|litros?|litres?|liters?|gal|gallons?|galones)\\b`);
+const DISTANCE = new RegExp(
+  `${NUMBER} ?(?:kms?|kilometros|mi|miles|millas)\\b|\\b(?:odo|odometer|mileage|km):? ${NUMBER}`,
+);
+const FUEL_WORD =
+  /\b(?:fuel(?:led|ed)?|gas|petrol|diesel|fill(?:ed)?[ -]up|gasolina|gasoil|gasoleo|nafta|combustible|repost[a-z]+)\b/;
+const BILL_WORD =
+  /\b(?:bill|rent|mortgage|insurance|subscription|due|factura|recibo|alquiler|renta|hipoteca|seguro|cuota|suscripcion|vence)\b/;
+const BILL_FILLER = /^(?:pay|pagar)(?: the| my| el| la)? |(?: (?:is|of|due|de|es|son|vence))+$/g;
+const NOT_A_BILL = new RegExp(
+  `\\b(?:paid|was|went|pague|pagad[oa]|fue|subio)\\b|^(?!pay |pagar )(?:${ENGLISH_ACTION}|${SPANISH_INFINITIVE}) (?!bill\\b|[$€£\\d])`,
+);
+const MAX_BILL_NAME_WORDS = 5;
+const DOLLAR_SIGN_CURRENCIES = [
+  'USD',
+  'CAD',
+  'AUD',
+  'NZD',
+  'SGD',
+  'HKD',
+  'MXN',
+  'ARS',
+  'CLP',
+  'COP',
+  'UYU',
+  'DOP',
+];
+
+const getSpanText = (text: string, span: TextSpan | null) => (span ? text.slice(span.start, span.end) : '');
+const getDigits = (text: string) => /\d[\d.,]*/.exec(text)?.[0] ?? '';
+
+/** For prices and odometers, where three digits after a separator are thousands in every region. */
+function parseGroupedNumber(text: string, locale: string): number | null {
+  const digits = getDigits(text);
+  const value = /^\d{1,3}(?:[.,]\d{3})+$/.test(digits)
+    ? Number(digits.replace(/\D/g, ''))
+    : parseDecimal(digits, locale);
+  return Number.isNaN(value) ? null : value;
+}
+
+function readMoney(moneyText: string, { settings, locale }: CaptureInput) {
+  const amount = parseGroupedNumber(moneyText, locale);
+  if (/€|eur/.test(moneyText)) return { amount, currency: 'EUR' };
+  if (/£|pounds|gbp/.test(moneyText)) return { amount, currency: 'GBP' };
+  const isOwnCurrency =
+    !/\$|dol|usd/.test(moneyText) ||
+    (!moneyText.includes('usd') && DOLLAR_SIGN_CURRENCIES.includes(settings.currency));
+  return { amount, currency: isOwnCurrency ? settings.currency : 'USD' };
+}
+
+/** "Gasolina 38,5 L 61,20 € 50.420 km": a fuel word and any two of the three figures. */
+export function readFuel(input: CaptureInput): EntryOf<'fuel'> | null {
+  const { line, plainLine, known, settings, today, locale } = input;
+  const spans = [VOLUME, MONEY, DISTANCE].map((pattern) => findSpan(plainLine, pattern));
+  const foundSpans = spans.filter((span) => span !== null);
+  if (foundSpans.length + Number(FUEL_WORD.test(plainLine)) < 3) return null;
+
+  const [volumeText = '', moneyText = '', distanceText = ''] = spans.map((span) =>
+    getSpanText(plainLine, span),
+  );
+  const namedVehicle = known.vehicles.find(({ name }) =>
+    foldText(name)
+      .split(' ')
+      .some((word) => word.length > 2 && plainLine.split(/[ ,]/).includes(word)),
+  );
+  const vehicle = namedVehicle ?? known.vehicles[0];
+  const isImperial = settings.units === 'imperial';
+  const typedVolumeUnit = volumeText && (volumeText.includes('gal') ? 'gal' : 'L');
+  const typedDistanceUnit = /k/.test(distanceText) ? 'km' : /\d ?mi/.test(distanceText) && 'mi';
+  const odometer = parseGroupedNumber(distanceText, locale);
+  return {
+    target: 'fuel',
+    vehicleId: vehicle?.id ?? null,
+    date: findDate(removeSpans(line, foundSpans), input, 'past')?.date ?? today,
+    // A pump shows up to three decimals, and never a thousand litres.
+    volume: Number(getDigits(volumeText).replace(',', '.')) || null,
+    volumeUnit: typedVolumeUnit || (vehicle?.volumeUnit ?? (isImperial ? 'gal' : 'L')),
+    ...readMoney(moneyText, input),
+    odometer: odometer && Math.round(odometer),
+    distanceUnit: typedDistanceUnit || (vehicle?.distanceUnit ?? (isImperial ? 'mi' : 'km')),
+  };
+}
+
+/** "Rent $1,250 every month on the 1st": an amount that repeats, or a bill word with an amount and a date. */
+export function readBill(input: CaptureInput): EntryOf<'bill'> | null {
+  const { subject, plainLine, schedule, today } = input;
+  const repeat = input.repeat?.rule ?? 'none';
+  const plainSubject = foldText(subject);
+  const moneySpan = findSpan(plainSubject, MONEY);
+  if (!moneySpan || NOT_A_BILL.test(plainLine)) return null;
+  if (repeat !== 'monthly' && repeat !== 'yearly' && repeat !== 'none') return null;
+  if (repeat === 'none' && !(schedule && BILL_WORD.test(plainLine))) return null;
+
+  const words = removeSpans(subject, [moneySpan]);
+  const fillerSpans = [...foldText(words).matchAll(BILL_FILLER)].map(({ 0: filler, index }) => ({
+    start: index,
+    end: index + filler.length,
+  }));
+  const name = capitalizeText(removeSpans(words, fillerSpans));
+  if (name === '' || countWords(name) > MAX_BILL_NAME_WORDS) return null;
+  return {
+    target: 'bill',
+    name,
+    ...readMoney(getSpanText(plainSubject, moneySpan), input),
+    date: schedule?.date ?? today,
+    repeat,
+  };
+}

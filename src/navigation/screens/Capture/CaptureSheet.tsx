@@ -1,0 +1,119 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { CaptureTextInput } from '../../../components/Capture/CaptureTextInput';
+import { DetailChipGroup } from '../../../components/Capture/DetailChip';
+import { EntryChips } from '../../../components/Capture/EntryChips';
+import { useCaptureDraft } from '../../../components/Capture/useCaptureDraft';
+import { useCaptureEntry } from '../../../components/Capture/useCaptureEntry';
+import { DictationCapsule } from '../../../components/Dictation/DictationCapsule';
+import { useDictation } from '../../../components/Dictation/useDictation';
+import { FieldError } from '../../../components/Form/FieldFrame';
+import { Button } from '../../../components/UI/Button';
+import { ChoiceChips } from '../../../components/UI/ChoiceChips';
+import { SheetPanel } from '../../../components/UI/SheetPanel';
+import { Typography } from '../../../components/UI/Typography';
+import { MAX_CAPTURE_LENGTH } from '../../../domain/capture/analyzeCapture';
+import type { CaptureEntry, CaptureTarget } from '../../../domain/capture/captureEntry';
+import { saveCapture, type CaptureSource } from '../../../domain/capture/commands';
+import type { Localizer } from '../../../domain/records/defineCollection';
+import { useEnvironment } from '../../../hooks/useEnvironment';
+import { MIN_TOUCH_SIZE, space } from '../../../theme/measurements';
+import type { RouteProps } from '../../routeDefinition';
+import { useSaveCapture } from './useSaveCapture';
+
+function describeSavedEntry({ t, formatter }: Localizer, entry: CaptureEntry): string {
+  if (entry.target !== 'task' || entry.date === null) return t(`capture.saved.${entry.target}`);
+  return t('capture.saved.datedTask', { day: formatter.formatDayInline(entry.date) });
+}
+
+function CaptureForm({ linkedText }: { linkedText: string | undefined }) {
+  const environment = useEnvironment();
+  const { t } = environment;
+  const navigation = useNavigation();
+  const { text, changeText, clearDraft } = useCaptureDraft(linkedText);
+  const trimmedText = text.trim();
+  const isEmpty = trimmedText === '';
+  const capture = useCaptureEntry(trimmedText);
+  const { commitCapture, isSaving, errorMessage, clearError } = useSaveCapture(clearDraft);
+  const [source, setSource] = useState<CaptureSource>('typed');
+  const dictation = useDictation(text, (dictatedText) => {
+    setSource('dictated');
+    changeText(dictatedText);
+  });
+
+  function typeText(typedText: string) {
+    dictation.cancel();
+    clearError();
+    changeText(typedText);
+  }
+
+  function submitCapture() {
+    dictation.cancel();
+    return commitCapture(
+      async (context) => saveCapture(context, { ...(await capture.loadFinalEntry(context)), text, source }),
+      describeSavedEntry(environment, capture.entry),
+    );
+  }
+
+  const hint = isEmpty ? t('capture.examples') : capture.isUncertain && t('capture.uncertain');
+  return (
+    <SheetPanel
+      title={t('capture.title')}
+      onClose={navigation.goBack}
+      footer={
+        <>
+          <FieldError message={errorMessage} />
+          <Button
+            label={t('common.save')}
+            isDisabled={isEmpty || trimmedText.length > MAX_CAPTURE_LENGTH}
+            isBusy={isSaving}
+            onPress={submitCapture}
+          />
+        </>
+      }
+    >
+      <CaptureTextInput text={text} dictation={dictation} onChangeText={typeText} />
+      <DictationCapsule dictation={dictation} />
+      <View>
+        <ChoiceChips<CaptureTarget | null>
+          accessibilityLabel={t('capture.kindLabel')}
+          options={capture.targets}
+          value={capture.selectedTarget}
+          getLabel={(target) => t(`capture.targets.${target ?? 'note'}`)}
+          onChange={capture.chooseTarget}
+        />
+        <View style={styles.details}>
+          {hint ? (
+            <Typography variant="caption" tone="secondaryText">
+              {hint}
+            </Typography>
+          ) : (
+            <DetailChipGroup key={capture.entry.target}>
+              <EntryChips
+                entry={capture.entry}
+                known={capture.known}
+                onChange={(changes) => {
+                  clearError();
+                  capture.editEntry(changes);
+                }}
+              />
+            </DetailChipGroup>
+          )}
+        </View>
+      </View>
+    </SheetPanel>
+  );
+}
+
+export function CaptureSheet({ route }: RouteProps<'Capture'>) {
+  // A link can repeat a parameter, which makes it an array.
+  const linkedText = typeof route.params?.text === 'string' ? route.params.text : undefined;
+  return <CaptureForm key={linkedText} linkedText={linkedText} />;
+}
+
+const styles = StyleSheet.create({
+  // The row keeps its height while empty, so that the sheet does not jump as the kind changes.
+  details: { minHeight: MIN_TOUCH_SIZE, marginTop: space.xs, justifyContent: 'center' },
+});

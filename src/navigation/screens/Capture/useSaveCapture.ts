@@ -1,0 +1,41 @@
+import { useNavigation } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Command } from '../../../domain/context';
+import { CommandError } from '../../../domain/errors';
+import { showToast } from '../../../hooks/toast';
+import { useRuntime } from '../../../hooks/useRuntime';
+
+/** Commits once, closes the sheet and offers Undo. A failure stays in the sheet, beside the text. */
+export function useSaveCapture(onSaved: () => void) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { commitChanges, services } = useRuntime();
+  const [isSaving, setIsSaving] = useState(false);
+  const [errorMessage, setErrorMessage] = useState<string>();
+  // State is not yet updated when a second tap lands in the same frame.
+  const hasStarted = useRef(false);
+
+  async function commitCapture(command: Command, successMessage: string) {
+    if (hasStarted.current) return;
+    hasStarted.current = true;
+    setIsSaving(true);
+    try {
+      const inverseChanges = await commitChanges(command);
+      onSaved();
+      services.haptics.playSuccess();
+      if (navigation.isFocused()) navigation.goBack();
+      showToast(successMessage, {
+        label: t('common.undo'),
+        onPress: () => void commitChanges(inverseChanges).catch(() => showToast(t('common.saveFailed'))),
+      });
+    } catch (error) {
+      hasStarted.current = false;
+      setIsSaving(false);
+      setErrorMessage(error instanceof CommandError ? error.userMessage : t('form.saveFailed'));
+    }
+  }
+
+  return { commitCapture, isSaving, errorMessage, clearError: () => setErrorMessage(undefined) };
+}
