@@ -15,10 +15,10 @@ const ENGLISH_OR_SPANISH_NAME = /^[A-ZÁÉÍÓÚ][a-záéíóúüñ][A-Za-záé�
 // The data set does not say which language an alternate name is in. Each name below is displayed
 // for the largest city that has it. Every alternate name is searchable, listed here or not.
 const DISPLAY_NAMES = {
-  en: 'Antwerp,Bruges,Cologne,Geneva,Ghent,Gothenburg,Montreal,New York,Nuremberg,Seville,Zurich',
+  en: 'Antwerp,Bruges,Cologne,Galway,Geneva,Ghent,Gothenburg,Montreal,New York,Nuremberg,Seville,Zurich',
   es: `Amberes,Ámsterdam,Argel,Atenas,Bagdad,Basilea,Belgrado,Berlín,Berna,Bolonia,Brujas,Bruselas,Bucarest,
 Burdeos,Ciudad de México,Ciudad del Cabo,Colonia,Copenhague,Cracovia,Dublín,Edimburgo,El Cairo,Estambul,
-Estocolmo,Gante,Gotemburgo,Núremberg,
+Estocolmo,Galway,Gante,Gotemburgo,Núremberg,
 Estrasburgo,Filadelfia,Florencia,Ginebra,Hamburgo,Jerusalén,La Habana,La Haya,Lisboa,Londres,Luxemburgo,
 Marsella,Milán,Moscú,Múnich,Nápoles,Niza,Nueva Delhi,Nueva Orleans,Nueva York,Oporto,París,Pekín,Praga,Roma,
 San Petersburgo,Seúl,Singapur,Tánger,Tokio,Turín,Varsovia,Venecia,Viena,Zúrich`,

@@ -14,6 +14,7 @@ import { QueryContent } from '../UI/QueryContent';
 import { Row } from '../UI/Row';
 import { RowGroup } from '../UI/RowGroup';
 import { Section } from '../UI/Section';
+import { ActionBanner } from './ActionBanner';
 
 function RuleRow({ rule, days }: { rule: WeatherRule; days: readonly DailyWeather[] }) {
   const environment = useEnvironment();
@@ -44,12 +45,11 @@ function NotificationsOffNotice() {
   const { status, request, openSettings } = usePermission('notifications');
   if (status !== 'undetermined' && status !== 'denied') return null;
   return (
-    <Card variant="muted">
-      <InlineNotice
-        message={t('weather.rules.notificationsOff')}
-        action={{ label: t('weather.rules.turnOn'), onPress: status === 'denied' ? openSettings : request }}
-      />
-    </Card>
+    <ActionBanner
+      icon="notifications-off-outline"
+      message={t('weather.rules.notificationsOff')}
+      action={{ label: t('weather.rules.turnOn'), onPress: status === 'denied' ? openSettings : request }}
+    />
   );
 }
 

@@ -3,15 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '../../../components/UI/Button';
-import { Card } from '../../../components/UI/Card';
 import { IconButton } from '../../../components/UI/IconButton';
-import { InlineNotice } from '../../../components/UI/InlineNotice';
 import { Notice } from '../../../components/UI/Notice';
 import { Page, PageScroll } from '../../../components/UI/Page';
 import { Section } from '../../../components/UI/Section';
 import { SegmentedControl } from '../../../components/UI/SegmentedControl';
 import { Skeleton } from '../../../components/UI/Skeleton';
 import { Stack } from '../../../components/UI/Stack';
+import { ActionBanner } from '../../../components/Weather/ActionBanner';
 import { CurrentConditions } from '../../../components/Weather/CurrentConditions';
 import { DailyForecast } from '../../../components/Weather/DailyForecast';
 import { HourlyForecast } from '../../../components/Weather/HourlyForecast';
@@ -49,12 +48,11 @@ function Forecast({ weather, onRetry }: { weather: WeatherState & { status: 'rea
   return (
     <>
       {failureReason && (
-        <Card variant="muted" role="alert">
-          <InlineNotice
-            message={t(`weather.failures.${failureReason}`)}
-            action={{ label: t('common.retry'), onPress: onRetry }}
-          />
-        </Card>
+        <ActionBanner
+          icon="cloud-offline-outline"
+          message={t(`weather.failures.${failureReason}`)}
+          action={{ label: t('common.retry'), onPress: onRetry }}
+        />
       )}
       <CurrentConditions snapshot={snapshot} now={now} />
       <HourlyForecast snapshot={snapshot} />
