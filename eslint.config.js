@@ -18,6 +18,7 @@ const DEVICE_MODULES = [
   'expo-location',
   'expo-notifications',
   'expo-quick-actions',
+  'expo-screen-capture',
   'expo-secure-store',
   'expo-sharing',
   'expo-speech-recognition',

@@ -1,12 +1,11 @@
 import { defineConfig } from '@playwright/test';
-import { execFileSync } from 'node:child_process';
+
+import { findChromium } from './tools/findChromium';
 
 const PORT = 8790;
 
 // PREVIEW_URL points the tests at a preview that is already running, such as `npm run dev`.
 const previewUrl = process.env.PREVIEW_URL;
-const executablePath =
-  process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
 
 export default defineConfig({
   timeout: 90_000,
@@ -18,7 +17,7 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     timezoneId: 'Europe/Madrid',
     actionTimeout: 20_000,
-    launchOptions: { executablePath },
+    launchOptions: { executablePath: findChromium() },
   },
   projects: [
     { name: 'journeys', testDir: 'e2e/journeys' },

@@ -6,6 +6,11 @@ const FAILURE_CHOICES = [
   ...['calendar', 'health', 'weather', 'assistant', 'cloud', 'quotes'].flatMap((service) =>
     ['slow', 'hang', 'error'].map((mode) => `${service}:${mode}`),
   ),
+  'cloud:refuse',
+  'cloud:quota',
+  'cloud:signedOut',
+  'cloud:accountChanged',
+  'lock:error',
   'permissions:deny',
 ];
 

@@ -1,7 +1,12 @@
-import { useQuery } from '@tanstack/react-query';
+import { useQueries, useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import type { Permission, PermissionStatus } from '../services/permissionService';
+import {
+  PERMISSIONS,
+  type Permission,
+  type PermissionService,
+  type PermissionStatus,
+} from '../services/permissionService';
 import { showToast } from './toast';
 import { useRuntime } from './useRuntime';
 
@@ -12,13 +17,14 @@ export interface PermissionState {
   openSettings(): void;
 }
 
+function buildStatusQuery(service: PermissionService, permission: Permission) {
+  return { queryKey: ['permission', permission], queryFn: () => service.getStatus(permission) };
+}
+
 export function usePermission(permission: Permission): PermissionState {
   const { t } = useTranslation();
   const { services, dataChanges } = useRuntime();
-  const query = useQuery({
-    queryKey: ['permission', permission],
-    queryFn: () => services.permissions.getStatus(permission),
-  });
+  const query = useQuery(buildStatusQuery(services.permissions, permission));
   const reportFailure = () => showToast(t('permissionStates.requestFailed'));
   return {
     status: query.isError ? 'unavailable' : query.data,
@@ -28,4 +34,13 @@ export function usePermission(permission: Permission): PermissionState {
     },
     openSettings: () => void services.permissions.openSettings(permission).catch(reportFailure),
   };
+}
+
+/** The permissions that this device has. Android, for one, has no reminders. */
+export function useAvailablePermissions(): Permission[] {
+  const { permissions } = useRuntime().services;
+  const results = useQueries({
+    queries: PERMISSIONS.map((permission) => buildStatusQuery(permissions, permission)),
+  });
+  return PERMISSIONS.filter((_, index) => results[index]?.data !== 'unavailable');
 }

@@ -6,7 +6,7 @@ import {
 import { useMemo, type ComponentType, type ReactElement } from 'react';
 
 import { ConfirmationProvider } from '../components/UI/ConfirmationProvider';
-import { useServices } from '../hooks/useRuntime';
+import { useUnlockedLinks } from '../hooks/useAppLock';
 import { useActiveScheme, usePalette } from '../theme/theme';
 import { createLinking } from './linking';
 import { sheetRoutes } from './routes';
@@ -26,7 +26,7 @@ function renderScreenLayout({ children }: { children: ReactElement }) {
 }
 
 export function RootNavigator() {
-  const { links } = useServices();
+  const links = useUnlockedLinks();
   const palette = usePalette();
   const baseTheme = useActiveScheme() === 'dark' ? DarkTheme : DefaultTheme;
   const linking = useMemo(() => createLinking(links), [links]);

@@ -6,3 +6,15 @@ import { localDateSchema } from '../domain/records/fieldSchemas';
 export function readDateParameter(parameter: string | undefined): LocalDate | null {
   return localDateSchema.safeParse(parameter).data ?? null;
 }
+
+export function readChoiceParameter<Choice extends string>(
+  parameter: string | undefined,
+  choices: readonly Choice[],
+): Choice | undefined {
+  return choices.find((choice) => choice === parameter);
+}
+
+/** A link writes numbers with a decimal point. */
+export function readNumberParameter(parameter: string | undefined): number | undefined {
+  return parameter !== undefined && /^\d+(\.\d+)?$/.test(parameter) ? Number(parameter) : undefined;
+}

@@ -1,4 +1,5 @@
 import type { Unsubscribe } from '../utils/emitter';
+import { recoverJournalDrafts } from './journal/journalDrafts';
 import { startNotificationScheduling } from './notifications/startNotificationScheduling';
 import type { Runtime } from './runtime';
 import { startSync } from './sync/startSync';
@@ -14,6 +15,7 @@ function startForegroundRefresh({ services, dataChanges }: Runtime): Unsubscribe
 
 /** Starts the work that follows data changes while the app is open. The result stops it. */
 export function startBackgroundWork(runtime: Runtime): Unsubscribe {
+  void recoverJournalDrafts(runtime);
   const stopFunctions = [
     startForegroundRefresh(runtime),
     startSync(runtime),

@@ -14,3 +14,17 @@ export function capitalizeText(text: string): string {
 export function joinDetails(...parts: (string | null | undefined | false)[]): string {
   return parts.filter(Boolean).join(' · ');
 }
+
+/** `text` on one line, cut to `maxLength` code points with an ellipsis. */
+export function truncateText(text: string, maxLength: number): string {
+  // The first slice keeps the cost independent of the length of `text`.
+  const codePoints = [
+    ...text
+      .trim()
+      .slice(0, (maxLength + 1) * 4)
+      .replace(/\s+/g, ' '),
+  ];
+  return codePoints.length > maxLength
+    ? `${codePoints.slice(0, maxLength).join('').trimEnd()}…`
+    : codePoints.join('');
+}

@@ -13,7 +13,7 @@ export function Stack({ gap = 'md', style, ...props }: StackProps) {
 
 /** Children in a row that wraps when the text is large or the screen narrow. */
 export function Inline({ gap = 'sm', style, ...props }: StackProps) {
-  return <View {...props} style={[styles.inline, { columnGap: space[gap] }, style]} />;
+  return <View {...props} style={[styles.inline, { columnGap: space[gap], rowGap: space.xs }, style]} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,0 +1,12 @@
+import { getSampleId } from '../../dev/sample/sampleContext';
+import { clickButton, defineScreenshots } from './defineScreenshots';
+
+const noteId = getSampleId('note', 'tortilla');
+
+defineScreenshots('notes', {
+  list: { path: 'area/notes' },
+  empty: { path: 'area/notes', scenario: 'empty' },
+  detail: { path: `record/note/${noteId}` },
+  form: { path: `form/note?id=${noteId}` },
+  formError: { path: 'form/note?kind=quote', prepare: (page, t) => clickButton(page, t('common.save')) },
+});

@@ -1,0 +1,2 @@
+/** Change this to an identifier that your developer account owns. The others follow from it. */
+export const APPLICATION_ID = 'app.mirador.dashboard';

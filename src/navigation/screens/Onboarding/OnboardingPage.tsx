@@ -1,0 +1,90 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Typography } from '../../../components/UI/Typography';
+import { cornerRadius, MOTION_DURATION_MS, space } from '../../../theme/measurements';
+import { createStyleHook } from '../../../theme/theme';
+
+export interface OnboardingPageProps {
+  stepIndex: number;
+  stepCount: number;
+  illustration: ReactNode;
+  title: string;
+  message: string;
+  /** Below the message. */
+  children?: ReactNode;
+  buttons: ReactNode;
+}
+
+export function OnboardingPage({
+  stepIndex,
+  stepCount,
+  illustration,
+  title,
+  message,
+  children,
+  buttons,
+}: OnboardingPageProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <View
+      style={[styles.page, { paddingTop: insets.top + space.xl, paddingBottom: insets.bottom + space.md }]}
+    >
+      <View
+        accessible
+        role="img"
+        aria-label={t('onboarding.progress', { step: stepIndex + 1, total: stepCount })}
+        style={[styles.column, styles.dots]}
+      >
+        {Array.from({ length: stepCount }, (_, index) => (
+          <View
+            key={index}
+            style={[
+              styles.dot,
+              index <= stepIndex && styles.reachedDot,
+              index === stepIndex && styles.currentDot,
+            ]}
+          />
+        ))}
+      </View>
+      <ScrollView contentContainerStyle={styles.scroll}>
+        <Animated.View
+          key={stepIndex}
+          entering={FadeIn.duration(MOTION_DURATION_MS)}
+          style={[styles.column, styles.content]}
+        >
+          <View aria-hidden style={styles.illustration}>
+            {illustration}
+          </View>
+          <Typography role="heading" variant="display" isCentered>
+            {title}
+          </Typography>
+          <Typography tone="secondaryText" isCentered style={styles.message}>
+            {message}
+          </Typography>
+          {children}
+        </Animated.View>
+      </ScrollView>
+      <View style={[styles.column, styles.buttons]}>{buttons}</View>
+    </View>
+  );
+}
+
+const useStyles = createStyleHook((palette) => ({
+  page: { flex: 1, backgroundColor: palette.background },
+  column: { width: '100%', maxWidth: 460, alignSelf: 'center', paddingHorizontal: space.lg },
+  dots: { flexDirection: 'row', gap: 6 },
+  dot: { width: 7, height: 7, borderRadius: cornerRadius.full, backgroundColor: palette.outline },
+  reachedDot: { backgroundColor: palette.primary },
+  currentDot: { width: 22 },
+  scroll: { flexGrow: 1, justifyContent: 'center', paddingVertical: space.xl },
+  content: { gap: space.md },
+  illustration: { marginBottom: space.xxl, marginHorizontal: space.md },
+  message: { marginHorizontal: space.xl, marginBottom: space.md },
+  buttons: { gap: space.xs },
+}));

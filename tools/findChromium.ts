@@ -1,0 +1,6 @@
+import { execFileSync } from 'node:child_process';
+
+/** CHROMIUM_PATH, or else the `chromium` on PATH. */
+export function findChromium(): string {
+  return process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
+}
