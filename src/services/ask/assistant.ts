@@ -2,14 +2,16 @@ import type { Evidence } from '../../domain/ask/evidence';
 import type { LocalDate } from '../../domain/dates/localDate';
 import type { Language } from '../../domain/settings';
 
-export interface AssistantQuestion {
+export const ASSISTANT_TIMEOUT_MS = 20_000;
+
+interface AssistantQuestion {
   question: string;
   today: LocalDate;
   language: Language;
   evidence: Evidence[];
 }
 
-export interface AssistantReply {
+interface AssistantReply {
   text: string;
   /** The `number` of each piece of evidence that the model says it used. The caller verifies them. */
   citedNumbers: number[];

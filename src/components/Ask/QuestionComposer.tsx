@@ -1,0 +1,78 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, TextInput, View } from 'react-native';
+
+import { MAX_QUESTION_LENGTH } from '../../services/ask/askQuestion';
+import { cornerRadius, fontFamilies, space, textStyles } from '../../theme/measurements';
+import { createStyleHook, usePalette } from '../../theme/theme';
+import { IconButton } from '../UI/IconButton';
+
+export interface QuestionComposerProps {
+  /** While a question is in progress, Send becomes Stop. */
+  isPending: boolean;
+  onSubmit(question: string): void;
+  onCancel(): void;
+}
+
+export function QuestionComposer({ isPending, onSubmit, onCancel }: QuestionComposerProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const palette = usePalette();
+  const [text, setText] = useState('');
+  const question = text.trim();
+
+  function submitText() {
+    if (question === '') return;
+    onSubmit(question);
+    setText('');
+    Keyboard.dismiss();
+  }
+
+  return (
+    <View style={styles.field}>
+      <TextInput
+        aria-label={t('ask.inputLabel')}
+        placeholder={t('ask.placeholder')}
+        placeholderTextColor={palette.secondaryText}
+        value={text}
+        onChangeText={setText}
+        onSubmitEditing={submitText}
+        enterKeyHint="send"
+        maxLength={MAX_QUESTION_LENGTH}
+        maxFontSizeMultiplier={2}
+        style={styles.input}
+      />
+      {isPending ? (
+        <IconButton icon="stop" variant="primary" accessibilityLabel={t('ask.stop')} onPress={onCancel} />
+      ) : (
+        <IconButton icon="arrow-up" variant="primary" accessibilityLabel={t('ask.send')} isDisabled={question === ''} onPress={submitText} />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook((palette) => ({
+  field: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginHorizontal: space.lg,
+    marginBottom: space.md,
+    padding: space.xs,
+    borderRadius: cornerRadius.full,
+    borderWidth: 1,
+    borderColor: palette.outline,
+    backgroundColor: palette.card,
+    boxShadow: palette.shadow,
+  },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 44,
+    paddingHorizontal: space.sm,
+    fontSize: textStyles.body.fontSize,
+    fontFamily: fontFamilies.regular,
+    color: palette.text,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+}));
