@@ -11,8 +11,7 @@ import type { SqlDatabase, SqlValue } from './sqlDatabase';
 export const CREATE_SEARCH_INDEX = `
   CREATE VIRTUAL TABLE search_index USING fts5 (
     title, body, tokenize = 'unicode61 remove_diacritics 2', prefix = '1 2 3'
-  );
-  CREATE VIRTUAL TABLE search_vocabulary USING fts5vocab (search_index, row)`;
+  )`;
 
 export interface SearchEntry {
   id: string;
@@ -91,13 +90,13 @@ export function createSearchReader(connection: Connection): SearchReader {
     findRelatedIds: async (terms, limit) =>
       terms.length === 0 ? [] : selectIds(SELECT_MOST_RELEVANT, buildExpression([terms], quotePrefix), limit),
 
-    async listWords(prefixes) {
-      const rows = await connection.query<{ term: string }>(
-        `SELECT DISTINCT term FROM json_each(?) CROSS JOIN search_vocabulary
-         ON term >= value AND term <= value || char(0x10FFFF)`,
-        [JSON.stringify(prefixes)],
+    async filterIndexedTerms(terms) {
+      const rows = await connection.query<{ termIndex: number }>(
+        `SELECT key AS termIndex FROM json_each(?)
+         WHERE EXISTS (SELECT 1 FROM search_index WHERE search_index MATCH value)`,
+        [JSON.stringify(terms.map(quotePrefix))],
       );
-      return rows.map(({ term }) => term);
+      return rows.flatMap(({ termIndex }) => terms[termIndex] ?? []);
     },
   };
 }

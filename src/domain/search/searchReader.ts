@@ -13,6 +13,6 @@ export interface SearchReader {
   findCandidateIds(termGroups: readonly TermGroup[], tierLimit: number): Promise<string[]>;
   /** IDs of the records that match any of `terms`, most relevant first. */
   findRelatedIds(terms: readonly string[], limit: number): Promise<string[]>;
-  /** The indexed words that start with one of `prefixes`. */
-  listWords(prefixes: readonly string[]): Promise<string[]>;
+  /** Those of `terms` that are the start of an indexed word. */
+  filterIndexedTerms(terms: readonly string[]): Promise<string[]>;
 }
