@@ -56,8 +56,10 @@ function buildExpression(termGroups: readonly TermGroup[], quoteTerm: (term: str
 
 const SELECT_MATCHES = `SELECT id FROM search_index CROSS JOIN record ON row_id = search_index.rowid
   WHERE search_index MATCH ?`;
-const SELECT_NEWEST = `${SELECT_MATCHES} ORDER BY search_index.rowid DESC LIMIT ?`;
-const SELECT_NEWEST_ACTIVE = `${SELECT_MATCHES} AND is_active ORDER BY search_index.rowid DESC LIMIT ?`;
+const NEWEST_FIRST = 'ORDER BY search_index.rowid DESC LIMIT ?';
+const SELECT_NEWEST = `${SELECT_MATCHES} ${NEWEST_FIRST}`;
+const SELECT_NEWEST_ACTIVE = `${SELECT_MATCHES} AND is_active ${NEWEST_FIRST}`;
+const SELECT_NEWEST_IN_COLLECTIONS = `${SELECT_MATCHES} AND collection IN (SELECT value FROM json_each(?)) ${NEWEST_FIRST}`;
 // The subquery applies the limit before the join. A title counts five times as much as a body.
 const SELECT_MOST_RELEVANT = `
   SELECT id FROM (
@@ -72,8 +74,13 @@ export function createSearchReader(connection: Connection): SearchReader {
   }
 
   return {
-    findRecordIds: async (terms, limit) =>
-      terms.length === 0 ? [] : selectIds(SELECT_NEWEST, terms.map(quotePrefix).join(' '), limit),
+    async findRecordIds(terms, limit, collections) {
+      if (terms.length === 0) return [];
+      const prefixes = terms.map(quotePrefix).join(' ');
+      return collections
+        ? selectIds(SELECT_NEWEST_IN_COLLECTIONS, prefixes, JSON.stringify(collections), limit)
+        : selectIds(SELECT_NEWEST, prefixes, limit);
+    },
 
     async findCandidateIds(termGroups, tierLimit) {
       if (termGroups.length === 0) return [];

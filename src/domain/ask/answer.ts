@@ -6,7 +6,7 @@ import { AREA_KEYS, type AreaKey } from '../areas/areaKeys';
 import { describeRecord, getCollectionDefinition, isCollectionName, type AnyRecord, type CollectionName } from '../records/collections';
 import type { Localizer } from '../records/defineCollection';
 
-const MAX_CITATION_COUNT = 30;
+export const MAX_CITATION_COUNT = 30;
 const MAX_CITATION_TEXT_LENGTH = 160;
 
 const destinationSchema: z.ZodType<Destination> = z.discriminatedUnion('type', [
@@ -49,6 +49,10 @@ export function createAnswer(text: string, citations: readonly Citation[] = [], 
     })),
     omittedCount: Math.max(0, citations.length - MAX_CITATION_COUNT),
   };
+}
+
+export function joinSentences(...sentences: (string | false | undefined)[]): string {
+  return sentences.filter(Boolean).join(' ');
 }
 
 /** `subtitle` replaces the record's usual one with the detail that the answer relies on. */

@@ -1,5 +1,5 @@
 import { citeRecord, createAnswer, type Answer } from '../../domain/ask/answer';
-import { answerBuiltInQuestion } from '../../domain/ask/builtInQuestions';
+import { answerBuiltInQuestion, requiresExactAnswer } from '../../domain/ask/builtInQuestions';
 import { buildEvidence, hasUnsupportedFigure, takeWithinContextLimit } from '../../domain/ask/evidence';
 import { listSearchTerms } from '../../domain/ask/vocabulary';
 import type { QueryContext } from '../../domain/context';
@@ -57,6 +57,7 @@ export async function askQuestion(context: QueryContext, assistant: Assistant, q
   if (builtInAnswer) return builtInAnswer;
 
   const retrieval = await retrieveRecords(context, question);
+  if (requiresExactAnswer(question)) return citeHits(context, t('ask.notUnderstood'), retrieval.hits);
   if (retrieval.hits.length === 0) return createAnswer(t('ask.noEvidence'));
   try {
     const answer = await requestModelAnswer(context, assistant, retrieval);
