@@ -1,10 +1,14 @@
-import { useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, TextInput, View } from 'react-native';
 
 import { MAX_QUESTION_LENGTH } from '../../services/ask/askQuestion';
 import { cornerRadius, fontFamilies, space, textStyles } from '../../theme/measurements';
 import { createStyleHook, usePalette } from '../../theme/theme';
+import { DictationCapsule } from '../Dictation/DictationCapsule';
+import { MicrophoneButton } from '../Dictation/MicrophoneButton';
+import { useDictation } from '../Dictation/useDictation';
 import { IconButton } from '../UI/IconButton';
 
 export interface QuestionComposerProps {
@@ -19,23 +23,37 @@ export function QuestionComposer({ isPending, onSubmit, onCancel }: QuestionComp
   const styles = useStyles();
   const palette = usePalette();
   const [text, setText] = useState('');
+  const dictation = useDictation(text, setText);
   const question = text.trim();
+
+  // A tab stays mounted when the user leaves it, and must not go on listening.
+  const navigation = useNavigation();
+  useEffect(() => navigation.addListener('blur', dictation.cancel), [navigation, dictation.cancel]);
 
   function submitText() {
     if (question === '') return;
+    dictation.cancel();
     onSubmit(question);
     setText('');
     Keyboard.dismiss();
   }
 
+  function editText(nextText: string) {
+    dictation.cancel();
+    setText(nextText);
+  }
+
   return (
+<View style={styles.composer}>
+<DictationCapsule dictation={dictation} />
     <View style={styles.field}>
+<MicrophoneButton dictation={dictation} variant="plain" />
       <TextInput
         aria-label={t('ask.inputLabel')}
         placeholder={t('ask.placeholder')}
         placeholderTextColor={palette.secondaryText}
         value={text}
-        onChangeText={setText}
+        onChangeText={editText}
         onSubmitEditing={submitText}
         enterKeyHint="send"
         maxLength={MAX_QUESTION_LENGTH}
@@ -47,16 +65,15 @@ export function QuestionComposer({ isPending, onSubmit, onCancel }: QuestionComp
       ) : (
         <IconButton icon="arrow-up" variant="primary" accessibilityLabel={t('ask.send')} isDisabled={question === ''} onPress={submitText} />
       )}
-    </View>
+    </View></View>
   );
 }
 
 const useStyles = createStyleHook((palette) => ({
+  composer: { gap: space.sm, marginHorizontal: space.lg, marginBottom: space.md },
   field: {
     flexDirection: 'row',
     alignItems: 'center',
-    marginHorizontal: space.lg,
-    marginBottom: space.md,
     padding: space.xs,
     borderRadius: cornerRadius.full,
     borderWidth: 1,

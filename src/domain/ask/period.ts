@@ -28,6 +28,8 @@ interface PeriodOptions extends Pick<QueryContext, 'today' | 'firstWeekday'> {
 type Groups = Partial<Record<string, string>>;
 
 const MONDAY = 1;
+// Asked in June, "the bills for May" are last month's, even though bills usually lie ahead.
+const RECENT_MONTH_COUNT = 2;
 const UNIT = '(?<unit>weekend|fin de semana|finde|week|semana|month|mes|year|ano)';
 const WEEKDAY_NAME = new RegExp(`\\b(?!mar\\b)${WEEKDAY}\\b`);
 const BOUND = /\b(?:(?<since>since|desde)|(?<before>before|antes del?)|by|until|till|through|hasta)\b/;
@@ -57,9 +59,8 @@ function getRollingRange({ past, count = '1', unit = '' }: Groups, { today }: Pe
 
 function getNamedMonthRange({ month = '', year }: Groups, { today, direction }: PeriodOptions): DateRange {
   const monthNumber = MONTHS.get(month) ?? 1;
-  const current = splitLocalDate(today);
-  const sign = direction === 'future' ? 1 : -1;
-  const nearestYear = current.year + (sign * (monthNumber - current.month) < 0 ? sign : 0);
+  const earliest = splitLocalDate(addMonths(today, direction === 'future' ? -RECENT_MONTH_COUNT : -11));
+  const nearestYear = earliest.year + (monthNumber < earliest.month ? 1 : 0);
   return getMonthRange(buildLocalDate(year ? Number(year) : nearestYear, monthNumber, 1));
 }
 
@@ -100,9 +101,12 @@ function findNamedRange(text: string, options: PeriodOptions): ParsedPeriod | nu
   return null;
 }
 
-function findDates({ now, formatter }: QueryContext, text: string, direction: DateDirection): ParsedPeriod | null {
+function findDates(context: QueryContext, text: string, direction: DateDirection): ParsedPeriod | null {
+  const { now, today, formatter } = context;
   const rangeText = text.replace(/\b(?:between|entre) (.+?) (?:and|y) /, '$1 to ');
   const parsed = parseDateText(rangeText, { now, locale: formatter.locale, direction });
+  const isRecentlyPassed = direction === 'future' && parsed && !parsed.hasYear && parsed.date > addMonths(today, 12 - RECENT_MONTH_COUNT);
+  if (isRecentlyPassed) return findDates(context, text, 'past');
   return parsed && { range: { from: parsed.date, to: parsed.endDate ?? parsed.date }, remainder: parsed.remainder };
 }
 

@@ -29,3 +29,6 @@ export interface QuestionTopic {
 export function createPattern(...alternatives: string[]): RegExp {
   return new RegExp(`\\b(?:${alternatives.join('|')})\\b`);
 }
+
+/** A topic about what is still to come does not answer a question in the past tense. */
+export const PAST_TENSE = createPattern('did|was|were|had', 'fue|fueron|era|eran|tuve|tenia|hubo|habia');

@@ -22,7 +22,7 @@ const SYNONYMS = new Map(
     .flatMap((words) => words.map((word) => [word, words.join()] as const)),
 );
 
-const INFLECTED_WORD = /^(.{3,}?)(?:acion|ation|amiento|ando|iendo|ing|ate|ado|ed|[aei]r|[aeos])*$/;
+const INFLECTED_WORD = /^(.{3,}?)(?:acion|ation|amiento|ando|iendo|ing|ated?|ado|ed|[aei]r|[aeos])*$/;
 
 /** The words of `text` that carry its meaning. */
 export function listContentWords(text: string): string[] {

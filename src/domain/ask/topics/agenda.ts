@@ -4,7 +4,7 @@ import type { AreaKey } from '../../areas/areaKeys';
 import { countDaysBetween, getLaterDate, isInRange } from '../../dates/localDate';
 import { getHorizonRange } from '../../dates/horizon';
 import type { QueryContext } from '../../context';
-import { createPattern, type Question, type QuestionTopic } from '../questionTopic';
+import { createPattern, PAST_TENSE, type Question, type QuestionTopic } from '../questionTopic';
 import { citeAgendaItem, createAnswer, joinSentences, type Answer } from '../answer';
 import { describePeriod } from '../period';
 
@@ -30,8 +30,8 @@ function selectItems(items: readonly AgendaItem[], text: string) {
 }
 
 export const overdueTopic: QuestionTopic = {
-  triggers: [createPattern('overdue|past due|late|behind|missed|miss', '(?:atrasad|retrasad|vencid)[oa]s?|con retraso|fuera de plazo|se me han? pasado')],
-  vocabulary: createPattern(TASK_WORDS, 'items?|deadlines?|running|fallen|falling|today', 'pendientes?|llevo|hoy|plazos?'),
+  triggers: [createPattern('overdue|past (?:due|(?:its|the|their) (?:deadlines?|due dates?))|late|behind|missed|miss', '(?:atrasad|retrasad|vencid)[oa]s?|con retraso|fuera de plazo|se me han? pasado')],
+  vocabulary: createPattern(TASK_WORDS, 'items?|deadlines?|forgot(?:ten)?|running|fallen|falling|today', 'pendientes?|llevo|hoy|plazos?'),
   hasBroadTriggers: true,
   async answer(context, { text, subject }) {
     if (subject.length > 0) return null;
@@ -74,8 +74,6 @@ async function answerAgenda(context: QueryContext, { text, period, subject }: Qu
     figure,
   );
 }
-
-const PAST_TENSE = createPattern('did|was|were|had', 'tuve|tenia|hubo|habia');
 
 export const agendaTopic: QuestionTopic = {
   triggers: [],

@@ -5,7 +5,7 @@ import { addDays, addMonths, getMonthRange, isInRange, type DateRange, type Loca
 import { sumByCurrency } from '../../numbers/money';
 import { joinDetails } from '../../../utils/text';
 import type { QueryContext } from '../../context';
-import { createPattern, type Question, type QuestionTopic } from '../questionTopic';
+import { createPattern, PAST_TENSE, type Question, type QuestionTopic } from '../questionTopic';
 import { citeRecord, createAnswer, joinSentences, type Answer, type Citation } from '../answer';
 import { describePeriod } from '../period';
 import { filterBySubject } from '../subject';
@@ -53,7 +53,7 @@ async function answerLastPayment(context: QueryContext, bill: Bill): Promise<Ans
 }
 
 export const paidTopic: QuestionTopic = {
-  triggers: [createPattern('(?<!be |get )paid|did (?:i|we) (?:last )?pay|spent|spend|spending|cost me', 'pague|pagamos|pagad[oa]s?|gaste|gastado|gastamos')],
+  triggers: [createPattern('(?<!be |get )paid|did (?:i|we) (?:last )?pay|spent|spend|spending|cost me', 'pague|pagamos|pagad[oa]s?|gaste|gastado|gastamos|se me (?:fue|fueron|han? ido)')],
   vocabulary: createPattern(BILL_WORDS, MONEY_WORDS, 'last time|ultima vez|llevo'),
   direction: 'past',
   async answer(context, { text, period, subject }) {
@@ -142,5 +142,5 @@ export const owedTopic: QuestionTopic = {
     'no he pagado|sin pagar|pendientes?|quedan?|faltan?|tocan?|vienen?|llegan?|tendre|proxim[oa]s?|siguiente',
   ),
   direction: 'future',
-  answer: async (context, question) => (createPattern('did|am i owed').test(question.text) ? null : answerOwed(context, question)),
+  answer: async (context, question) => (PAST_TENSE.test(question.text) || question.text.includes('am i owed') ? null : answerOwed(context, question)),
 };

@@ -44,7 +44,7 @@ export const lastContactTopic: QuestionTopic = {
     answerAboutPerson(context, subject, (person) => answerLastContact(context, person, findInteractionType(text))),
 };
 
-const RECONNECT_WORDS = 'reconnect(?:ing)?|reach out|neglect(?:ed|ing)|reconectar|retomar|descuidad[oa]s?';
+const RECONNECT_WORDS = 'reconnect(?:ing)?|reach out|neglect(?:ed|ing)|reconectar|retomar|(?:descuidad|abandonad|olvidad)[oa]s?';
 
 export const reconnectTopic: QuestionTopic = {
   triggers: [

@@ -2,7 +2,7 @@ import { describeDeliveryTiming, listExpectedDeliveries } from '../../areas/deli
 import { isInRange } from '../../dates/localDate';
 import { citeRecord, createAnswer, joinSentences } from '../answer';
 import { describePeriod } from '../period';
-import { createPattern, type QuestionTopic } from '../questionTopic';
+import { createPattern, PAST_TENSE, type QuestionTopic } from '../questionTopic';
 import { filterBySubject } from '../subject';
 
 export const deliveriesTopic: QuestionTopic = {
@@ -20,7 +20,7 @@ export const deliveriesTopic: QuestionTopic = {
   hasBroadTriggers: true,
   async answer(context, { text, period, subject }) {
     const { t } = context;
-    if (createPattern('did|was|were|had').test(text)) return null;
+    if (PAST_TENSE.test(text)) return null;
     const named = filterBySubject(await listExpectedDeliveries(context), subject, ({ label, carrier }) => `${label} ${carrier}`);
     if (subject.length > 0 && named.length === 0) return null;
     const deliveries = period ? named.filter(({ expectedDate }) => expectedDate && isInRange(expectedDate, period)) : named;

@@ -2,7 +2,7 @@ import type { Trip } from '../../areas/travel/commands';
 import { getPackingProgress, getTripRange, getTripStatus, listUpcomingTrips } from '../../areas/travel/queries';
 import type { QueryContext } from '../../context';
 import { citeRecord, createAnswer, type Answer } from '../answer';
-import { createPattern, type Question, type QuestionTopic } from '../questionTopic';
+import { createPattern, PAST_TENSE, type Question, type QuestionTopic } from '../questionTopic';
 import { filterBySubject } from '../subject';
 
 const TRIP_WORDS = 'trip|vacation|holiday|getaway|travel(?:l?ing)?|viaje|viajo|viajar|vacaciones|escapada';
@@ -39,7 +39,7 @@ export const nextTripTopic: QuestionTopic = {
   ),
   hasBroadTriggers: true,
   async answer(context, question) {
-    if (createPattern('was|did|fue|many trips|cuantos viajes').test(question.text)) return null;
+    if (PAST_TENSE.test(question.text) || createPattern('many trips|cuantos viajes').test(question.text)) return null;
     const trip = await findAskedTrip(context, question);
     if (trip) return answerTripDates(context, trip);
     return createPattern(TRIP_WORDS, 'trips|viajes').test(question.text) ? answerWithoutTrip(context, question) : null;
@@ -47,7 +47,7 @@ export const nextTripTopic: QuestionTopic = {
 };
 
 export const packingTopic: QuestionTopic = {
-  triggers: [createPattern('pack|packing|unpacked|suitcase|luggage|(?:t|not|all|everything|am i)(?: i| yet| been)* packed', 'maletas?|equipaje|empacar')],
+  triggers: [createPattern('pack|packing|unpacked|suitcase|luggage|packed (?:everything|it all)|(?:t|not|all|everything|am i)(?: i| yet| been)* packed', 'maletas?|equipaje|empacar')],
   vocabulary: createPattern(
     TRIP_WORDS,
     NEXT_WORDS,

@@ -5,7 +5,7 @@ import type { QueryContext } from '../../context';
 import { isInRange } from '../../dates/localDate';
 import { citeArea, createAnswer, joinSentences } from '../answer';
 import { describePeriod } from '../period';
-import { createPattern, type QuestionTopic } from '../questionTopic';
+import { createPattern, PAST_TENSE, type QuestionTopic } from '../questionTopic';
 import { filterBySubject } from '../subject';
 
 const RAIN_WORDS = 'rain|raining|rainy|umbrella|llover|llovera|llueve|llueva|lloviendo|lluvia|paraguas';
@@ -41,6 +41,7 @@ export const weatherTopic: QuestionTopic = {
   direction: 'future',
   async answer(context, { text, period, subject }) {
     const { t, formatter, sources, today, now } = context;
+    if (PAST_TENSE.test(text)) return null;
     const snapshot = await sources.weather.getSnapshot();
     if (!snapshot) return subject.length > 0 ? null : createAnswer(t('ask.weather.unavailable'), [citeArea(context, 'weather', '')]);
     if (filterBySubject([snapshot], subject, ({ cityName }) => cityName).length === 0) return null;
