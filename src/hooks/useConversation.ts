@@ -32,7 +32,9 @@ export function useConversation() {
     );
     if (currentRequest.current !== request) return;
     setExchanges(
-      deviceValues.get(conversationValue).map((exchange) => (exchange.id === id ? { ...request, outcome } : exchange)),
+      deviceValues
+        .get(conversationValue)
+        .map((exchange) => (exchange.id === id ? { ...request, outcome } : exchange)),
     );
     setRequest(null);
     AccessibilityInfo.announceForAccessibility(

@@ -15,7 +15,10 @@ function summarizeAnswer({ text, figure, citations }) {
   return {
     figure: figure && figure.replace(/\s/g, ' '),
     isFigureInText: text.includes(figure ?? ''),
-    citedIds: citations.map(({ destination }) => destination.id ?? destination.area).sort().join(' '),
+    citedIds: citations
+      .map(({ destination }) => destination.id ?? destination.area)
+      .sort()
+      .join(' '),
   };
 }
 

@@ -8,15 +8,32 @@ function buildRecords(translate) {
   const putBill = (id, name, amountMinor, dueDate, repeat = 'none') =>
     putRecord('bill', id, { name, amountMinor, currency: 'EUR', dueDate, repeat });
   const putPayment = (billId, dueDate, paidOn, amountMinor) =>
-    putRecord('billPayment', `${billId}:${dueDate}`, { billId, dueDate, paidOn, amountMinor, currency: 'EUR' });
-  const putInteraction = (id, personId, type, date) => putRecord('interaction', id, { personId, type, at: `${date}T16:00:00.000Z` });
-  const putTrip = (id, name, startDate, endDate) => putRecord('trip', id, { name, destination: name, startDate, endDate });
-  const putTripItem = (id, tripId, text, fields) => putRecord('tripItem', id, { tripId, text, list: 'packing', ...fields });
+    putRecord('billPayment', `${billId}:${dueDate}`, {
+      billId,
+      dueDate,
+      paidOn,
+      amountMinor,
+      currency: 'EUR',
+    });
+  const putInteraction = (id, personId, type, date) =>
+    putRecord('interaction', id, { personId, type, at: `${date}T16:00:00.000Z` });
+  const putTrip = (id, name, startDate, endDate) =>
+    putRecord('trip', id, { name, destination: name, startDate, endDate });
+  const putTripItem = (id, tripId, text, fields) =>
+    putRecord('tripItem', id, { tripId, text, list: 'packing', ...fields });
   const putFuel = (id, date, odometer, volume, costMinor) =>
     putRecord('fuelLog', id, { vehicleId: 'civic', date, odometer, volume, costMinor, currency: 'EUR' });
   const putService = (id, date, odometer, description) =>
-    putRecord('serviceLog', id, { vehicleId: 'civic', date, odometer, description, costMinor: 9000, currency: 'EUR' });
-  const putLogs = (routineId, dates) => dates.map((date) => putRecord('routineLog', `${routineId}:${date}`, { routineId, date }));
+    putRecord('serviceLog', id, {
+      vehicleId: 'civic',
+      date,
+      odometer,
+      description,
+      costMinor: 9000,
+      currency: 'EUR',
+    });
+  const putLogs = (routineId, dates) =>
+    dates.map((date) => putRecord('routineLog', `${routineId}:${date}`, { routineId, date }));
 
   return [
     putTask('lease', translate('Send the lease', 'Enviar el contrato'), '2027-06-07'),
@@ -33,9 +50,17 @@ function buildRecords(translate) {
     putPayment('rent', '2027-05-01', '2027-05-01', 95_000),
     putPayment('rent', '2027-06-01', '2027-06-02', 95_000),
 
-    putRecord('person', 'ana', { name: 'Ana Ruiz', birthday: { month: 9, day: 3, year: 1990 }, reconnectEveryDays: 30 }),
+    putRecord('person', 'ana', {
+      name: 'Ana Ruiz',
+      birthday: { month: 9, day: 3, year: 1990 },
+      reconnectEveryDays: 30,
+    }),
     putRecord('person', 'lucia', { name: 'Lucía', birthday: { month: 6, day: 8, year: 1993 } }),
-    putRecord('person', 'mum', { name: translate('Mum', 'Mamá'), birthday: { month: 6, day: 20 }, reconnectEveryDays: 7 }),
+    putRecord('person', 'mum', {
+      name: translate('Mum', 'Mamá'),
+      birthday: { month: 6, day: 20 },
+      reconnectEveryDays: 7,
+    }),
     putRecord('person', 'dad', { name: translate('Dad', 'Papá'), reconnectEveryDays: 14 }),
     putRecord('person', 'april', { name: translate('April', 'Julio'), birthday: { month: 11, day: 2 } }),
     putRecord('person', 'marioGil', { name: 'Mario Gil', birthday: { month: 2, day: 14 } }),
@@ -63,10 +88,20 @@ function buildRecords(translate) {
     putService('oil', '2027-03-02', 47_000, translate('Oil change', 'Cambio de aceite')),
     putService('tyres', '2027-04-15', 48_500, translate('Tyre change', 'Cambio de neumáticos')),
 
-    putRecord('countdown', 'wedding', { title: translate('Sara’s wedding', 'Boda de Sara'), targetDate: '2027-07-17' }),
-    putRecord('countdown', 'christmas', { title: translate('Christmas', 'Navidad'), targetDate: '2027-12-25' }),
+    putRecord('countdown', 'wedding', {
+      title: translate('Sara’s wedding', 'Boda de Sara'),
+      targetDate: '2027-07-17',
+    }),
+    putRecord('countdown', 'christmas', {
+      title: translate('Christmas', 'Navidad'),
+      targetDate: '2027-12-25',
+    }),
 
-    putRecord('delivery', 'headphones', { label: translate('Headphones', 'Auriculares'), carrier: 'Correos', expectedDate: '2027-06-10' }),
+    putRecord('delivery', 'headphones', {
+      label: translate('Headphones', 'Auriculares'),
+      carrier: 'Correos',
+      expectedDate: '2027-06-10',
+    }),
     putRecord('delivery', 'books', { label: translate('Books', 'Libros'), expectedDate: '2027-06-16' }),
     putRecord('delivery', 'lamp', { label: translate('Lamp', 'Lámpara'), arrivedOn: '2027-06-04' }),
 
@@ -76,10 +111,22 @@ function buildRecords(translate) {
     ...putLogs('meditate', listDates({ from: '2027-06-05', to: '2027-06-07' })),
     ...putLogs('run', ['2027-05-25', '2027-06-01']),
 
-    putRecord('note', 'wifi', { title: 'Wifi', body: translate('The password is on the router.', 'La contraseña está en el router.') }),
-    putRecord('note', 'leaseNote', { title: translate('Lease', 'Contrato'), body: translate('Two months of notice.', 'Dos meses de preaviso.') }),
-    putRecord('note', 'gardenNote', { kind: 'idea', title: translate('Herbs for the garden', 'Aromáticas para el jardín') }),
-    putRecord('journalEntry', 'gardenDay', { date: '2027-05-30', body: translate('Planted the garden.', 'Hoy he plantado el jardín.') }),
+    putRecord('note', 'wifi', {
+      title: 'Wifi',
+      body: translate('The password is on the router.', 'La contraseña está en el router.'),
+    }),
+    putRecord('note', 'leaseNote', {
+      title: translate('Lease', 'Contrato'),
+      body: translate('Two months of notice.', 'Dos meses de preaviso.'),
+    }),
+    putRecord('note', 'gardenNote', {
+      kind: 'idea',
+      title: translate('Herbs for the garden', 'Aromáticas para el jardín'),
+    }),
+    putRecord('journalEntry', 'gardenDay', {
+      date: '2027-05-30',
+      body: translate('Planted the garden.', 'Hoy he plantado el jardín.'),
+    }),
   ];
 }
 
@@ -88,7 +135,15 @@ const EVENTS = [
   ['standup', '2027-06-08', '10:00'],
   ['dentist', '2027-06-09', '09:00'],
   ['concert', '2027-06-12', '21:00'],
-].map(([id, date, time]) => ({ id, title: id, startDate: date, endDate: date, startTime: time, endTime: time, location: '' }));
+].map(([id, date, time]) => ({
+  id,
+  title: id,
+  startDate: date,
+  endDate: date,
+  startTime: time,
+  endTime: time,
+  location: '',
+}));
 
 const STEP_COUNTS = { '2027-06-08': 7412, '2027-06-07': 9000, '2027-06-06': 8100 };
 const SLEEP_MINUTES = { '2027-06-08': 340, '2027-06-07': 420 };
@@ -111,7 +166,11 @@ export async function createFixedContext(language) {
     region: language === 'es' ? 'ES' : 'IE',
     records: buildRecords((english, spanish) => (language === 'es' ? spanish : english)),
   });
-  const snapshot = { ...buildFakeForecast(context.now), cityName: 'Madrid', fetchedAt: context.now.toISOString() };
+  const snapshot = {
+    ...buildFakeForecast(context.now),
+    cityName: 'Madrid',
+    fetchedAt: context.now.toISOString(),
+  };
   const sources = {
     ...context.sources,
     calendar: {

@@ -42,7 +42,12 @@ export function AnswerView({ answer: { text, figure, citations, omittedCount } }
           ))}
           {hiddenCount > 0 && (
             <View style={styles.more}>
-              <Button variant="muted" size="small" label={t('ask.showMore', { count: hiddenCount })} onPress={() => setIsExpanded(true)} />
+              <Button
+                variant="muted"
+                size="small"
+                label={t('ask.showMore', { count: hiddenCount })}
+                onPress={() => setIsExpanded(true)}
+              />
             </View>
           )}
           {isExpanded && omittedCount > 0 && (

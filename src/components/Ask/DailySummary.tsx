@@ -52,7 +52,12 @@ export function DailySummary({ isExpanded, onToggle }: { isExpanded: boolean; on
   const query = useDataQuery(['dailyFacts'], listDailyFacts);
   return (
     <Card variant="muted" style={styles.card}>
-      <Touchable aria-label={t('ask.summary.title')} aria-expanded={isExpanded} onPress={onToggle} style={styles.header}>
+      <Touchable
+        aria-label={t('ask.summary.title')}
+        aria-expanded={isExpanded}
+        onPress={onToggle}
+        style={styles.header}
+      >
         <Icon name="sparkles" size={16} />
         <Typography variant="label" weight="semibold" style={styles.fill}>
           {t('ask.summary.title')}
@@ -60,7 +65,11 @@ export function DailySummary({ isExpanded, onToggle }: { isExpanded: boolean; on
         <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={16} color={palette.secondaryText} />
       </Touchable>
       {isExpanded && (
-        <ScrollView tabIndex={0} style={{ maxHeight: height * MAX_HEIGHT_FRACTION }} contentContainerStyle={styles.body}>
+        <ScrollView
+          tabIndex={0}
+          style={{ maxHeight: height * MAX_HEIGHT_FRACTION }}
+          contentContainerStyle={styles.body}
+        >
           <QueryContent query={query} variant="inline">
             {(facts) => <SummaryText facts={facts} />}
           </QueryContent>

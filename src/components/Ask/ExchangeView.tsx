@@ -34,7 +34,12 @@ export function ExchangeView({ exchange, hasDateHeading, isPending, onRetry }: E
       );
     }
     if (typeof outcome !== 'string') return <AnswerView key={id} answer={outcome} />;
-    return <InlineNotice message={t(`ask.outcomes.${outcome}`)} action={{ label: t('common.retry'), onPress: onRetry }} />;
+    return (
+      <InlineNotice
+        message={t(`ask.outcomes.${outcome}`)}
+        action={{ label: t('common.retry'), onPress: onRetry }}
+      />
+    );
   }
 
   return (

@@ -44,28 +44,35 @@ export function QuestionComposer({ isPending, onSubmit, onCancel }: QuestionComp
   }
 
   return (
-<View style={styles.composer}>
-<DictationCapsule dictation={dictation} />
-    <View style={styles.field}>
-<MicrophoneButton dictation={dictation} variant="plain" />
-      <TextInput
-        aria-label={t('ask.inputLabel')}
-        placeholder={t('ask.placeholder')}
-        placeholderTextColor={palette.secondaryText}
-        value={text}
-        onChangeText={editText}
-        onSubmitEditing={submitText}
-        enterKeyHint="send"
-        maxLength={MAX_QUESTION_LENGTH}
-        maxFontSizeMultiplier={2}
-        style={styles.input}
-      />
-      {isPending ? (
-        <IconButton icon="stop" variant="primary" accessibilityLabel={t('ask.stop')} onPress={onCancel} />
-      ) : (
-        <IconButton icon="arrow-up" variant="primary" accessibilityLabel={t('ask.send')} isDisabled={question === ''} onPress={submitText} />
-      )}
-    </View></View>
+    <View style={styles.composer}>
+      <DictationCapsule dictation={dictation} />
+      <View style={styles.field}>
+        <MicrophoneButton dictation={dictation} variant="plain" />
+        <TextInput
+          aria-label={t('ask.inputLabel')}
+          placeholder={t('ask.placeholder')}
+          placeholderTextColor={palette.secondaryText}
+          value={text}
+          onChangeText={editText}
+          onSubmitEditing={submitText}
+          enterKeyHint="send"
+          maxLength={MAX_QUESTION_LENGTH}
+          maxFontSizeMultiplier={2}
+          style={styles.input}
+        />
+        {isPending ? (
+          <IconButton icon="stop" variant="primary" accessibilityLabel={t('ask.stop')} onPress={onCancel} />
+        ) : (
+          <IconButton
+            icon="arrow-up"
+            variant="primary"
+            accessibilityLabel={t('ask.send')}
+            isDisabled={question === ''}
+            onPress={submitText}
+          />
+        )}
+      </View>
+    </View>
   );
 }
 

@@ -5,7 +5,17 @@ import { useSettings } from '../../hooks/useEnvironment';
 import { space } from '../../theme/measurements';
 import { Chip } from '../UI/Chip';
 
-const SUGGESTED_AREAS = ['people', 'money', 'calendar', 'garage', 'travel', 'tasks', 'health', 'weather', 'deliveries'] as const;
+const SUGGESTED_AREAS = [
+  'people',
+  'money',
+  'calendar',
+  'garage',
+  'travel',
+  'tasks',
+  'health',
+  'weather',
+  'deliveries',
+] as const;
 
 export interface SuggestionChipsProps {
   /** Already asked today, so not suggested again. */

@@ -25,6 +25,11 @@ export function UnsupportedNotice() {
 }
 
 const styles = StyleSheet.create({
-  notice: { flexDirection: 'row', gap: space.sm - 1, paddingHorizontal: space.lg - 1, paddingVertical: space.xs },
+  notice: {
+    flexDirection: 'row',
+    gap: space.sm - 1,
+    paddingHorizontal: space.lg - 1,
+    paddingVertical: space.xs,
+  },
   text: { flex: 1 },
 });

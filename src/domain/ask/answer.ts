@@ -3,7 +3,13 @@ import { z } from 'zod';
 import { joinDetails } from '../../utils/text';
 import { getRecordDestination, type AgendaItem, type Destination } from '../agenda/agendaItem';
 import { AREA_KEYS, type AreaKey } from '../areas/areaKeys';
-import { describeRecord, getCollectionDefinition, isCollectionName, type AnyRecord, type CollectionName } from '../records/collections';
+import {
+  describeRecord,
+  getCollectionDefinition,
+  isCollectionName,
+  type AnyRecord,
+  type CollectionName,
+} from '../records/collections';
 import type { Localizer } from '../records/defineCollection';
 
 export const MAX_CITATION_COUNT = 30;
@@ -38,7 +44,11 @@ export const answerSchema = z.object({
 });
 export type Answer = z.output<typeof answerSchema>;
 
-export function createAnswer(text: string, citations: readonly Citation[] = [], figure: string | null = null): Answer {
+export function createAnswer(
+  text: string,
+  citations: readonly Citation[] = [],
+  figure: string | null = null,
+): Answer {
   return {
     text,
     figure,

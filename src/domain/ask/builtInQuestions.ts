@@ -55,7 +55,10 @@ function listTriggeredTopics(question: string): QuestionTopic[] {
 
 function parseQuestion(context: QueryContext, question: string, topic: QuestionTopic): Question {
   const period = topic.direction ? parsePeriod(context, question, topic.direction) : null;
-  const knownWords = new RegExp([topic.vocabulary, ...topic.triggers].map(({ source }) => source).join('|'), 'g');
+  const knownWords = new RegExp(
+    [topic.vocabulary, ...topic.triggers].map(({ source }) => source).join('|'),
+    'g',
+  );
   const subject = listContentWords(joinWords(period?.remainder ?? question).replace(knownWords, ' '));
   return { text: joinWords(question), period: period?.range ?? null, subject };
 }
@@ -71,5 +74,8 @@ export async function answerBuiltInQuestion(context: QueryContext, question: str
 
 /** True when `question` asks for a figure on a built-in topic. Only code may supply that, never the model. */
 export function requiresExactAnswer(question: string): boolean {
-  return FIGURE_REQUEST.test(joinWords(question)) && listTriggeredTopics(question).some((topic) => !topic.hasBroadTriggers);
+  return (
+    FIGURE_REQUEST.test(joinWords(question)) &&
+    listTriggeredTopics(question).some((topic) => !topic.hasBroadTriggers)
+  );
 }

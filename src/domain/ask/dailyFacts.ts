@@ -37,14 +37,21 @@ async function describeSleep({ t, formatter, sources, settings, today }: QueryCo
   if (!settings.enabledAreas.includes('health')) return [];
   const [day] = await sources.health.listDays({ from: today, to: today });
   if (!day?.sleepMinutes) return [];
-  return [{ area: 'health', text: t('ask.summary.sleep', { duration: formatter.formatMinutes(day.sleepMinutes) }) }];
+  return [
+    { area: 'health', text: t('ask.summary.sleep', { duration: formatter.formatMinutes(day.sleepMinutes) }) },
+  ];
 }
 
 async function describeRain(context: QueryContext): Promise<DailyFact[]> {
   if (!context.settings.enabledAreas.includes('weather')) return [];
   const snapshot = await context.sources.weather.getSnapshot();
   if (!snapshot || !findNextRainHour(snapshot)) return [];
-  return [{ area: 'weather', text: context.t('ask.summary.sentence', { text: describeOutlook(context, snapshot) }) }];
+  return [
+    {
+      area: 'weather',
+      text: context.t('ask.summary.sentence', { text: describeOutlook(context, snapshot) }),
+    },
+  ];
 }
 
 /** What matters today. It is the summary without a model, and all that the model is given with one. */
@@ -56,18 +63,27 @@ export async function listDailyFacts(context: QueryContext): Promise<DailyFact[]
     describeSleep(context).catch(() => []),
     describeRain(context).catch(() => []),
   ]);
-  const filterToday = (...kinds: AgendaKind[]) => items.filter(({ kind, date }) => date === today && kinds.includes(kind));
+  const filterToday = (...kinds: AgendaKind[]) =>
+    items.filter(({ kind, date }) => date === today && kinds.includes(kind));
 
-  function describeItems(key: 'sentence' | 'overdue' | 'due' | 'deliveries', listedItems: AgendaItem[]): DailyFact[] {
+  function describeItems(
+    key: 'sentence' | 'overdue' | 'due' | 'deliveries',
+    listedItems: AgendaItem[],
+  ): DailyFact[] {
     const [first] = listedItems;
-    return first ? [{ area: first.area, text: t(`ask.summary.${key}`, { text: formatTitles(context, listedItems) }) }] : [];
+    return first
+      ? [{ area: first.area, text: t(`ask.summary.${key}`, { text: formatTitles(context, listedItems) }) }]
+      : [];
   }
 
   return [
     ...describeEvents(context, filterToday('event', 'appointment')),
     ...sleepFacts,
     ...describeItems('sentence', filterToday('birthday', 'importantDate', 'countdown', 'trip')),
-    ...describeItems('overdue', items.filter(({ isOverdue }) => isOverdue)),
+    ...describeItems(
+      'overdue',
+      items.filter(({ isOverdue }) => isOverdue),
+    ),
     ...describeItems('due', filterToday(...DUE_KINDS)),
     ...describeItems('deliveries', filterToday('delivery')),
     ...rainFacts,

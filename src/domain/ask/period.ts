@@ -75,10 +75,16 @@ const RANGE_RULES = [
     getRollingRange,
   ),
   defineRange('(?<past>past|the last|ultim[oa]) (?<unit>week|semana|month|mes|year|ano)', getRollingRange),
-  defineRange(`(?:last|previous|pasad[oa]) ${UNIT}`, ({ unit }, options) => getCalendarRange(unit, -1, options)),
+  defineRange(`(?:last|previous|pasad[oa]) ${UNIT}`, ({ unit }, options) =>
+    getCalendarRange(unit, -1, options),
+  ),
   defineRange(`${UNIT} (?:pasad[oa]|anterior)`, ({ unit }, options) => getCalendarRange(unit, -1, options)),
-  defineRange(`(?:next|coming|proxim[oa]|siguiente) ${UNIT}`, ({ unit }, options) => getCalendarRange(unit, 1, options)),
-  defineRange(`${UNIT} (?:que viene|proxim[oa]|siguiente)`, ({ unit }, options) => getCalendarRange(unit, 1, options)),
+  defineRange(`(?:next|coming|proxim[oa]|siguiente) ${UNIT}`, ({ unit }, options) =>
+    getCalendarRange(unit, 1, options),
+  ),
+  defineRange(`${UNIT} (?:que viene|proxim[oa]|siguiente)`, ({ unit }, options) =>
+    getCalendarRange(unit, 1, options),
+  ),
   defineRange(
     `(?:(?:end of|rest of|(?:fin|final|finales|resto) del?)(?! semana) (?:the |this |la |est[ea] )?|lo que va del? |(?:this|the|my|est[ea]|mi|el|la) )${UNIT}(?: ahead)?`,
     ({ unit }, options) => getCalendarRange(unit, 0, options),
@@ -88,7 +94,9 @@ const RANGE_RULES = [
     `(?<!\\d(?:st|nd|rd|th)? )(?:in|for|during|of|since|en|de|para|durante|desde) (?:el mes de )?(?<month>${MONTH})(?:(?: del?| of)? (?<year>20\\d\\d))?(?!,? (?:the )?\\d)`,
     getNamedMonthRange,
   ),
-  defineRange('(?:in|for|during|en|durante) (?:el (?:ano )?)?(?<year>20\\d\\d)', ({ year }) => getYearRange(Number(year))),
+  defineRange('(?:in|for|during|en|durante) (?:el (?:ano )?)?(?<year>20\\d\\d)', ({ year }) =>
+    getYearRange(Number(year)),
+  ),
 ];
 
 function findNamedRange(text: string, options: PeriodOptions): ParsedPeriod | null {
@@ -105,9 +113,15 @@ function findDates(context: QueryContext, text: string, direction: DateDirection
   const { now, today, formatter } = context;
   const rangeText = text.replace(/\b(?:between|entre) (.+?) (?:and|y) /, '$1 to ');
   const parsed = parseDateText(rangeText, { now, locale: formatter.locale, direction });
-  const isRecentlyPassed = direction === 'future' && parsed && !parsed.hasYear && parsed.date > addMonths(today, 12 - RECENT_MONTH_COUNT);
+  const isRecentlyPassed =
+    direction === 'future' &&
+    parsed &&
+    !parsed.hasYear &&
+    parsed.date > addMonths(today, 12 - RECENT_MONTH_COUNT);
   if (isRecentlyPassed) return findDates(context, text, 'past');
-  return parsed && { range: { from: parsed.date, to: parsed.endDate ?? parsed.date }, remainder: parsed.remainder };
+  return (
+    parsed && { range: { from: parsed.date, to: parsed.endDate ?? parsed.date }, remainder: parsed.remainder }
+  );
 }
 
 /** Stretches `range` to today, as "since March" and "by Friday" ask. */
@@ -117,13 +131,20 @@ function applyBound(range: DateRange, { since, before }: Groups, today: LocalDat
 }
 
 /** The day or range that `question` names. `direction` decides which "Friday" or "March" is meant. */
-export function parsePeriod(context: QueryContext, question: string, direction: DateDirection): ParsedPeriod | null {
+export function parsePeriod(
+  context: QueryContext,
+  question: string,
+  direction: DateDirection,
+): ParsedPeriod | null {
   const { today, firstWeekday } = context;
   const text = canonicalizeText(question).text.replace(/'s\b/g, '');
-  const period = findNamedRange(text, { today, firstWeekday, direction }) ?? findDates(context, text, direction);
+  const period =
+    findNamedRange(text, { today, firstWeekday, direction }) ?? findDates(context, text, direction);
   if (!period) return null;
   const bound = BOUND.exec(text);
-  const hasBothEnds = /\b(?:from|desde)\b.+\b(?:to|until|till|through|hasta|al)\b/.test(text) && period.range.from < period.range.to;
+  const hasBothEnds =
+    /\b(?:from|desde)\b.+\b(?:to|until|till|through|hasta|al)\b/.test(text) &&
+    period.range.from < period.range.to;
   const range = bound && !hasBothEnds ? applyBound(period.range, bound.groups ?? {}, today) : period.range;
   return range.from <= range.to ? { range, remainder: period.remainder.replace(BOUND, ' ') } : null;
 }
@@ -134,6 +155,10 @@ export function describePeriod({ t, formatter }: Localizer, { from, to }: DateRa
   const { year } = splitLocalDate(from);
   if (from === to) return formatter.formatOnDay(from);
   if (isSameRange(getYearRange(year))) return t('ask.period.in', { name: year });
-  if (isSameRange(getMonthRange(from))) return t('ask.period.in', { name: formatter.formatDate(from, 'monthWithYear') });
-  return t('ask.period.range', { from: formatter.formatCalendarDate(from), to: formatter.formatCalendarDate(to) });
+  if (isSameRange(getMonthRange(from)))
+    return t('ask.period.in', { name: formatter.formatDate(from, 'monthWithYear') });
+  return t('ask.period.range', {
+    from: formatter.formatCalendarDate(from),
+    to: formatter.formatCalendarDate(to),
+  });
 }

@@ -17,7 +17,12 @@ const STOP_WORDS = new Set(
 );
 
 const SYNONYMS = new Map(
-  ['mum mom mother mummy mommy mama madre', 'dad father daddy papa padre', 'tyre tyres tire tires', 'neumatico neumaticos rueda ruedas']
+  [
+    'mum mom mother mummy mommy mama madre',
+    'dad father daddy papa padre',
+    'tyre tyres tire tires',
+    'neumatico neumaticos rueda ruedas',
+  ]
     .map(splitWords)
     .flatMap((words) => words.map((word) => [word, words.join()] as const)),
 );
@@ -27,7 +32,9 @@ const INFLECTED_WORD = /^(.{3,}?)(?:acion|ation|amiento|ando|iendo|ing|ated?|ado
 /** The words of `text` that carry its meaning. */
 export function listContentWords(text: string): string[] {
   // "Son" is a stop word in Spanish only.
-  return splitWords(text).filter((word, index, words) => !STOP_WORDS.has(word) || (word === 'son' && words[index - 1] === 'my'));
+  return splitWords(text).filter(
+    (word, index, words) => !STOP_WORDS.has(word) || (word === 'son' && words[index - 1] === 'my'),
+  );
 }
 
 /** Prefixes for the search index. A plural ending is cut, so that "keys" finds "key". */

@@ -6,7 +6,11 @@ export type TermGroup = readonly string[];
 /** The full-text index. Terms are plain words and are never read as query syntax. */
 export interface SearchReader {
   /** IDs of the newest records that have a word starting with each of `terms`, in any or the given collections. */
-  findRecordIds(terms: readonly string[], limit: number, collections?: readonly CollectionName[]): Promise<string[]>;
+  findRecordIds(
+    terms: readonly string[],
+    limit: number,
+    collections?: readonly CollectionName[],
+  ): Promise<string[]>;
   /**
    * IDs of records that match every group, in tiers: whole words in the title, prefixes in the
    * title of an active record, prefixes in any title, then prefixes anywhere. Each tier has its own

@@ -23,7 +23,10 @@ afterEach(() => jest.useRealTimers());
 
 test('drops a citation outside the supplied records', async () => {
   const assistant = createAssistant({ text: 'At number 12.', citedNumbers: [1, 2, 99, -1] });
-  expect(await getAnswer(assistant, 'Where are the spare keys?')).toEqual({ text: 'At number 12.', citedIds: ['keys'] });
+  expect(await getAnswer(assistant, 'Where are the spare keys?')).toEqual({
+    text: 'At number 12.',
+    citedIds: ['keys'],
+  });
 });
 
 test.each([
@@ -39,12 +42,16 @@ test.each([
 
 test('says so when no record is relevant', async () => {
   const assistant = createAssistant({ text: 'Canberra.', citedNumbers: [1] });
-  expect((await getAnswer(assistant, 'What is the capital of Australia?')).text).toMatch(/^I couldn’t find anything/);
+  expect((await getAnswer(assistant, 'What is the capital of Australia?')).text).toMatch(
+    /^I couldn’t find anything/,
+  );
 });
 
 test('never lets the model supply the figure of a built-in question', async () => {
   const assistant = createAssistant({ text: 'You paid $950.00.', citedNumbers: [1] });
-  expect((await getAnswer(assistant, 'How much rent did I pay last quarter?')).text).toMatch(/so I won’t guess/);
+  expect((await getAnswer(assistant, 'How much rent did I pay last quarter?')).text).toMatch(
+    /so I won’t guess/,
+  );
 });
 
 test('lists the matching records without a model', async () => {
@@ -56,11 +63,15 @@ test('lists the matching records without a model', async () => {
 });
 
 test('refuses a question over 300 characters', async () => {
-  expect((await getAnswer(createAssistant(), 'key '.repeat(100))).text).toBe('Keep your question to 300 characters or fewer.');
+  expect((await getAnswer(createAssistant(), 'key '.repeat(100))).text).toBe(
+    'Keep your question to 300 characters or fewer.',
+  );
 });
 
 test('keeps the evidence from very long records within 3,000 bytes', async () => {
-  const longNotes = ['a', 'b', 'c', 'd', 'e', 'f'].map((id) => putRecord('note', id, { title: 'Kyoto', body: '京都'.repeat(5000) }));
+  const longNotes = ['a', 'b', 'c', 'd', 'e', 'f'].map((id) =>
+    putRecord('note', id, { title: 'Kyoto', body: '京都'.repeat(5000) }),
+  );
   const { context } = await createTestRuntime({ records: longNotes });
   const assistant = createAssistant({ text: '', citedNumbers: [] });
   await askQuestion(context, assistant, 'Why Kyoto?');
@@ -80,5 +91,7 @@ test.each([
   ['A busy day with 5 events.', 'A busy day with 5 events.'],
   ['A busy day with 6 events.', null],
 ])('checks the figures of the summary %j against the facts', async (summary, expectedSummary) => {
-  expect(await writeSummary({ summarizeDay: async () => summary }, ['5 events.'], 'en')).toBe(expectedSummary);
+  expect(await writeSummary({ summarizeDay: async () => summary }, ['5 events.'], 'en')).toBe(
+    expectedSummary,
+  );
 });

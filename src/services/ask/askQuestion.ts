@@ -26,7 +26,10 @@ async function retrieveRecords({ search, reader }: QueryContext, question: strin
 }
 
 function citeHits(context: QueryContext, text: string, hits: readonly SearchHit[]): Answer {
-  return createAnswer(text, hits.map(({ record }) => citeRecord(context, record)));
+  return createAnswer(
+    text,
+    hits.map(({ record }) => citeRecord(context, record)),
+  );
 }
 
 /** Null unless the reply cites a supplied record and takes every figure from the records that it cites. */
@@ -37,22 +40,36 @@ async function requestModelAnswer(
 ): Promise<Answer | null> {
   const evidence = takeWithinContextLimit(buildEvidence(context, hits, terms), question);
   const { text, citedNumbers } = await applyTimeout(
-    assistant.answerQuestion({ question, evidence, today: context.today, language: context.settings.language }),
+    assistant.answerQuestion({
+      question,
+      evidence,
+      today: context.today,
+      language: context.settings.language,
+    }),
     ASSISTANT_TIMEOUT_MS,
   );
   const citedEvidence = evidence.filter(({ number }) => citedNumbers.includes(number));
   const sources = [question, ...citedEvidence.flatMap((item) => [item.title, item.text])];
   if (text === '' || citedEvidence.length === 0 || hasUnsupportedFigure(text, sources)) return null;
-  return citeHits(context, text, citedEvidence.flatMap(({ number }) => hits[number - 1] ?? []));
+  return citeHits(
+    context,
+    text,
+    citedEvidence.flatMap(({ number }) => hits[number - 1] ?? []),
+  );
 }
 
 /**
  * Answers by code when the question is a built-in one, and otherwise by the model from retrieved
  * records. Rejects with `TimeoutError` when the model takes too long.
  */
-export async function askQuestion(context: QueryContext, assistant: Assistant, question: string): Promise<Answer> {
+export async function askQuestion(
+  context: QueryContext,
+  assistant: Assistant,
+  question: string,
+): Promise<Answer> {
   const { t } = context;
-  if (question.length > MAX_QUESTION_LENGTH) return createAnswer(t('ask.tooLong', { maximum: MAX_QUESTION_LENGTH }));
+  if (question.length > MAX_QUESTION_LENGTH)
+    return createAnswer(t('ask.tooLong', { maximum: MAX_QUESTION_LENGTH }));
   const builtInAnswer = await answerBuiltInQuestion(context, question);
   if (builtInAnswer) return builtInAnswer;
 

@@ -17,7 +17,9 @@ const EVENT_KINDS: readonly AgendaKind[] = ['event', 'appointment'];
 
 export function describeFailedAreas({ t, formatter }: QueryContext, failedAreas: readonly AreaKey[]): string {
   if (failedAreas.length === 0) return '';
-  return t('agenda.areasMissing', { areas: formatter.formatList(failedAreas.map((area) => t(`areas.${area}`))) });
+  return t('agenda.areasMissing', {
+    areas: formatter.formatList(failedAreas.map((area) => t(`areas.${area}`))),
+  });
 }
 
 /** Narrows `items` to the kinds that the question names, and names them for the answer. */
@@ -26,18 +28,33 @@ function selectItems(items: readonly AgendaItem[], text: string) {
   const hasEvents = createPattern(EVENT_WORDS).test(text);
   if (hasTasks === hasEvents) return { noun: 'items', items } as const;
   const kinds = hasTasks ? TASK_KINDS : EVENT_KINDS;
-  return { noun: hasTasks ? 'tasks' : 'events', items: items.filter(({ kind }) => kinds.includes(kind)) } as const;
+  return {
+    noun: hasTasks ? 'tasks' : 'events',
+    items: items.filter(({ kind }) => kinds.includes(kind)),
+  } as const;
 }
 
 export const overdueTopic: QuestionTopic = {
-  triggers: [createPattern('overdue|past (?:due|(?:its|the|their) (?:deadlines?|due dates?))|late|behind|missed|miss', '(?:atrasad|retrasad|vencid)[oa]s?|con retraso|fuera de plazo|se me han? pasado')],
-  vocabulary: createPattern(TASK_WORDS, 'items?|deadlines?|forgot(?:ten)?|running|fallen|falling|today', 'pendientes?|llevo|hoy|plazos?'),
+  triggers: [
+    createPattern(
+      'overdue|past (?:due|(?:its|the|their) (?:deadlines?|due dates?))|late|behind|missed|miss',
+      '(?:atrasad|retrasad|vencid)[oa]s?|con retraso|fuera de plazo|se me han? pasado',
+    ),
+  ],
+  vocabulary: createPattern(
+    TASK_WORDS,
+    'items?|deadlines?|forgot(?:ten)?|running|fallen|falling|today',
+    'pendientes?|llevo|hoy|plazos?',
+  ),
   hasBroadTriggers: true,
   async answer(context, { text, subject }) {
     if (subject.length > 0) return null;
     const { t } = context;
     const agenda = await loadAgenda(context, getHorizonRange('today', context.today));
-    const { noun, items } = selectItems(agenda.items.filter(({ isOverdue }) => isOverdue), text);
+    const { noun, items } = selectItems(
+      agenda.items.filter(({ isOverdue }) => isOverdue),
+      text,
+    );
     const warning = describeFailedAreas(context, agenda.failedAreas);
     if (items.length === 0) return createAnswer(joinSentences(t(`ask.overdue.none.${noun}`), warning));
     const figure = t(`ask.counts.${noun}`, { count: items.length });
@@ -56,20 +73,32 @@ function getDefaultRange({ today }: QueryContext, text: string) {
   return createPattern(AGENDA_WORDS).test(text) ? getHorizonRange('today', today) : null;
 }
 
-async function answerAgenda(context: QueryContext, { text, period, subject }: Question): Promise<Answer | null> {
+async function answerAgenda(
+  context: QueryContext,
+  { text, period, subject }: Question,
+): Promise<Answer | null> {
   const { t, today } = context;
   const askedRange = period ?? getDefaultRange(context, text);
-  if (subject.length > 0 || !askedRange || countDaysBetween(askedRange.from, askedRange.to) >= MAX_DAY_COUNT) return null;
+  if (subject.length > 0 || !askedRange || countDaysBetween(askedRange.from, askedRange.to) >= MAX_DAY_COUNT)
+    return null;
   // The days of "this week" that have passed are left out.
-  const range = askedRange.to < today ? askedRange : { ...askedRange, from: getLaterDate(askedRange.from, today) };
+  const range =
+    askedRange.to < today ? askedRange : { ...askedRange, from: getLaterDate(askedRange.from, today) };
   const agenda = await loadAgenda(context, range);
-  const { noun, items } = selectItems(agenda.items.filter(({ date }) => isInRange(date, range)), text);
+  const { noun, items } = selectItems(
+    agenda.items.filter(({ date }) => isInRange(date, range)),
+    text,
+  );
   const periodText = describePeriod(context, range);
   const warning = describeFailedAreas(context, agenda.failedAreas);
-  if (items.length === 0) return createAnswer(joinSentences(t(`ask.agenda.none.${noun}`, { period: periodText }), warning));
+  if (items.length === 0)
+    return createAnswer(joinSentences(t(`ask.agenda.none.${noun}`, { period: periodText }), warning));
   const figure = t(`ask.counts.${noun}`, { count: items.length });
   return createAnswer(
-    joinSentences(t(range.to < today ? 'ask.agenda.past' : 'ask.agenda.some', { figure, period: periodText }), warning),
+    joinSentences(
+      t(range.to < today ? 'ask.agenda.past' : 'ask.agenda.some', { figure, period: periodText }),
+      warning,
+    ),
     items.map((item) => citeAgendaItem(context, item)),
     figure,
   );
@@ -88,7 +117,8 @@ export const agendaTopic: QuestionTopic = {
   ),
   direction: 'future',
   hasBroadTriggers: true,
-  answer: async (context, question) => (PAST_TENSE.test(question.text) ? null : answerAgenda(context, question)),
+  answer: async (context, question) =>
+    PAST_TENSE.test(question.text) ? null : answerAgenda(context, question),
 };
 
 /** The agenda drops what is done, so only events can be counted in the past. */

@@ -1,7 +1,20 @@
-import { attachBills, listOwedOccurrences, type Bill, type BillOccurrence, type PaidOccurrence } from '../../areas/money/billOccurrences';
+import {
+  attachBills,
+  listOwedOccurrences,
+  type Bill,
+  type BillOccurrence,
+  type PaidOccurrence,
+} from '../../areas/money/billOccurrences';
 import { listBillOccurrences, listPaymentHistory, loadBillsOverview } from '../../areas/money/billQueries';
 import { getTripRange, listUpcomingTrips } from '../../areas/travel/queries';
-import { addDays, addMonths, getMonthRange, isInRange, type DateRange, type LocalDate } from '../../dates/localDate';
+import {
+  addDays,
+  addMonths,
+  getMonthRange,
+  isInRange,
+  type DateRange,
+  type LocalDate,
+} from '../../dates/localDate';
 import { sumByCurrency } from '../../numbers/money';
 import { joinDetails } from '../../../utils/text';
 import type { QueryContext } from '../../context';
@@ -19,7 +32,11 @@ const OVERDUE_WORDS = 'overdue|late|past due|(?:atrasad|retrasad|vencid)[oa]s?';
 const NEXT_BILL = createPattern('next (?:bill|payment)', '(?:proxim[oa]|siguiente) (?:factura|recibo|pago)');
 
 function citeOccurrence(context: QueryContext, { bill, amount }: BillOccurrence, date: LocalDate): Citation {
-  return citeRecord(context, bill, joinDetails(context.formatter.formatMoney(amount), context.formatter.formatDay(date)));
+  return citeRecord(
+    context,
+    bill,
+    joinDetails(context.formatter.formatMoney(amount), context.formatter.formatDay(date)),
+  );
 }
 
 function formatTotal({ formatter }: QueryContext, occurrences: readonly BillOccurrence[]): string {
@@ -28,7 +45,9 @@ function formatTotal({ formatter }: QueryContext, occurrences: readonly BillOccu
 
 /** The bills that `subject` names. Null stands for every bill. */
 async function findNamedBills({ reader }: QueryContext, subject: readonly string[]): Promise<Bill[] | null> {
-  return subject.length === 0 ? null : filterBySubject(await reader.listRecords('bill'), subject, ({ name }) => name);
+  return subject.length === 0
+    ? null
+    : filterBySubject(await reader.listRecords('bill'), subject, ({ name }) => name);
 }
 
 function filterByBills<Item extends BillOccurrence>(occurrences: Item[], bills: Bill[] | null): Item[] {
@@ -40,7 +59,10 @@ async function listPaymentsMade(context: QueryContext, range: DateRange): Promis
     from: addMonths(range.from, -PAYMENT_MARGIN_MONTHS),
     to: addMonths(range.to, PAYMENT_MARGIN_MONTHS),
   });
-  return attachBills(context, payments.filter(({ paidOn }) => isInRange(paidOn, range)));
+  return attachBills(
+    context,
+    payments.filter(({ paidOn }) => isInRange(paidOn, range)),
+  );
 }
 
 async function answerLastPayment(context: QueryContext, bill: Bill): Promise<Answer> {
@@ -48,12 +70,21 @@ async function answerLastPayment(context: QueryContext, bill: Bill): Promise<Ans
   const [last] = await listPaymentHistory(context, { limit: 1, offset: 0 }, bill.id);
   if (!last) return createAnswer(t('ask.paid.never', { name: bill.name }), [citeRecord(context, bill)]);
   const figure = formatter.formatMoney(last.amount);
-  const text = t('ask.paid.last', { name: bill.name, figure, day: formatter.formatOnDay(last.payment.paidOn) });
+  const text = t('ask.paid.last', {
+    name: bill.name,
+    figure,
+    day: formatter.formatOnDay(last.payment.paidOn),
+  });
   return createAnswer(text, [citeOccurrence(context, last, last.payment.paidOn)], figure);
 }
 
 export const paidTopic: QuestionTopic = {
-  triggers: [createPattern('(?<!be |get )paid|did (?:i|we) (?:last )?pay|spent|spend|spending|cost me', 'pague|pagamos|pagad[oa]s?|gaste|gastado|gastamos|se me (?:fue|fueron|han? ido)')],
+  triggers: [
+    createPattern(
+      '(?<!be |get )paid|did (?:i|we) (?:last )?pay|spent|spend|spending|cost me',
+      'pague|pagamos|pagad[oa]s?|gaste|gastado|gastamos|se me (?:fue|fueron|han? ido)',
+    ),
+  ],
   vocabulary: createPattern(BILL_WORDS, MONEY_WORDS, 'last time|ultima vez|llevo'),
   direction: 'past',
   async answer(context, { text, period, subject }) {
@@ -69,7 +100,10 @@ export const paidTopic: QuestionTopic = {
     const payments = filterByBills(await listPaymentsMade(context, range), bills);
     const periodText = describePeriod(context, range);
     if (payments.length === 0) {
-      return createAnswer(t('ask.paid.none', { period: periodText }), bills?.map((bill) => citeRecord(context, bill)));
+      return createAnswer(
+        t('ask.paid.none', { period: periodText }),
+        bills?.map((bill) => citeRecord(context, bill)),
+      );
     }
     const figure = formatTotal(context, payments);
     return createAnswer(
@@ -81,11 +115,18 @@ export const paidTopic: QuestionTopic = {
 };
 
 /** The total, with how much of it is overdue or falls during a trip. */
-async function answerOwedTotal(context: QueryContext, occurrences: BillOccurrence[], periodText: string): Promise<Answer> {
+async function answerOwedTotal(
+  context: QueryContext,
+  occurrences: BillOccurrence[],
+  periodText: string,
+): Promise<Answer> {
   const { t, today } = context;
   if (occurrences.length === 0) return createAnswer(t('ask.owed.none', { period: periodText }));
-  const countDueIn = (range: DateRange) => occurrences.filter(({ dueDate }) => isInRange(dueDate, range)).length;
-  const trip = (await listUpcomingTrips(context)).find((candidate) => countDueIn(getTripRange(candidate)) > 0);
+  const countDueIn = (range: DateRange) =>
+    occurrences.filter(({ dueDate }) => isInRange(dueDate, range)).length;
+  const trip = (await listUpcomingTrips(context)).find(
+    (candidate) => countDueIn(getTripRange(candidate)) > 0,
+  );
   const overdueCount = occurrences.filter(({ dueDate }) => dueDate < today).length;
   const figure = formatTotal(context, occurrences);
   const text = joinSentences(
@@ -100,18 +141,24 @@ async function answerOwedTotal(context: QueryContext, occurrences: BillOccurrenc
 async function answerNextDue(context: QueryContext, occurrences: BillOccurrence[]): Promise<Answer> {
   const { t, formatter, today } = context;
   const [first] = occurrences;
-  if (!first || occurrences.length > 1) return answerOwedTotal(context, occurrences, t('ask.owed.outstanding'));
+  if (!first || occurrences.length > 1)
+    return answerOwedTotal(context, occurrences, t('ask.owed.outstanding'));
   const figure = formatter.formatMoney(first.amount);
   const values = { name: first.bill.name, figure, day: formatter.formatOnDay(first.dueDate) };
   const text = t(first.dueDate < today ? 'ask.owed.wasDue' : 'ask.owed.isDue', values);
   return createAnswer(text, [citeOccurrence(context, first, first.dueDate)], figure);
 }
 
-async function answerOwed(context: QueryContext, { text, period, subject }: Question): Promise<Answer | null> {
+async function answerOwed(
+  context: QueryContext,
+  { text, period, subject }: Question,
+): Promise<Answer | null> {
   const { t, today } = context;
   const bills = await findNamedBills(context, subject);
   // "What is due tomorrow?" asks for the whole agenda.
-  const isAboutBills = bills !== null || createPattern(BILL_WORDS, 'owed?|owing|pay|unpaid|how much|debo|debemos|pagar|cuanto').test(text);
+  const isAboutBills =
+    bills !== null ||
+    createPattern(BILL_WORDS, 'owed?|owing|pay|unpaid|how much|debo|debemos|pagar|cuanto').test(text);
   if (bills?.length === 0 || !isAboutBills) return null;
 
   if (createPattern(OVERDUE_WORDS).test(text)) {
@@ -126,7 +173,12 @@ async function answerOwed(context: QueryContext, { text, period, subject }: Ques
   if (!period && NEXT_BILL.test(text)) {
     const { occurrences } = await loadBillsOverview(context);
     const nextDate = occurrences.find(({ dueDate }) => dueDate >= today)?.dueDate;
-    return nextDate ? answerNextDue(context, occurrences.filter(({ dueDate }) => dueDate === nextDate)) : null;
+    return nextDate
+      ? answerNextDue(
+          context,
+          occurrences.filter(({ dueDate }) => dueDate === nextDate),
+        )
+      : null;
   }
   const range = period ?? getMonthRange(today);
   const occurrences = await listOwedOccurrences(context, isInRange(today, range) ? { to: range.to } : range);
@@ -134,7 +186,9 @@ async function answerOwed(context: QueryContext, { text, period, subject }: Ques
 }
 
 export const owedTopic: QuestionTopic = {
-  triggers: [createPattern(BILL_WORDS, 'owed?|owing|pay|unpaid|due|be paid', 'debo|debemos|pagar|vencen?|cobran')],
+  triggers: [
+    createPattern(BILL_WORDS, 'owed?|owing|pay|unpaid|due|be paid', 'debo|debemos|pagar|vencen?|cobran'),
+  ],
   vocabulary: createPattern(
     MONEY_WORDS,
     OVERDUE_WORDS,
@@ -142,5 +196,8 @@ export const owedTopic: QuestionTopic = {
     'no he pagado|sin pagar|pendientes?|quedan?|faltan?|tocan?|vienen?|llegan?|tendre|proxim[oa]s?|siguiente',
   ),
   direction: 'future',
-  answer: async (context, question) => (PAST_TENSE.test(question.text) || question.text.includes('am i owed') ? null : answerOwed(context, question)),
+  answer: async (context, question) =>
+    PAST_TENSE.test(question.text) || question.text.includes('am i owed')
+      ? null
+      : answerOwed(context, question),
 };

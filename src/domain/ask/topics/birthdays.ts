@@ -18,7 +18,11 @@ function answerBirthday(context: QueryContext, person: Person): Answer {
   if (!birthday) return createAnswer(t('ask.birthday.unknown', { name: person.name }), citations);
   const figure = formatter.formatDate(birthday.date, 'long');
   const text = joinSentences(
-    t('ask.birthday.date', { name: person.name, figure, distance: formatter.formatDayDistance(birthday.date) }),
+    t('ask.birthday.date', {
+      name: person.name,
+      figure,
+      distance: formatter.formatDayDistance(birthday.date),
+    }),
     birthday.yearCount !== null && t('ask.birthday.age', { name: person.name, age: birthday.yearCount }),
   );
   return createAnswer(text, citations, figure);
@@ -26,13 +30,20 @@ function answerBirthday(context: QueryContext, person: Person): Answer {
 
 export const birthdayTopic: QuestionTopic = {
   triggers: [createPattern(BIRTHDAY_WORDS, 'born|birth|turns?|turning', 'nacio|nacimiento|hace los anos')],
-  vocabulary: createPattern(NEXT_WORDS, 'days?|date|long|until|till|before|left|old|falls?|celebrates?', 'dias?|fecha|anos|faltan?|quedan?|cae|celebra|tiempo'),
-  answer: (context, { subject }) => answerAboutPerson(context, subject, (person) => answerBirthday(context, person)),
+  vocabulary: createPattern(
+    NEXT_WORDS,
+    'days?|date|long|until|till|before|left|old|falls?|celebrates?',
+    'dias?|fecha|anos|faltan?|quedan?|cae|celebra|tiempo',
+  ),
+  answer: (context, { subject }) =>
+    answerAboutPerson(context, subject, (person) => answerBirthday(context, person)),
 };
 
 async function answerNextBirthday(context: QueryContext): Promise<Answer> {
   const { t, formatter, reader, today } = context;
-  const birthdays = listUpcomingDates(await reader.listRecords('person'), today).filter(({ kind }) => kind === 'birthday');
+  const birthdays = listUpcomingDates(await reader.listRecords('person'), today).filter(
+    ({ kind }) => kind === 'birthday',
+  );
   const date = birthdays[0]?.date;
   if (!date) return createAnswer(t('ask.birthday.noneSaved'));
   const people = birthdays.filter((birthday) => birthday.date === date).map(({ person }) => person);
@@ -47,18 +58,31 @@ async function answerNextBirthday(context: QueryContext): Promise<Answer> {
 
 export const birthdayListTopic: QuestionTopic = {
   triggers: [createPattern(BIRTHDAY_WORDS)],
-  vocabulary: createPattern(NEXT_WORDS, 'who|whose|anyone|anybody|someone|having|celebrates?|falls?', 'quien(?:es)?|alguien|anos|celebran?|caen?'),
+  vocabulary: createPattern(
+    NEXT_WORDS,
+    'who|whose|anyone|anybody|someone|having|celebrates?|falls?',
+    'quien(?:es)?|alguien|anos|celebran?|caen?',
+  ),
   direction: 'future',
   async answer(context, { text, period, subject }) {
     const { t } = context;
     // The owner has no record, and "April's birthday" names a person, not a month.
-    const isAboutOnePerson = /\b(?:my|mi)\b|(?<!who|what|when|today|tomorrow) s birthday\b|\bcumple\w* de (?!hoy|manana|est|la )/.test(text);
+    const isAboutOnePerson =
+      /\b(?:my|mi)\b|(?<!who|what|when|today|tomorrow) s birthday\b|\bcumple\w* de (?!hoy|manana|est|la )/.test(
+        text,
+      );
     if (subject.length > 0 || isAboutOnePerson) return null;
     if (!period) return createPattern(NEXT_WORDS).test(text) ? answerNextBirthday(context) : null;
-    const items = (await listAreaAgenda(context, 'people', period)).filter(({ kind }) => kind === 'birthday').sort(compareAgendaItems);
+    const items = (await listAreaAgenda(context, 'people', period))
+      .filter(({ kind }) => kind === 'birthday')
+      .sort(compareAgendaItems);
     const periodText = describePeriod(context, period);
     if (items.length === 0) return createAnswer(t('ask.birthday.none', { period: periodText }));
     const figure = t('ask.counts.birthdays', { count: items.length });
-    return createAnswer(t('ask.agenda.some', { figure, period: periodText }), items.map((item) => citeAgendaItem(context, item)), figure);
+    return createAnswer(
+      t('ask.agenda.some', { figure, period: periodText }),
+      items.map((item) => citeAgendaItem(context, item)),
+      figure,
+    );
   },
 };

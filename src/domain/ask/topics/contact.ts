@@ -21,14 +21,30 @@ function findInteractionType(text: string): Interaction['type'] | undefined {
   return INTERACTION_TYPES.find((type) => createPattern(TYPE_WORDS[type]).test(text));
 }
 
-async function answerLastContact(context: QueryContext, person: Person, type?: Interaction['type']): Promise<Answer> {
+async function answerLastContact(
+  context: QueryContext,
+  person: Person,
+  type?: Interaction['type'],
+): Promise<Answer> {
   const { t, formatter, reader } = context;
-  const [interaction] = await reader.listRecords('interaction', { parentId: person.id, where: { type }, order: 'desc', limit: 1 });
-  if (!interaction) return createAnswer(t(`ask.contact.none.${type ?? 'any'}`, { name: person.name }), [citeRecord(context, person)]);
+  const [interaction] = await reader.listRecords('interaction', {
+    parentId: person.id,
+    where: { type },
+    order: 'desc',
+    limit: 1,
+  });
+  if (!interaction)
+    return createAnswer(t(`ask.contact.none.${type ?? 'any'}`, { name: person.name }), [
+      citeRecord(context, person),
+    ]);
   const date = toLocalDate(new Date(interaction.at));
   const figure = formatter.formatCalendarDate(date);
   return createAnswer(
-    t(`ask.contact.last.${type ?? 'any'}`, { name: person.name, figure, distance: formatter.formatDayDistance(date) }),
+    t(`ask.contact.last.${type ?? 'any'}`, {
+      name: person.name,
+      figure,
+      distance: formatter.formatDayDistance(date),
+    }),
     [citeRecord(context, person), citeRecord(context, interaction)],
     figure,
   );
@@ -37,20 +53,36 @@ async function answerLastContact(context: QueryContext, person: Person, type?: I
 export const lastContactTopic: QuestionTopic = {
   triggers: [
     CONTACT_WORDS,
-    createPattern('last|latest|since|ago|when did', 'ultim[oa]|hace|desde|llevo|cuando(?= (?:le )?(?:hable|hablamos|llame|vi|visite|escribi|quede)\\b)'),
+    createPattern(
+      'last|latest|since|ago|when did',
+      'ultim[oa]|hace|desde|llevo|cuando(?= (?:le )?(?:hable|hablamos|llame|vi|visite|escribi|quede)\\b)',
+    ),
   ],
-  vocabulary: createPattern('time|long|days?|date|most recent(?:ly)?|each other|person', 'vez|tiempo|dias?|fecha|no|sin|mucho'),
+  vocabulary: createPattern(
+    'time|long|days?|date|most recent(?:ly)?|each other|person',
+    'vez|tiempo|dias?|fecha|no|sin|mucho',
+  ),
   answer: (context, { text, subject }) =>
-    answerAboutPerson(context, subject, (person) => answerLastContact(context, person, findInteractionType(text))),
+    answerAboutPerson(context, subject, (person) =>
+      answerLastContact(context, person, findInteractionType(text)),
+    ),
 };
 
-const RECONNECT_WORDS = 'reconnect(?:ing)?|reach out|neglect(?:ed|ing)|reconectar|retomar|(?:descuidad|abandonad|olvidad)[oa]s?';
+const RECONNECT_WORDS =
+  'reconnect(?:ing)?|reach out|neglect(?:ed|ing)|reconectar|retomar|(?:descuidad|abandonad|olvidad)[oa]s?';
 
 export const reconnectTopic: QuestionTopic = {
   triggers: [
-    createPattern('whom?|anyone|anybody|someone|people|friends?|contacts|list', 'quien(?:es)?|alguien|gente|personas|amigos?'),
+    createPattern(
+      'whom?|anyone|anybody|someone|people|friends?|contacts|list',
+      'quien(?:es)?|alguien|gente|personas|amigos?',
+    ),
     createPattern(RECONNECT_WORDS, CONTACT_WORDS.source),
-    createPattern(RECONNECT_WORDS, 'should|need|ought|due|overdue|owe|haven t|not|lost|out of', 'debo|deberia|toca|tengo que|tendria|pendiente|hace|sin|llamo|perdido'),
+    createPattern(
+      RECONNECT_WORDS,
+      'should|need|ought|due|overdue|owe|haven t|not|lost|out of',
+      'debo|deberia|toca|tengo que|tendria|pendiente|hace|sin|llamo|perdido',
+    ),
   ],
   vocabulary: createPattern(
     'back|while|ages|long|time|lately|recently|today|next|soon|this week',

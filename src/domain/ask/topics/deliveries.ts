@@ -21,9 +21,15 @@ export const deliveriesTopic: QuestionTopic = {
   async answer(context, { text, period, subject }) {
     const { t } = context;
     if (PAST_TENSE.test(text)) return null;
-    const named = filterBySubject(await listExpectedDeliveries(context), subject, ({ label, carrier }) => `${label} ${carrier}`);
+    const named = filterBySubject(
+      await listExpectedDeliveries(context),
+      subject,
+      ({ label, carrier }) => `${label} ${carrier}`,
+    );
     if (subject.length > 0 && named.length === 0) return null;
-    const deliveries = period ? named.filter(({ expectedDate }) => expectedDate && isInRange(expectedDate, period)) : named;
+    const deliveries = period
+      ? named.filter(({ expectedDate }) => expectedDate && isInRange(expectedDate, period))
+      : named;
     const periodText = period ? describePeriod(context, period) : t('ask.deliveries.now');
     const [first] = deliveries;
     if (!first) return createAnswer(t('ask.deliveries.none', { period: periodText }));

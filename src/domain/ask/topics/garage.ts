@@ -26,8 +26,15 @@ async function findNamedVehicle(context: QueryContext, subject: readonly string[
 
 export const fuelSpendTopic: QuestionTopic = {
   triggers: [
-    createPattern(FUEL_WORDS, 'fill(?:ing)? ?ups?|refuel(?:l?ing)?|pump', 'repost(?:ar|ando|ajes?)|gasolinera'),
-    createPattern('spen[dt]|spending|costs?|pa(?:y|id)|expenses?|bill|how much (?:on|for|in)', 'gast(?:e|o|os|ado|amos)|cost(?:o|e|ado)|pag(?:ue|ado)|ido|fue|dejado|cuanto (?:llevo )?(?:en|de)'),
+    createPattern(
+      FUEL_WORDS,
+      'fill(?:ing)? ?ups?|refuel(?:l?ing)?|pump',
+      'repost(?:ar|ando|ajes?)|gasolinera',
+    ),
+    createPattern(
+      'spen[dt]|spending|costs?|pa(?:y|id)|expenses?|bill|how much (?:on|for|in)',
+      'gast(?:e|o|os|ado|amos)|cost(?:o|e|ado)|pag(?:ue|ado)|ido|fue|dejado|cuanto (?:llevo )?(?:en|de)',
+    ),
   ],
   vocabulary: createPattern(VEHICLE_WORDS, 'money|during|over|dinero|llevo|durante|sido'),
   direction: 'past',
@@ -56,7 +63,12 @@ export const economyTopic: QuestionTopic = {
       'consumo|consumiendo|consumido|consumio|gasta|(?:a los|cada|por) (?:100|cien) ?(?:km)?',
     ),
   ],
-  vocabulary: createPattern(VEHICLE_WORDS, FUEL_WORDS, 'average|averaging|getting|miles|lit(?:re|er)s|uses?|current|doing|good|lately', 'medio|media|promedio|litros|kilometros|actual|hace|tenido|tuvo'),
+  vocabulary: createPattern(
+    VEHICLE_WORDS,
+    FUEL_WORDS,
+    'average|averaging|getting|miles|lit(?:re|er)s|uses?|current|doing|good|lately',
+    'medio|media|promedio|litros|kilometros|actual|hace|tenido|tuvo',
+  ),
   direction: 'past',
   async answer(context, { period, subject }) {
     const { t } = context;
@@ -64,12 +76,18 @@ export const economyTopic: QuestionTopic = {
     if (!named || named.otherWords.length > 0) return null;
     const vehicle = named.vehicle ?? (await findMainVehicle(context));
     if (!vehicle) return createAnswer(t('ask.fuel.noVehicle'));
-    const economy = period ? await loadFuelEconomy(context, vehicle, period) : (await loadVehicleOverview(context, vehicle)).economy;
+    const economy = period
+      ? await loadFuelEconomy(context, vehicle, period)
+      : (await loadVehicleOverview(context, vehicle)).economy;
     const citations = [citeRecord(context, vehicle)];
     if (economy === null) return createAnswer(t('ask.fuel.noEconomy', { name: vehicle.name }), citations);
     const figure = formatEconomy(context, economy, vehicle);
     const periodText = period ? describePeriod(context, period) : t('ask.fuel.recentFills');
-    return createAnswer(t('ask.fuel.economy', { name: vehicle.name, figure, period: periodText }), citations, figure);
+    return createAnswer(
+      t('ask.fuel.economy', { name: vehicle.name, figure, period: periodText }),
+      citations,
+      figure,
+    );
   },
 };
 

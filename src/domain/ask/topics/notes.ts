@@ -14,17 +14,27 @@ export const notesTopic: QuestionTopic = {
     ),
     createPattern('about|on|regarding|for|mentions?|mentioning', 'sobre|acerca|del?|para|mencionan?'),
   ],
-  vocabulary: createPattern('down|find|search|say|says|make|made|take|took|ever', 'busca|buscar|dicen?|pone|puse|tome|tenia|hablan?'),
+  vocabulary: createPattern(
+    'down|find|search|say|says|make|made|take|took|ever',
+    'busca|buscar|dicen?|pone|puse|tome|tenia|hablan?',
+  ),
   hasBroadTriggers: true,
   async answer(context, { subject }) {
     const { t, search, reader } = context;
     const terms = listSearchTerms(subject.join(' '));
-    const hits = await loadSearchHits(reader, await search.findRecordIds(terms, MAX_CITATION_COUNT + 1, ['note', 'journalEntry']));
+    const hits = await loadSearchHits(
+      reader,
+      await search.findRecordIds(terms, MAX_CITATION_COUNT + 1, ['note', 'journalEntry']),
+    );
     const [newest] = hits;
     if (!newest) return null;
     const count = Math.min(hits.length, MAX_CITATION_COUNT);
     const figure = t(hits.length > count ? 'ask.notes.moreThan' : 'ask.counts.notes', { count });
-    const quotation = createExcerpt(newest.document.body.trim() || newest.document.title, terms, QUOTATION_LENGTH);
+    const quotation = createExcerpt(
+      newest.document.body.trim() || newest.document.title,
+      terms,
+      QUOTATION_LENGTH,
+    );
     return createAnswer(
       joinSentences(t('ask.notes.found', { figure }), t('ask.notes.quotation', { count, quotation })),
       hits.slice(0, count).map(({ record }) => citeRecord(context, record)),

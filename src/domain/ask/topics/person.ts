@@ -11,9 +11,17 @@ export async function answerAboutPerson(
   answer: (person: Person) => Answer | Promise<Answer>,
 ): Promise<Answer | null> {
   if (subject.length === 0) return null;
-  const people = findBySubject(await context.reader.listRecords('person'), subject, ({ name }) => name, getNameKey);
+  const people = findBySubject(
+    await context.reader.listRecords('person'),
+    subject,
+    ({ name }) => name,
+    getNameKey,
+  );
   if (people.length > 1) {
-    return createAnswer(context.t('ask.whichOne'), people.map((person) => citeRecord(context, person)));
+    return createAnswer(
+      context.t('ask.whichOne'),
+      people.map((person) => citeRecord(context, person)),
+    );
   }
   return people[0] ? answer(people[0]) : null;
 }

@@ -20,9 +20,15 @@ export const streakTopic: QuestionTopic = {
     const histories = await Promise.all(routines.map((routine) => loadRoutineHistory(context, routine)));
     const citations = histories
       .sort((left, right) => right.streaks[type] - left.streaks[type])
-      .map(({ routine, streaks }) => citeRecord(context, routine, describeStreak(context, routine, streaks[type])));
+      .map(({ routine, streaks }) =>
+        citeRecord(context, routine, describeStreak(context, routine, streaks[type])),
+      );
     const [first] = citations;
     if (!first || citations.length > 1) return createAnswer(t(`ask.streak.all.${type}`), citations);
-    return createAnswer(t(`ask.streak.${type}`, { title: first.title, figure: first.subtitle }), citations, first.subtitle);
+    return createAnswer(
+      t(`ask.streak.${type}`, { title: first.title, figure: first.subtitle }),
+      citations,
+      first.subtitle,
+    );
   },
 };

@@ -1,5 +1,10 @@
 import type { Trip } from '../../areas/travel/commands';
-import { getPackingProgress, getTripRange, getTripStatus, listUpcomingTrips } from '../../areas/travel/queries';
+import {
+  getPackingProgress,
+  getTripRange,
+  getTripStatus,
+  listUpcomingTrips,
+} from '../../areas/travel/queries';
 import type { QueryContext } from '../../context';
 import { citeRecord, createAnswer, type Answer } from '../answer';
 import { createPattern, PAST_TENSE, type Question, type QuestionTopic } from '../questionTopic';
@@ -9,8 +14,15 @@ const TRIP_WORDS = 'trip|vacation|holiday|getaway|travel(?:l?ing)?|viaje|viajo|v
 const NEXT_WORDS = 'next|upcoming|coming|proxim[oa]s?|siguientes?';
 
 /** The soonest current or future trip that the question names. "Next" skips one that is under way. */
-export async function findAskedTrip(context: QueryContext, { text, subject }: Question): Promise<Trip | undefined> {
-  const trips = filterBySubject(await listUpcomingTrips(context), subject, (trip) => `${trip.name} ${trip.destination}`);
+export async function findAskedTrip(
+  context: QueryContext,
+  { text, subject }: Question,
+): Promise<Trip | undefined> {
+  const trips = filterBySubject(
+    await listUpcomingTrips(context),
+    subject,
+    (trip) => `${trip.name} ${trip.destination}`,
+  );
   const plannedTrip = trips.find((trip) => getTripStatus(trip, context.today) === 'planned');
   return (createPattern(NEXT_WORDS).test(text) ? plannedTrip : undefined) ?? trips[0];
 }
@@ -31,7 +43,13 @@ function answerWithoutTrip({ t }: QueryContext, { subject }: Question): Answer |
 }
 
 export const nextTripTopic: QuestionTopic = {
-  triggers: [createPattern(TRIP_WORDS, 'trips|viajes|(?:leave|leaving|go|going|fly|flying|off) (?:to|for|away)', '(?:voy|vamos|salgo|salimos) (?:a|para|hacia)')],
+  triggers: [
+    createPattern(
+      TRIP_WORDS,
+      'trips|viajes|(?:leave|leaving|go|going|fly|flying|off) (?:to|for|away)',
+      '(?:voy|vamos|salgo|salimos) (?:a|para|hacia)',
+    ),
+  ],
   vocabulary: createPattern(
     NEXT_WORDS,
     'planned|booked|starts?|begins?|leave|dates?|days?|long|until|till|before|left|away|soon',
@@ -39,15 +57,23 @@ export const nextTripTopic: QuestionTopic = {
   ),
   hasBroadTriggers: true,
   async answer(context, question) {
-    if (PAST_TENSE.test(question.text) || createPattern('many trips|cuantos viajes').test(question.text)) return null;
+    if (PAST_TENSE.test(question.text) || createPattern('many trips|cuantos viajes').test(question.text))
+      return null;
     const trip = await findAskedTrip(context, question);
     if (trip) return answerTripDates(context, trip);
-    return createPattern(TRIP_WORDS, 'trips|viajes').test(question.text) ? answerWithoutTrip(context, question) : null;
+    return createPattern(TRIP_WORDS, 'trips|viajes').test(question.text)
+      ? answerWithoutTrip(context, question)
+      : null;
   },
 };
 
 export const packingTopic: QuestionTopic = {
-  triggers: [createPattern('pack|packing|unpacked|suitcase|luggage|packed (?:everything|it all)|(?:t|not|all|everything|am i)(?: i| yet| been)* packed', 'maletas?|equipaje|empacar')],
+  triggers: [
+    createPattern(
+      'pack|packing|unpacked|suitcase|luggage|packed (?:everything|it all)|(?:t|not|all|everything|am i)(?: i| yet| been)* packed',
+      'maletas?|equipaje|empacar',
+    ),
+  ],
   vocabulary: createPattern(
     TRIP_WORDS,
     NEXT_WORDS,
@@ -63,8 +89,16 @@ export const packingTopic: QuestionTopic = {
       getPackingProgress(context, trip.id),
     ]);
     const citations = [trip, ...items].map((record) => citeRecord(context, record));
-    if (items.length === 0) return createAnswer(t(totalCount > 0 ? 'ask.packing.done' : 'ask.packing.empty', { name: trip.name }), citations);
+    if (items.length === 0)
+      return createAnswer(
+        t(totalCount > 0 ? 'ask.packing.done' : 'ask.packing.empty', { name: trip.name }),
+        citations,
+      );
     const figure = t('ask.counts.things', { count: items.length });
-    return createAnswer(t('ask.packing.left', { count: items.length, figure, name: trip.name }), citations, figure);
+    return createAnswer(
+      t('ask.packing.left', { count: items.length, figure, name: trip.name }),
+      citations,
+      figure,
+    );
   },
 };

@@ -22,7 +22,10 @@ function describeDay(context: QueryContext, day: DailyWeather) {
     temperatures,
     day.rainChance !== null && t('ask.weather.rainChance', { chance: rainChance }),
   ];
-  const sentence = t('ask.weather.day', { day: formatter.formatDay(day.date), details: details.filter(Boolean).join(', ') });
+  const sentence = t('ask.weather.day', {
+    day: formatter.formatDay(day.date),
+    details: details.filter(Boolean).join(', '),
+  });
   return { sentence, temperatures, rainChance };
 }
 
@@ -43,18 +46,29 @@ export const weatherTopic: QuestionTopic = {
     const { t, formatter, sources, today, now } = context;
     if (PAST_TENSE.test(text)) return null;
     const snapshot = await sources.weather.getSnapshot();
-    if (!snapshot) return subject.length > 0 ? null : createAnswer(t('ask.weather.unavailable'), [citeArea(context, 'weather', '')]);
+    if (!snapshot)
+      return subject.length > 0
+        ? null
+        : createAnswer(t('ask.weather.unavailable'), [citeArea(context, 'weather', '')]);
     if (filterBySubject([snapshot], subject, ({ cityName }) => cityName).length === 0) return null;
 
     const range = period ?? { from: today, to: today };
     const source = joinDetails(snapshot.cityName, formatter.formatAge(new Date(snapshot.fetchedAt), now));
     const citations = [citeArea(context, 'weather', source)];
-    const days = snapshot.daily.filter(({ date }) => isInRange(date, range)).map((day) => describeDay(context, day));
+    const days = snapshot.daily
+      .filter(({ date }) => isInRange(date, range))
+      .map((day) => describeDay(context, day));
     const [first] = days;
-    if (!first) return createAnswer(t('ask.weather.outOfRange', { period: describePeriod(context, range) }), citations);
+    if (!first)
+      return createAnswer(t('ask.weather.outOfRange', { period: describePeriod(context, range) }), citations);
     const { temperature } = snapshot.current;
     const sentences = joinSentences(
-      range.to === today && temperature !== null && t('ask.weather.now', { temperature: formatTemperature(context, temperature), city: snapshot.cityName }),
+      range.to === today &&
+        temperature !== null &&
+        t('ask.weather.now', {
+          temperature: formatTemperature(context, temperature),
+          city: snapshot.cityName,
+        }),
       ...days.map(({ sentence }) => sentence),
     );
     const figure = createPattern(RAIN_WORDS).test(text) ? first.rainChance : first.temperatures;

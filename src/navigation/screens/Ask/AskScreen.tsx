@@ -45,17 +45,32 @@ export function AskScreen() {
     <Page
       title={t('tabs.ask')}
       eyebrow={t('ask.eyebrow')}
-      actions={hasExchanges && <IconButton icon="trash-outline" accessibilityLabel={t('ask.clear.label')} onPress={confirmClear} />}
+      actions={
+        hasExchanges && (
+          <IconButton
+            icon="trash-outline"
+            accessibilityLabel={t('ask.clear.label')}
+            onPress={() => void confirmClear()}
+          />
+        )
+      }
       toolbar={
         <>
-          <DailySummary isExpanded={isSummaryExpanded} onToggle={() => setExpansionChoice(!isSummaryExpanded)} />
+          <DailySummary
+            isExpanded={isSummaryExpanded}
+            onToggle={() => setExpansionChoice(!isSummaryExpanded)}
+          />
           {!assistant.isAvailable() && !isKeyboardVisible && <UnsupportedNotice />}
         </>
       }
     >
       <KeyboardAvoidingView behavior="padding" style={styles.body}>
         {hasExchanges ? (
-          <ExchangeList exchanges={exchanges} pendingId={pendingId} onRetry={({ question, id }) => submitQuestion(question, id)} />
+          <ExchangeList
+            exchanges={exchanges}
+            pendingId={pendingId}
+            onRetry={({ question, id }) => submitQuestion(question, id)}
+          />
         ) : (
           <PageScroll>
             <Notice icon="chatbubble-outline" title={t('ask.emptyTitle')} message={t('ask.emptyMessage')} />
@@ -65,7 +80,11 @@ export function AskScreen() {
           askedQuestions={exchanges.filter(({ date }) => date === today).map(({ question }) => question)}
           onSelect={submitQuestion}
         />
-        <QuestionComposer isPending={pendingId !== null} onSubmit={submitQuestion} onCancel={cancelQuestion} />
+        <QuestionComposer
+          isPending={pendingId !== null}
+          onSubmit={submitQuestion}
+          onCancel={cancelQuestion}
+        />
       </KeyboardAvoidingView>
     </Page>
   );

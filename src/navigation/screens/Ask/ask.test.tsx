@@ -45,7 +45,9 @@ test('keeps the chat on the device', async () => {
   await submitQuestion('Anything late?');
   await screen.findByText('You have 1 item overdue.');
   const reloadedValues = await loadDeviceValues(services.keyValueStore);
-  expect(reloadedValues.get(conversationValue)).toMatchObject([{ question: 'Anything late?', outcome: { figure: '1 item' } }]);
+  expect(reloadedValues.get(conversationValue)).toMatchObject([
+    { question: 'Anything late?', outcome: { figure: '1 item' } },
+  ]);
 });
 
 test('clears the chat after a confirmation', async () => {
