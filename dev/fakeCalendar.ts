@@ -86,6 +86,7 @@ export function createFakeCalendar(environment: DevEnvironment): FakeCalendar {
         fake.events = fake.events.map((other) =>
           getEventKey(other) === getEventKey(event) ? { ...other, ...fields } : other,
         );
+        return event.id;
       }),
     deleteEvent: (event) =>
       runCall(() => {

@@ -74,19 +74,20 @@ function deleteOccurrence(occurrence: ExpoCalendarEvent): Promise<void> {
   return occurrence.getOccurrenceSync({ instanceStartDate, futureEvents: false }).delete();
 }
 
-async function updateEvent(event: DeviceEvent, fields: EventFields): Promise<void> {
+async function updateEvent(event: DeviceEvent, fields: EventFields): Promise<string> {
   const { calendar, occurrence } = await findOccurrence(event);
   const details = toEventDetails(fields);
   if (isAndroidSeries(occurrence)) {
     // The replacement is created first, so that a failure leaves a duplicate and never a gap.
-    await calendar.createEvent({ ...details, alarms: occurrence.alarms });
+    const replacement = await calendar.createEvent({ ...details, alarms: occurrence.alarms });
     await deleteOccurrence(occurrence);
-  } else if (occurrence.allDay && !details.allDay) {
-    // An all-day event has no time zone on iOS, and UTC on Android.
-    await occurrence.update({ ...details, timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone });
-  } else {
-    await occurrence.update(details);
+    return replacement.id;
   }
+  // An all-day event has no time zone on iOS, and UTC on Android.
+  const needsTimeZone = occurrence.allDay && !details.allDay;
+  const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
+  await occurrence.update(needsTimeZone ? { ...details, timeZone } : details);
+  return occurrence.id;
 }
 
 export function createDeviceCalendar(): CalendarSource {

@@ -1,14 +1,9 @@
-import { z } from 'zod';
-
 import { compareEvents, overlapsRange } from '../../domain/areas/calendar/events';
 import type { CalendarKind, CalendarReader } from '../../domain/areas/calendar/types';
-import { defineDeviceValue } from '../deviceValues';
 import type { Permission } from '../permissionService';
 import { readPermittedItems } from '../readSource';
 import type { SourceDependencies } from '../runtime';
-
-/** The hidden ones are stored, so that a calendar added to the device later is shown. */
-export const hiddenCalendarIdsValue = defineDeviceValue('hiddenCalendarIds', z.array(z.string()), []);
+import { hiddenCalendarIdsValue } from './hiddenCalendars';
 
 export const PERMISSIONS_BY_KIND: Record<CalendarKind, Permission> = {
   event: 'calendar',

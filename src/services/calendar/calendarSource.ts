@@ -13,8 +13,8 @@ export interface CalendarSource {
   /** At least the occurrences that overlap `range`, in any order. `calendarIds` is never empty. */
   listEvents(calendarIds: string[], range: DateRange): Promise<DeviceEvent[]>;
   createEvent(fields: EventFields): Promise<void>;
-  /** Changes this occurrence only. An event stays in its calendar. */
-  updateEvent(event: DeviceEvent, fields: EventFields): Promise<void>;
+  /** Changes this occurrence only, within its calendar. Resolves to its ID, which may be a new one. */
+  updateEvent(event: DeviceEvent, fields: EventFields): Promise<string>;
   /** Deletes this occurrence only. */
   deleteEvent(event: DeviceEvent): Promise<void>;
   listOpenReminders(calendarIds: string[]): Promise<DeviceReminder[]>;

@@ -6,12 +6,12 @@ import type { Runtime } from '../runtime';
 import type { CalendarSource } from './calendarSource';
 
 /** Runs `write` and reloads whatever shows calendar data. A refusal or a timeout becomes a `CommandError`. */
-export async function writeCalendar(
+export async function writeCalendar<Result>(
   { services, dataChanges, createContext }: Runtime,
-  write: (calendar: CalendarSource) => Promise<void>,
-): Promise<void> {
+  write: (calendar: CalendarSource) => Promise<Result>,
+): Promise<Result> {
   try {
-    await applyTimeout(write(services.calendar), SOURCE_TIMEOUT_MS);
+    return await applyTimeout(write(services.calendar), SOURCE_TIMEOUT_MS);
   } catch (error) {
     throw new CommandError(`The calendar write failed: ${String(error)}`, {
       userMessage: createContext().t('calendar.errors.writeFailed'),

@@ -4,7 +4,7 @@ import { describeDueDate } from '../../agenda/describeDueDate';
 import type { QueryContext } from '../../context';
 import { getLaterDate, isInRange, type DateRange } from '../../dates/localDate';
 import type { AreaQueries } from '../areaQueryTypes';
-import { getEventKey, getStartTimeOnDate } from './events';
+import { getEventDestination, getEventKey, getLastDate, getStartTimeOnDate } from './events';
 import type { DeviceEvent, DeviceReminder } from './types';
 
 export function getReminderCompletion({ id, dueDate }: DeviceReminder): Completion {
@@ -14,15 +14,16 @@ export function getReminderCompletion({ id, dueDate }: DeviceReminder): Completi
 /** An event of several days is listed once, on its first date within `range`. */
 function buildEventItem({ t, formatter }: QueryContext, event: DeviceEvent, range: DateRange): AgendaItem {
   const date = getLaterDate(event.startDate, range.from);
+  const lastDate = getLastDate(event);
   return {
     key: getEventKey(event),
     kind: 'event',
     area: 'calendar',
-    destination: { type: 'event', id: event.id, date: event.startDate },
+    destination: getEventDestination(event),
     title: event.title || t('calendar.untitled'),
     subtitle:
-      event.endDate > event.startDate
-        ? joinDetails(t('calendar.until', { end: formatter.formatDayInline(event.endDate) }), event.location)
+      lastDate > date
+        ? joinDetails(t('calendar.untilDay', { day: formatter.formatDayInline(lastDate) }), event.location)
         : event.location,
     date,
     time: getStartTimeOnDate(event, date),

@@ -26,12 +26,9 @@ export const eventSchema = z
     notes: bodySchema,
   })
   .refine(
-    (event) => event.endDate >= event.startDate,
+    ({ isAllDay, startDate, startTime, endDate, endTime }) =>
+      endDate === startDate ? isAllDay || endTime >= startTime : endDate > startDate,
     describeFieldError('endDate', 'calendar.errors.endBeforeStart'),
-  )
-  .refine(
-    (event) => event.isAllDay || event.endDate !== event.startDate || event.endTime >= event.startTime,
-    describeFieldError('endTime', 'calendar.errors.endBeforeStart'),
   )
   .transform(({ isAllDay, startTime, endTime, ...event }) => ({
     ...event,

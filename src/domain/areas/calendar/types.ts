@@ -1,7 +1,6 @@
 import type { ClockTime, DateRange, LocalDate } from '../../dates/localDate';
 
-export const CALENDAR_KINDS = ['event', 'reminder'] as const;
-export type CalendarKind = (typeof CALENDAR_KINDS)[number];
+export type CalendarKind = 'event' | 'reminder';
 
 /** A calendar of events or a list of reminders. */
 export interface DeviceCalendar {

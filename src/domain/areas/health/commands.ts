@@ -1,6 +1,7 @@
 import type { Completion } from '../../agenda/agendaItem';
 import type { CommandContext } from '../../context';
 import type { ClockTime, LocalDate } from '../../dates/localDate';
+import { CommandError } from '../../errors';
 import { deleteRecord, deriveRecordId, putRecord, type RecordChange } from '../../records/changes';
 import type { InputOf, RecordOf } from '../../records/collections';
 
@@ -27,7 +28,13 @@ export function saveAppointment(id: string, fields: InputOf<'appointment'>): Rec
 }
 
 /** No changes when the dose is already logged or the medication is gone. */
-export async function logDose({ reader }: CommandContext, dose: Dose): Promise<RecordChange[]> {
+export async function logDose({ reader, today, t }: CommandContext, dose: Dose): Promise<RecordChange[]> {
+  if (dose.date > today) {
+    throw new CommandError(`date (${dose.date}) must not be after today (${today})`, {
+      userMessage: t('health.doses.futureDate'),
+      field: 'date',
+    });
+  }
   const id = getDoseLogId(dose);
   const [medication, log] = await Promise.all([
     reader.getRecord('medication', dose.medicationId),

@@ -21,3 +21,18 @@ export async function addPatientNames<Item extends PatientRecord>(
       record.personId === null ? null : (namesById.get(record.personId) ?? t('health.familyMember')),
   }));
 }
+
+/** Everybody, family first. `currentId` stays a choice even when that person has been deleted. */
+export async function listPatientChoices(
+  context: QueryContext,
+  currentId: string | null,
+): Promise<WithPatient<PatientRecord>[]> {
+  const people = await context.reader.listRecords('person');
+  const choices = people
+    .sort((left, right) => Number(right.isFamily) - Number(left.isFamily))
+    .map(({ id, name }) => ({ personId: id, patientName: name }));
+  const isCurrentDeleted = currentId !== null && !people.some(({ id }) => id === currentId);
+  return isCurrentDeleted
+    ? [{ personId: currentId, patientName: context.t('health.familyMember') }, ...choices]
+    : choices;
+}

@@ -28,7 +28,11 @@ export const medicationSchema = z.object({
 });
 
 /** One dose taken. Its ID is `deriveRecordId('doseLog', medicationId, date, time)`. */
-const doseLogSchema = z.object({ medicationId: idSchema, date: localDateSchema, time: clockTimeSchema });
+export const doseLogSchema = z.object({
+  medicationId: idSchema,
+  date: localDateSchema,
+  time: clockTimeSchema,
+});
 
 export const appointmentSchema = z.object({
   name: titleSchema,

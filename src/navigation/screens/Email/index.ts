@@ -1,9 +1,11 @@
+import { EmailCard } from '../../../components/Email/EmailCard';
 import type { AreaView } from '../../routeDefinition';
+import { EmailScreen } from './EmailScreen';
 
 export const emailView: AreaView = {
-  Card: () => null,
+  Card: EmailCard,
   cardWidth: 'half',
-  Screen: () => null,
+  Screen: EmailScreen,
   detailScreens: {},
   routes: [],
 };

@@ -1,0 +1,24 @@
+import { clickButton, defineScreenshots } from './defineScreenshots';
+
+const eventPath = 'event/event-4/2027-06-08';
+
+defineScreenshots('calendar', {
+  month: { path: 'calendar' },
+  week: {
+    path: 'calendar',
+    async prepare(page, t) {
+      await page.getByText(t('today.horizons.week'), { exact: true }).last().click();
+      await clickButton(page, t('calendar.next.week'));
+    },
+  },
+  skipped: { path: 'calendar', scenario: 'empty' },
+  denied: { path: 'calendar', scenario: 'denied' },
+  choice: { path: 'calendars' },
+  event: { path: eventPath },
+  deletion: { path: eventPath, prepare: (page, t) => clickButton(page, t('common.delete')) },
+  reminder: { path: 'reminder/dryCleaning' },
+  eventForm: { path: 'form/event?id=event-4&date=2027-06-08' },
+  eventFormError: { path: 'form/event', prepare: (page, t) => clickButton(page, t('common.save')) },
+  eventFormSkipped: { path: 'form/event', scenario: 'empty' },
+  reminderForm: { path: 'form/reminder?id=dryCleaning' },
+});

@@ -1,0 +1,34 @@
+import type { UnreadMail } from '../../domain/areas/email/types';
+import { useDataQuery } from '../../hooks/useDataQuery';
+import { useEnvironment } from '../../hooks/useEnvironment';
+import { useNow } from '../../hooks/useNow';
+import { joinDetails } from '../../utils/text';
+import { AreaCard } from '../Areas/AreaCard';
+import { Figure } from '../UI/Figure';
+import { InlineNotice } from '../UI/InlineNotice';
+import { QueryContent } from '../UI/QueryContent';
+
+export function useUnreadMail() {
+  return useDataQuery(['email', 'unread'], ({ sources }) => sources.mail.getUnreadMail());
+}
+
+function UnreadFigure({ count, countedAt }: UnreadMail) {
+  const { t, formatter } = useEnvironment();
+  const age = formatter.formatAge(new Date(countedAt), useNow());
+  if (count === 0) return <Figure value={t('email.allRead')} detail={age} />;
+  return (
+    <Figure value={formatter.formatNumber(count)} detail={joinDetails(t('email.unread', { count }), age)} />
+  );
+}
+
+export function EmailCard() {
+  const { t } = useEnvironment();
+  const query = useUnreadMail();
+  return (
+    <AreaCard area="email">
+      <QueryContent query={query} variant="inline">
+        {(mail) => (mail ? <UnreadFigure {...mail} /> : <InlineNotice message={t('common.nothingYet')} />)}
+      </QueryContent>
+    </AreaCard>
+  );
+}
