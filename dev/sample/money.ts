@@ -1,9 +1,9 @@
 import { putBillPayment } from '../../src/domain/areas/money/billCommands';
 import { saveRetirementPlan } from '../../src/domain/areas/money/retirement';
 import { putSalesDay } from '../../src/domain/areas/money/sales';
-import { addDays, addMonths, isWeekend, type LocalDate } from '../../src/domain/dates/localDate';
+import { addDays, addMonths, countDaysBetween, isWeekend, type LocalDate } from '../../src/domain/dates/localDate';
 import { putRecord, type RecordChange } from '../../src/domain/records/changes';
-import type { InputOf } from '../../src/domain/records/collections';
+import type { FieldsOf, InputOf } from '../../src/domain/records/collections';
 import { getSampleId, repeatTimes, type AreaSample, type SampleContext } from './sampleContext';
 
 const SAMPLE_SALES_DAY_COUNT = 62;
@@ -94,10 +94,15 @@ function buildSampleWatchlist({ getInstant }: SampleContext): RecordChange[] {
   );
 }
 
-function buildSalesDay({ getDate, settings }: SampleContext, ageDays: number): RecordChange {
-  const date = getDate(-ageDays);
+/** A slowly growing app that sells best at weekends. */
+export function createSampleSales(date: LocalDate, today: LocalDate, currency: string): FieldsOf<'salesDay'> {
+  const ageDays = countDaysBetween(date, today);
   const units = Math.max(4, 20 - Math.floor(ageDays / 6)) + ((ageDays * 7) % 9) + (isWeekend(date) ? 7 : 0);
-  return putSalesDay({ date, units, proceedsMinor: units * 254, currency: settings.currency });
+  return { date, units, proceedsMinor: units * 254, currency };
+}
+
+function buildSalesDay({ getDate, today, settings }: SampleContext, ageDays: number): RecordChange {
+  return putSalesDay(createSampleSales(getDate(-ageDays), today, settings.currency));
 }
 
 export const moneySample: AreaSample = {

@@ -55,6 +55,14 @@ export async function findMainVehicle(context: QueryContext): Promise<Vehicle | 
   return vehicles.find(({ id }) => id === lastFill?.vehicleId) ?? vehicles[0] ?? null;
 }
 
+/** The vehicles that a log can be for: the one with `vehicleId`, or else all with the main one first. */
+export async function listVehicleChoices(context: QueryContext, vehicleId: string | undefined): Promise<Vehicle[]> {
+  const [vehicles, mainVehicle] = await Promise.all([listVehicles(context), findMainVehicle(context)]);
+  const requestedVehicle = vehicles.find(({ id }) => id === vehicleId);
+  if (requestedVehicle) return [requestedVehicle];
+  return mainVehicle ? [mainVehicle, ...vehicles.filter(({ id }) => id !== mainVehicle.id)] : [];
+}
+
 export async function loadGarageCard(context: QueryContext): Promise<VehicleOverview | null> {
   const vehicle = await findMainVehicle(context);
   return vehicle && loadVehicleOverview(context, vehicle);
@@ -83,6 +91,11 @@ export async function listMonthlyCosts(
       });
     return { currency, months };
   });
+}
+
+export async function loadVehicleDetail(context: QueryContext, vehicle: Vehicle) {
+  const [overview, monthlyCosts] = await Promise.all([loadVehicleOverview(context, vehicle), listMonthlyCosts(context, vehicle.id)]);
+  return { overview, monthlyCosts };
 }
 
 /** Sets `attentionReason` from 14 days before the registration is due until it is renewed. */

@@ -81,7 +81,7 @@ export function isBillUrgent(dueDate: LocalDate, today: LocalDate): boolean {
   return dueDate <= addDays(today, ATTENTION_DAY_COUNT);
 }
 
-function describeAttention(context: QueryContext, dueDate: LocalDate) {
+export function describeBillAttention(context: Pick<QueryContext, 't' | 'formatter' | 'today'>, dueDate: LocalDate): Pick<AgendaItem, 'attentionReason' | 'isOverdue'> {
   if (dueDate < context.today) return describeDueDate(context, dueDate);
   if (!isBillUrgent(dueDate, context.today)) return {};
   return {
@@ -105,6 +105,6 @@ export async function listBillAgendaItems(context: QueryContext, range: DateRang
     time: null,
     amount,
     completion: getBillCompletion({ bill, dueDate }),
-    ...describeAttention(context, dueDate),
+    ...describeBillAttention(context, dueDate),
   }));
 }

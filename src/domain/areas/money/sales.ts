@@ -66,6 +66,11 @@ function getTrailingRange(to: LocalDate, dayCount: number): DateRange {
   return { from: addDays(to, 1 - dayCount), to };
 }
 
+/** The days that the summaries read: two 30-day periods that end today or yesterday. */
+export function getSalesReportRange(today: LocalDate): DateRange {
+  return getTrailingRange(today, 2 * MONTH_DAY_COUNT + 1);
+}
+
 function summarizeCurrency(days: SalesDay[], currency: string, lastDate: LocalDate): SalesSummary {
   const selectDays = (range: DateRange) =>
     days.filter((day) => day.currency === currency && isInRange(day.date, range));
@@ -95,7 +100,7 @@ function summarizeCurrency(days: SalesDay[], currency: string, lastDate: LocalDa
 
 /** One summary for each currency with sales in the last 60 days, the user's own first. */
 export async function listSalesSummaries({ reader, today, settings }: QueryContext): Promise<SalesSummary[]> {
-  const days = await reader.listRecords('salesDay', getTrailingRange(today, 2 * MONTH_DAY_COUNT + 1));
+  const days = await reader.listRecords('salesDay', getSalesReportRange(today));
   // A day that has not been reported yet would read as a drop against the period before.
   const lastDate = days.at(-1)?.date === today ? today : addDays(today, -1);
   return [...new Set(days.map((day) => day.currency))]

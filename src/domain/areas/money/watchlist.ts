@@ -3,7 +3,7 @@ import type { CommandContext, QueryContext } from '../../context';
 import { isInRange, type DateRange } from '../../dates/localDate';
 import { CommandError } from '../../errors';
 import type { Formatter } from '../../format/formatter';
-import { putRecord, type RecordChange } from '../../records/changes';
+import { patchRecord, putRecord, type RecordChange } from '../../records/changes';
 import type { InputOf, RecordOf } from '../../records/collections';
 import type { Localizer } from '../../records/defineCollection';
 import type { Page } from '../../records/recordReader';
@@ -86,4 +86,8 @@ export async function saveWatchItem(
   const previous = await reader.getRecord('watchItem', id);
   const pricedAt = previous?.lastPrice === lastPrice ? previous.fetchedAt : now.toISOString();
   return [putRecord('watchItem', id, { ...fields, fetchedAt: lastPrice === null ? null : pricedAt })];
+}
+
+export function removePriceAlert({ id }: WatchItem, { field }: PriceAlert): RecordChange[] {
+  return [patchRecord('watchItem', id, { [field]: null })];
 }

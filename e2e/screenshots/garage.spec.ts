@@ -1,0 +1,19 @@
+import { getSampleId } from '../../dev/sample/sampleContext';
+import { clickButton, defineScreenshots } from './defineScreenshots';
+
+const vehicleId = getSampleId('vehicle', 'civic');
+
+defineScreenshots('garage', {
+  card: { path: '', prepare: (page) => page.getByTestId('card-garage').scrollIntoViewIfNeeded() },
+  list: { path: 'area/garage' },
+  empty: { path: 'area/garage', scenario: 'empty' },
+  detail: { path: `record/vehicle/${vehicleId}`, height: 1400 },
+  detailWithoutFuel: { path: `record/vehicle/${getSampleId('vehicle', 'vespa')}` },
+  vehicleForm: { path: 'form/vehicle' },
+  serviceForm: { path: 'form/serviceLog' },
+  fuelFormError: {
+    path: `form/fuelLog?vehicleId=${vehicleId}&volume=38.4&cost=61.05&odometer=49000`,
+    prepare: (page, t) => clickButton(page, t('common.save')),
+  },
+  fuelFormWithoutVehicle: { path: 'form/fuelLog', scenario: 'empty' },
+});

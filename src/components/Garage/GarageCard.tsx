@@ -1,0 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { formatDistance, formatEconomy } from '../../domain/areas/garage/format';
+import { loadGarageCard, type VehicleOverview } from '../../domain/areas/garage/queries';
+import { useDataQuery } from '../../hooks/useDataQuery';
+import { useEnvironment } from '../../hooks/useEnvironment';
+import { joinDetails } from '../../utils/text';
+import { AreaCard, NothingYet } from '../Areas/AreaCard';
+import { Button } from '../UI/Button';
+import { Figure } from '../UI/Figure';
+import { QueryContent } from '../UI/QueryContent';
+import { Inline } from '../UI/Stack';
+
+function MainVehicle({ overview: { vehicle, mileage, economy } }: { overview: VehicleOverview }) {
+  const environment = useEnvironment();
+  const navigation = useNavigation();
+  return (
+    <>
+      <Figure
+        value={mileage === null ? vehicle.name : formatDistance(environment, mileage, vehicle)}
+        detail={joinDetails(mileage !== null && vehicle.name, economy !== null && formatEconomy(environment, economy, vehicle))}
+      />
+      <Inline>
+        <Button
+          label={environment.t('garage.fuelLog.addShort')}
+          variant="muted"
+          size="small"
+          onPress={() => navigation.navigate('FuelLogForm')}
+        />
+      </Inline>
+    </>
+  );
+}
+
+export function GarageCard() {
+  const navigation = useNavigation();
+  const query = useDataQuery(['garage', 'card'], loadGarageCard);
+  return (
+    <AreaCard area="garage">
+      <QueryContent query={query} variant="inline">
+        {(overview) =>
+          overview ? <MainVehicle overview={overview} /> : <NothingYet area="garage" onAdd={() => navigation.navigate('VehicleForm')} />
+        }
+      </QueryContent>
+    </AreaCard>
+  );
+}

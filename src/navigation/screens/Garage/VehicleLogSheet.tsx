@@ -1,0 +1,78 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EditedRecord } from '../../../components/Form/EditedRecord';
+import { InitialFormData } from '../../../components/Form/InitialFormData';
+import { Notice } from '../../../components/UI/Notice';
+import { SheetPanel } from '../../../components/UI/SheetPanel';
+import type { LogCollection, Vehicle } from '../../../domain/areas/garage/logs';
+import { listVehicleChoices } from '../../../domain/areas/garage/queries';
+import type { FieldsOf, RecordOf } from '../../../domain/records/collections';
+import { useToday } from '../../../hooks/useEnvironment';
+import { readDateParameter, readNumberParameter } from '../../linkParameters';
+
+/** With `id` the form edits that log. The other parameters fill in a new one. */
+export interface LogParams {
+  id?: string;
+  vehicleId?: string;
+  date?: string;
+  odometer?: string;
+}
+
+export type VehicleChoices = readonly [Vehicle, ...Vehicle[]];
+
+export interface LogFormProps<Name extends LogCollection> {
+  log: RecordOf<Name> | undefined;
+  vehicles: VehicleChoices;
+  /** The fields that every new log starts with. */
+  initialReading: Partial<FieldsOf<'mileageLog'>>;
+}
+
+interface VehicleLogSheetProps<Name extends LogCollection> {
+  collection: Name;
+  params: LogParams | undefined;
+  children(formProps: LogFormProps<Name>): ReactNode;
+}
+
+function NoVehicleSheet({ title }: { title: string }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const onPress = () => navigation.dispatch(StackActions.replace('VehicleForm'));
+  return (
+    <SheetPanel title={title} onClose={navigation.goBack}>
+      <Notice area="garage" message={t('garage.empty')} action={{ label: t('garage.vehicle.add'), onPress }} />
+    </SheetPanel>
+  );
+}
+
+/** Loads the log and the vehicles that it can be for, before its form mounts. */
+export function VehicleLogSheet<Name extends LogCollection>({ collection, params, children }: VehicleLogSheetProps<Name>) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const logCollection: LogCollection = collection;
+  const title = t(`garage.${logCollection}.add`);
+
+  function renderForm(log: RecordOf<Name> | undefined, [firstVehicle, ...otherVehicles]: Vehicle[]) {
+    if (!firstVehicle) return <NoVehicleSheet title={title} />;
+    const initialReading = {
+      vehicleId: firstVehicle.id,
+      date: readDateParameter(params?.date) ?? today,
+      odometer: readNumberParameter(params?.odometer),
+    };
+    return children({ log, vehicles: [firstVehicle, ...otherVehicles], initialReading });
+  }
+
+  return (
+    <EditedRecord collection={collection} id={params?.id}>
+      {(log) => {
+        const vehicleId = log?.vehicleId ?? params?.vehicleId;
+        return (
+          <InitialFormData title={title} dataKey={['vehicleChoices', vehicleId]} load={(context) => listVehicleChoices(context, vehicleId)}>
+            {(vehicles) => renderForm(log, vehicles)}
+          </InitialFormData>
+        );
+      }}
+    </EditedRecord>
+  );
+}

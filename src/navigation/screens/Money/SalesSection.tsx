@@ -1,0 +1,41 @@
+import { SalesDayRow } from '../../../components/Money/SalesDayRow';
+import { SalesSummaryCards } from '../../../components/Money/SalesSummaryCards';
+import { Notice } from '../../../components/UI/Notice';
+import { QueryContent } from '../../../components/UI/QueryContent';
+import { RecordList } from '../../../components/UI/RecordList';
+import { listSalesDays, listSalesSummaries } from '../../../domain/areas/money/sales';
+import { getMonthStart } from '../../../domain/dates/localDate';
+import { useDataQuery, usePagedQuery } from '../../../hooks/useDataQuery';
+import { useEnvironment } from '../../../hooks/useEnvironment';
+import { groupBy } from '../../../utils/collections';
+import { capitalizeText } from '../../../utils/text';
+import type { SectionProps } from './sectionProps';
+
+export function SalesSection({ addAction, onRefresh }: SectionProps) {
+  const { t, formatter } = useEnvironment();
+  const summariesQuery = useDataQuery(['money', 'salesSummaries'], listSalesSummaries);
+  const daysQuery = usePagedQuery(['money', 'salesDays'], listSalesDays);
+  return (
+    <QueryContent query={summariesQuery}>
+      {(summaries) => (
+        <QueryContent query={daysQuery}>
+          {(days) => (
+            <RecordList
+              header={summaries.length > 0 && <SalesSummaryCards summaries={summaries} />}
+              sections={[...groupBy(days, (day) => getMonthStart(day.date))].map(([monthStart, items]) => ({
+                key: monthStart,
+                title: capitalizeText(formatter.formatDate(monthStart, 'monthWithYear')),
+                items,
+              }))}
+              getKey={(day) => day.id}
+              renderItem={(day) => <SalesDayRow day={day} />}
+              empty={<Notice area="money" icon="bar-chart-outline" message={t('money.sales.empty')} action={addAction} />}
+              onEndReached={daysQuery.loadMore}
+              onRefresh={onRefresh}
+            />
+          )}
+        </QueryContent>
+      )}
+    </QueryContent>
+  );
+}
