@@ -1,7 +1,13 @@
 import { putBillPayment } from '../../src/domain/areas/money/billCommands';
 import { saveRetirementPlan } from '../../src/domain/areas/money/retirement';
 import { putSalesDay } from '../../src/domain/areas/money/sales';
-import { addDays, addMonths, countDaysBetween, isWeekend, type LocalDate } from '../../src/domain/dates/localDate';
+import {
+  addDays,
+  addMonths,
+  countDaysBetween,
+  isWeekend,
+  type LocalDate,
+} from '../../src/domain/dates/localDate';
 import { putRecord, type RecordChange } from '../../src/domain/records/changes';
 import type { FieldsOf, InputOf } from '../../src/domain/records/collections';
 import { getSampleId, repeatTimes, type AreaSample, type SampleContext } from './sampleContext';

@@ -6,13 +6,19 @@ const watchItemId = getSampleId('watchItem', 'AAPL');
 const submitForm = (page, t) => clickButton(page, t('common.save'));
 
 defineScreenshots('money', {
-  card: { path: '', prepare: (page) => page.getByTestId('card-money').evaluate((card) => card.scrollIntoView()) },
+  card: {
+    path: '',
+    prepare: (page) => page.getByTestId('card-money').evaluate((card) => card.scrollIntoView()),
+  },
   bills: { path: 'area/money' },
   billsEmpty: { path: 'area/money', scenario: 'empty' },
   billDetail: { path: `record/bill/${billId}`, height: 1050 },
   billForm: { path: `form/bill?id=${billId}` },
   billFormError: { path: 'form/bill', prepare: submitForm },
-  watchlist: { path: 'area/money?section=watchlist', prepare: (page, t) => clickButton(page, t('money.refresh')) },
+  watchlist: {
+    path: 'area/money?section=watchlist',
+    prepare: (page, t) => clickButton(page, t('money.refresh')),
+  },
   watchlistEmpty: { path: 'area/money?section=watchlist', scenario: 'empty' },
   watchItemDetail: { path: `record/watchItem/${watchItemId}` },
   watchItemForm: { path: `form/watchItem?id=${watchItemId}` },

@@ -6,8 +6,8 @@ import { useDataQuery } from '../../hooks/useDataQuery';
 import { useEnvironment } from '../../hooks/useEnvironment';
 import { joinDetails } from '../../utils/text';
 import { AreaCard, NothingYet } from '../Areas/AreaCard';
+import { CardHeadline } from '../Areas/CardHeadline';
 import { Button } from '../UI/Button';
-import { Figure } from '../UI/Figure';
 import { QueryContent } from '../UI/QueryContent';
 import { Inline } from '../UI/Stack';
 
@@ -16,9 +16,14 @@ function MainVehicle({ overview: { vehicle, mileage, economy } }: { overview: Ve
   const navigation = useNavigation();
   return (
     <>
-      <Figure
-        value={mileage === null ? vehicle.name : formatDistance(environment, mileage, vehicle)}
-        detail={joinDetails(mileage !== null && vehicle.name, economy !== null && formatEconomy(environment, economy, vehicle))}
+      <CardHeadline
+        title={vehicle.name}
+        caption={joinDetails(
+          mileage === null
+            ? environment.t('garage.noMileage')
+            : formatDistance(environment, mileage, vehicle),
+          economy !== null && formatEconomy(environment, economy, vehicle),
+        )}
       />
       <Inline>
         <Button
@@ -39,7 +44,11 @@ export function GarageCard() {
     <AreaCard area="garage">
       <QueryContent query={query} variant="inline">
         {(overview) =>
-          overview ? <MainVehicle overview={overview} /> : <NothingYet area="garage" onAdd={() => navigation.navigate('VehicleForm')} />
+          overview ? (
+            <MainVehicle overview={overview} />
+          ) : (
+            <NothingYet area="garage" onAdd={() => navigation.navigate('VehicleForm')} />
+          )
         }
       </QueryContent>
     </AreaCard>

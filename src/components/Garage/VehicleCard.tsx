@@ -20,7 +20,10 @@ import { SwipeActions } from '../UI/SwipeActions';
 export function getVehicleDeletionText(t: TFunction, { name }: Vehicle): DeletionText {
   return {
     message: t('garage.vehicle.deleted'),
-    question: { title: t('garage.vehicle.deleteTitle', { name }), message: t('garage.vehicle.deleteMessage') },
+    question: {
+      title: t('garage.vehicle.deleteTitle', { name }),
+      message: t('garage.vehicle.deleteMessage'),
+    },
   };
 }
 
@@ -56,12 +59,34 @@ export function VehicleCard({ overview: { vehicle, mileage, economy } }: { overv
       <VehicleRow vehicle={vehicle} />
       <View style={styles.body}>
         <Columns>
-          {mileage !== null && <Figure size="heading" label={t('garage.mileage')} value={formatDistance(environment, mileage, vehicle)} />}
-          {economy !== null && <Figure size="heading" label={t('garage.economy.title')} value={formatEconomy(environment, economy, vehicle)} />}
+          {mileage !== null && (
+            <Figure
+              size="heading"
+              label={t('garage.mileage')}
+              value={formatDistance(environment, mileage, vehicle)}
+            />
+          )}
+          {economy !== null && (
+            <Figure
+              size="heading"
+              label={t('garage.economy.title')}
+              value={formatEconomy(environment, economy, vehicle)}
+            />
+          )}
         </Columns>
         <Inline>
-          <Button label={t('garage.fuelLog.addShort')} variant="muted" size="small" onPress={() => navigation.navigate('FuelLogForm', params)} />
-          <Button label={t('garage.serviceLog.addShort')} variant="muted" size="small" onPress={() => navigation.navigate('ServiceLogForm', params)} />
+          <Button
+            label={t('garage.fuelLog.addShort')}
+            variant="muted"
+            size="small"
+            onPress={() => navigation.navigate('FuelLogForm', params)}
+          />
+          <Button
+            label={t('garage.serviceLog.addShort')}
+            variant="muted"
+            size="small"
+            onPress={() => navigation.navigate('ServiceLogForm', params)}
+          />
         </Inline>
       </View>
     </RowGroup>

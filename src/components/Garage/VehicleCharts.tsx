@@ -34,7 +34,11 @@ export function EconomyChart({ overview: { vehicle, economy, intervals } }: { ov
       <Figure
         label={t('garage.economy.title')}
         value={formatValue(economy)}
-        detail={hasTrend ? t('garage.economy.detail', { tankCount: values.length, economy: formatValue(lastValue) }) : undefined}
+        detail={
+          hasTrend
+            ? t('garage.economy.detail', { tankCount: values.length, economy: formatValue(lastValue) })
+            : undefined
+        }
       />
       {hasTrend && (
         <LineChart
@@ -68,7 +72,10 @@ export function CostChart({ costs: { currency, months } }: { costs: MonthlyCosts
           labels={months.map(({ monthStart }) => formatter.formatDate(monthStart, 'monthAbbreviation'))}
           color={palette.areas.garage}
           accessibilityLabel={months
-            .map(({ monthStart, amountMinor }) => `${formatter.formatDate(monthStart, 'month')} ${formatAmount(amountMinor)}`)
+            .map(
+              ({ monthStart, amountMinor }) =>
+                `${formatter.formatDate(monthStart, 'month')} ${formatAmount(amountMinor)}`,
+            )
             .join(', ')}
         />
       )}

@@ -9,8 +9,16 @@ import { joinDetails } from '../../utils/text';
 import { Row } from '../UI/Row';
 import { SwipeActions } from '../UI/SwipeActions';
 
-const ICONS = { fuelLog: 'water-outline', serviceLog: 'construct-outline', mileageLog: 'speedometer-outline' } as const;
-const FORM_ROUTES = { fuelLog: 'FuelLogForm', serviceLog: 'ServiceLogForm', mileageLog: 'MileageLogForm' } as const;
+const ICONS = {
+  fuelLog: 'water-outline',
+  serviceLog: 'construct-outline',
+  mileageLog: 'speedometer-outline',
+} as const;
+const FORM_ROUTES = {
+  fuelLog: 'FuelLogForm',
+  serviceLog: 'ServiceLogForm',
+  mileageLog: 'MileageLogForm',
+} as const;
 
 function getLogTitle(localizer: Localizer, log: VehicleLog, vehicle: Vehicle): string {
   switch (log.collection) {
@@ -36,7 +44,10 @@ export function VehicleLogRow({ log, vehicle }: { log: VehicleLog; vehicle: Vehi
         area="garage"
         icon={ICONS[log.collection]}
         title={getLogTitle(environment, log, vehicle)}
-        subtitle={joinDetails(formatter.formatDay(log.date), formatDistance(environment, log.odometer, vehicle))}
+        subtitle={joinDetails(
+          formatter.formatDay(log.date),
+          formatDistance(environment, log.odometer, vehicle),
+        )}
         value={log.collection === 'mileageLog' ? undefined : formatter.formatMoney(getLogCost(log))}
         onPress={() => navigation.navigate(FORM_ROUTES[log.collection], { id: log.id })}
       />

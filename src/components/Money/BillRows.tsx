@@ -2,7 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import type { TFunction } from 'i18next';
 
 import { canReopenPayment, reopenPayment } from '../../domain/areas/money/billCommands';
-import { getBillCompletion, type Bill, type BillOccurrence, type PaidOccurrence } from '../../domain/areas/money/billOccurrences';
+import {
+  getBillCompletion,
+  type Bill,
+  type BillOccurrence,
+  type PaidOccurrence,
+} from '../../domain/areas/money/billOccurrences';
 import { useCheckOff, useCommit } from '../../hooks/useCommit';
 import { useDeleteRecord, type DeletionText } from '../../hooks/useDeleteRecord';
 import { useEnvironment } from '../../hooks/useEnvironment';

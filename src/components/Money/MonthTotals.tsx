@@ -19,9 +19,14 @@ export function MonthTotals({ overview }: { overview: BillsOverview }) {
   return (
     <Stack>
       <Columns>
-        <Figure label={t('money.bills.dueInMonth', { month: formatter.formatDate(today, 'month') })} value={formatLines(dueTotals)} />
         <Figure
-          label={billCount > 0 ? t('money.bills.paidProgress', { paidCount, billCount }) : t('money.bills.paid')}
+          label={t('money.bills.dueInMonth', { month: formatter.formatDate(today, 'month') })}
+          value={formatLines(dueTotals)}
+        />
+        <Figure
+          label={
+            billCount > 0 ? t('money.bills.paidProgress', { paidCount, billCount }) : t('money.bills.paid')
+          }
           value={formatLines(paidTotals)}
         />
       </Columns>

@@ -14,7 +14,10 @@ export function PaymentChart({ bill, history }: { bill: Bill; history: readonly 
   const { t, formatter } = useEnvironment();
   const palette = usePalette();
   const { currency } = bill;
-  const payments = history.filter(({ amount }) => amount.currency === currency).slice(0, BAR_COUNT).reverse();
+  const payments = history
+    .filter(({ amount }) => amount.currency === currency)
+    .slice(0, BAR_COUNT)
+    .reverse();
   const values = payments.map(({ amount }) => amount.amountMinor);
   if (values.length < MIN_BAR_COUNT || new Set(values).size === 1) return null;
 
@@ -31,7 +34,9 @@ export function PaymentChart({ bill, history }: { bill: Bill; history: readonly 
         values={values}
         labels={payments.map(getLabel)}
         color={palette.areas.money}
-        accessibilityLabel={payments.map((payment) => `${getLabel(payment)} ${formatter.formatMoney(payment.amount)}`).join(', ')}
+        accessibilityLabel={payments
+          .map((payment) => `${getLabel(payment)} ${formatter.formatMoney(payment.amount)}`)
+          .join(', ')}
       />
     </Card>
   );

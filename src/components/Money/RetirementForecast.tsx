@@ -1,4 +1,8 @@
-import { calculateForecast, listForecastPoints, type RetirementPlan } from '../../domain/areas/money/retirement';
+import {
+  calculateForecast,
+  listForecastPoints,
+  type RetirementPlan,
+} from '../../domain/areas/money/retirement';
 import { useEnvironment } from '../../hooks/useEnvironment';
 import { usePalette } from '../../theme/theme';
 import { Figure } from '../UI/Figure';
@@ -10,7 +14,9 @@ const LABEL_INTERVAL_COUNTS = [5, 4, 6, 3, 2];
 function listAgeLabels({ currentAge, retireAge }: RetirementPlan): string[] {
   const yearCount = retireAge - currentAge;
   const intervalCount = LABEL_INTERVAL_COUNTS.find((count) => yearCount % count === 0) ?? 1;
-  return Array.from({ length: intervalCount + 1 }, (_, index) => String(currentAge + (index * yearCount) / intervalCount));
+  return Array.from({ length: intervalCount + 1 }, (_, index) =>
+    String(currentAge + (index * yearCount) / intervalCount),
+  );
 }
 
 /** The balance at retirement and its curve. The dashed line is what is paid in. */
@@ -34,13 +40,21 @@ export function RetirementForecast({ plan, isCompact }: { plan: RetirementPlan; 
       />
       <LineChart
         series={[
-          { values: points.map((point) => point.balance.amountMinor), color: palette.areas.money, isFilled: true },
+          {
+            values: points.map((point) => point.balance.amountMinor),
+            color: palette.areas.money,
+            isFilled: true,
+          },
           { values: points.map((point) => point.paidIn.amountMinor), color: palette.control, isDashed: true },
         ]}
         labels={isCompact ? [] : listAgeLabels(plan)}
         minimum={0}
         height={isCompact ? 56 : 156}
-        accessibilityLabel={t('money.retirement.chart', { from: plan.currentAge, to: plan.retireAge, amount })}
+        accessibilityLabel={t('money.retirement.chart', {
+          from: plan.currentAge,
+          to: plan.retireAge,
+          amount,
+        })}
       />
     </>
   );

@@ -31,7 +31,11 @@ function PeriodFigure({ period: { dayCount, proceeds, units, changeRatio } }: { 
         value={formatter.formatMoney(proceeds)}
         detail={t('money.sales.unitCount', { count: units, units: formatter.formatNumber(units) })}
       />
-      <Typography variant="caption" weight="medium" tone={percent !== null && percent > 0 ? 'success' : 'secondaryText'}>
+      <Typography
+        variant="caption"
+        weight="medium"
+        tone={percent !== null && percent > 0 ? 'success' : 'secondaryText'}
+      >
         {describeChange()}
       </Typography>
     </Stack>
@@ -62,8 +66,8 @@ export function SalesSummaryCards({ summaries }: { summaries: readonly SalesSumm
       )}
       <Card>
         <Columns>
-<PeriodFigure period={week} />
-<PeriodFigure period={month} />
+          <PeriodFigure period={week} />
+          <PeriodFigure period={month} />
         </Columns>
       </Card>
       <Card>
@@ -74,7 +78,10 @@ export function SalesSummaryCards({ summaries }: { summaries: readonly SalesSumm
           color={palette.areas.money}
           highlightedIndex={dailyProceedsMinor.lastIndexOf(bestDayMinor)}
           height={96}
-          accessibilityLabel={t('money.sales.chart', { range: formatter.formatDateRange(range), amount: bestDayAmount })}
+          accessibilityLabel={t('money.sales.chart', {
+            range: formatter.formatDateRange(range),
+            amount: bestDayAmount,
+          })}
         />
       </Card>
     </>

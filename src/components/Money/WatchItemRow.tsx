@@ -1,4 +1,9 @@
-import { describeTriggeredAlert, formatPrice, listPriceAlerts, type WatchItem } from '../../domain/areas/money/watchlist';
+import {
+  describeTriggeredAlert,
+  formatPrice,
+  listPriceAlerts,
+  type WatchItem,
+} from '../../domain/areas/money/watchlist';
 import { useDeleteRecord } from '../../hooks/useDeleteRecord';
 import { useEnvironment } from '../../hooks/useEnvironment';
 import { useNow } from '../../hooks/useNow';
@@ -14,7 +19,9 @@ export function WatchItemRow({ item }: { item: WatchItem }) {
   const openRecord = useOpenRecord();
   const deleteRecord = useDeleteRecord();
   const alertText = describeTriggeredAlert(environment, item);
-  const age = item.fetchedAt ? formatter.formatAge(new Date(item.fetchedAt), now) : t('money.watchlist.noPrice');
+  const age = item.fetchedAt
+    ? formatter.formatAge(new Date(item.fetchedAt), now)
+    : t('money.watchlist.noPrice');
   return (
     <SwipeActions onDelete={() => deleteRecord(item, { message: t('money.watchlist.deleted') })}>
       <Row

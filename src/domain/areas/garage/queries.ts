@@ -56,7 +56,10 @@ export async function findMainVehicle(context: QueryContext): Promise<Vehicle | 
 }
 
 /** The vehicles that a log can be for: the one with `vehicleId`, or else all with the main one first. */
-export async function listVehicleChoices(context: QueryContext, vehicleId: string | undefined): Promise<Vehicle[]> {
+export async function listVehicleChoices(
+  context: QueryContext,
+  vehicleId: string | undefined,
+): Promise<Vehicle[]> {
   const [vehicles, mainVehicle] = await Promise.all([listVehicles(context), findMainVehicle(context)]);
   const requestedVehicle = vehicles.find(({ id }) => id === vehicleId);
   if (requestedVehicle) return [requestedVehicle];
@@ -94,7 +97,10 @@ export async function listMonthlyCosts(
 }
 
 export async function loadVehicleDetail(context: QueryContext, vehicle: Vehicle) {
-  const [overview, monthlyCosts] = await Promise.all([loadVehicleOverview(context, vehicle), listMonthlyCosts(context, vehicle.id)]);
+  const [overview, monthlyCosts] = await Promise.all([
+    loadVehicleOverview(context, vehicle),
+    listMonthlyCosts(context, vehicle.id),
+  ]);
   return { overview, monthlyCosts };
 }
 

@@ -17,7 +17,7 @@ export const VOLUME_UNITS = ['L', 'gal'] as const;
 const odometerSchema = z.int().min(0).max(9_999_999);
 
 /** Mileage is not stored: it is the highest odometer reading among the vehicle's logs. */
-export const vehicleSchema = z.object({
+const vehicleSchema = z.object({
   name: titleSchema,
   distanceUnit: z.enum(DISTANCE_UNITS),
   volumeUnit: z.enum(VOLUME_UNITS),

@@ -81,7 +81,10 @@ export function isBillUrgent(dueDate: LocalDate, today: LocalDate): boolean {
   return dueDate <= addDays(today, ATTENTION_DAY_COUNT);
 }
 
-export function describeBillAttention(context: Pick<QueryContext, 't' | 'formatter' | 'today'>, dueDate: LocalDate): Pick<AgendaItem, 'attentionReason' | 'isOverdue'> {
+export function describeBillAttention(
+  context: Pick<QueryContext, 't' | 'formatter' | 'today'>,
+  dueDate: LocalDate,
+): Pick<AgendaItem, 'attentionReason' | 'isOverdue'> {
   if (dueDate < context.today) return describeDueDate(context, dueDate);
   if (!isBillUrgent(dueDate, context.today)) return {};
   return {

@@ -13,7 +13,7 @@ export interface ForecastPoint {
 }
 
 /** There is one plan, and every device writes it under this ID. */
-export const RETIREMENT_PLAN_ID = deriveRecordId('retirementPlan');
+const RETIREMENT_PLAN_ID = deriveRecordId('retirementPlan');
 
 export function loadRetirementPlan({ reader }: QueryContext): Promise<RecordOf<'retirementPlan'> | null> {
   return reader.getRecord('retirementPlan', RETIREMENT_PLAN_ID);

@@ -10,7 +10,12 @@ function createAppWithSales(...days) {
 }
 
 test('compares the 7 days up to today with the 7 before', async () => {
-  const { context } = await createAppWithSales(['2027-01-12', 1000], ['2027-01-06', 500], ['2027-01-05', 1000], ['2026-12-29', 9000]);
+  const { context } = await createAppWithSales(
+    ['2027-01-12', 1000],
+    ['2027-01-06', 500],
+    ['2027-01-05', 1000],
+    ['2026-12-29', 9000],
+  );
   const [{ week }] = await listSalesSummaries(context);
   expect(week).toMatchObject({ proceeds: { amountMinor: 1500 }, units: 2, changeRatio: 0.5 });
 });
@@ -37,7 +42,9 @@ test('summarizes each currency apart, the default currency first', async () => {
 
 test('rejects a second entry for one date and currency', async () => {
   const { context } = await createAppWithSales(['2027-01-11', 1000]);
-  await expect(saveSalesDay(context, undefined, createFields('2027-01-11', 5))).rejects.toMatchObject({ field: 'date' });
+  await expect(saveSalesDay(context, undefined, createFields('2027-01-11', 5))).rejects.toMatchObject({
+    field: 'date',
+  });
 });
 
 test('leaves one entry after its date is edited', async () => {

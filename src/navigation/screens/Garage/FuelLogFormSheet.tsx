@@ -13,7 +13,12 @@ import { OdometerField, useChosenVehicle, VehicleField } from './LogFields';
 import { useLogSheetProps } from './useLogSheetProps';
 import { VehicleLogSheet, type LogFormProps } from './VehicleLogSheet';
 
-function FuelLogForm({ log, vehicles, initialReading, params }: LogFormProps<'fuelLog'> & { params: RouteParams['FuelLogForm'] }) {
+function FuelLogForm({
+  log,
+  vehicles,
+  initialReading,
+  params,
+}: LogFormProps<'fuelLog'> & { params: RouteParams['FuelLogForm'] }) {
   const { t, settings } = useEnvironment();
   const currency = log?.currency ?? readCurrencyParameter(params?.currency) ?? settings.currency;
   const form = useRecordForm(
@@ -35,7 +40,13 @@ function FuelLogForm({ log, vehicles, initialReading, params }: LogFormProps<'fu
       <VehicleField control={control} name="vehicleId" vehicles={vehicles} />
       <DateField control={control} name="date" label={t('fields.date')} />
       <Columns>
-        <NumberField control={control} name="volume" label={t('garage.fuelLog.volume')} suffix={vehicle.volumeUnit} autoFocus={!log} />
+        <NumberField
+          control={control}
+          name="volume"
+          label={t('garage.fuelLog.volume')}
+          suffix={vehicle.volumeUnit}
+          autoFocus={!log}
+        />
         <MoneyField control={control} name="costMinor" label={t('garage.cost')} currency={currency} />
       </Columns>
       <OdometerField control={control} name="odometer" vehicle={vehicle} />

@@ -28,7 +28,14 @@ export function VehicleField<Values extends FieldValues, Output>({
   const { t } = useEnvironment();
   if (vehicles.length === 1) return null;
   const names = new Map(vehicles.map(({ id, name }) => [id, name]));
-  return <ChoiceField {...fieldProps} label={t('garage.vehicle.label')} options={[...names.keys()]} getLabel={(id) => names.get(id) ?? ''} />;
+  return (
+    <ChoiceField
+      {...fieldProps}
+      label={t('garage.vehicle.label')}
+      options={[...names.keys()]}
+      getLabel={(id) => names.get(id) ?? ''}
+    />
+  );
 }
 
 export function OdometerField<Values extends FieldValues, Output>({
@@ -37,12 +44,18 @@ export function OdometerField<Values extends FieldValues, Output>({
 }: LogFieldProps<Values, Output> & { vehicle: Vehicle; autoFocus?: boolean }) {
   const environment = useEnvironment();
   const { t } = environment;
-  const { data: mileage = null } = useDataQuery(['garage', 'mileage', vehicle.id], (context) => loadMileage(context, vehicle.id));
+  const { data: mileage = null } = useDataQuery(['garage', 'mileage', vehicle.id], (context) =>
+    loadMileage(context, vehicle.id),
+  );
   return (
     <NumberField
       {...fieldProps}
       label={t('garage.odometer')}
-      hint={mileage === null ? undefined : t('garage.lastReading', { distance: formatDistance(environment, mileage, vehicle) })}
+      hint={
+        mileage === null
+          ? undefined
+          : t('garage.lastReading', { distance: formatDistance(environment, mileage, vehicle) })
+      }
       keypad="integer"
       suffix={vehicle.distanceUnit}
     />

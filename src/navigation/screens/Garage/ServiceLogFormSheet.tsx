@@ -11,7 +11,12 @@ import { OdometerField, useChosenVehicle, VehicleField } from './LogFields';
 import { useLogSheetProps } from './useLogSheetProps';
 import { VehicleLogSheet, type LogFormProps } from './VehicleLogSheet';
 
-function ServiceLogForm({ log, vehicles, initialReading, params }: LogFormProps<'serviceLog'> & { params: RouteParams['ServiceLogForm'] }) {
+function ServiceLogForm({
+  log,
+  vehicles,
+  initialReading,
+  params,
+}: LogFormProps<'serviceLog'> & { params: RouteParams['ServiceLogForm'] }) {
   const { t, settings } = useEnvironment();
   const currency = log?.currency ?? readCurrencyParameter(params?.currency) ?? settings.currency;
   const form = useRecordForm(

@@ -18,7 +18,11 @@ import { RowGroup } from '../../../components/UI/RowGroup';
 import { renewRegistration } from '../../../domain/areas/garage/commands';
 import { formatDistance } from '../../../domain/areas/garage/format';
 import { listVehicleLogs, type Vehicle } from '../../../domain/areas/garage/logs';
-import { describeRegistration, loadVehicleDetail, type VehicleOverview } from '../../../domain/areas/garage/queries';
+import {
+  describeRegistration,
+  loadVehicleDetail,
+  type VehicleOverview,
+} from '../../../domain/areas/garage/queries';
 import type { LocalDate } from '../../../domain/dates/localDate';
 import { useCollapsedList } from '../../../hooks/useCollapsedList';
 import { useCommit } from '../../../hooks/useCommit';
@@ -49,8 +53,15 @@ function MileageActions({ overview: { vehicle, mileage } }: { overview: VehicleO
         />
       </Card>
       <Columns>
-        <Button label={t('garage.fuelLog.addShort')} onPress={() => navigation.navigate('FuelLogForm', params)} />
-        <Button label={t('garage.serviceLog.addShort')} variant="outlined" onPress={() => navigation.navigate('ServiceLogForm', params)} />
+        <Button
+          label={t('garage.fuelLog.addShort')}
+          onPress={() => navigation.navigate('FuelLogForm', params)}
+        />
+        <Button
+          label={t('garage.serviceLog.addShort')}
+          variant="outlined"
+          onPress={() => navigation.navigate('ServiceLogForm', params)}
+        />
       </Columns>
     </>
   );
@@ -85,12 +96,19 @@ function RegistrationRow({ vehicle, dueDate }: { vehicle: Vehicle; dueDate: Loca
 export function VehicleDetailScreen({ record: vehicle }: DetailProps<'vehicle'>) {
   const { t } = useEnvironment();
   const navigation = useNavigation();
-  const detailQuery = useDataQuery(['garage', 'vehicle', vehicle], (context) => loadVehicleDetail(context, vehicle));
-  const logsQuery = usePagedQuery(['garage', 'logs', vehicle.id], (context, page) => listVehicleLogs(context, vehicle.id, page));
+  const detailQuery = useDataQuery(['garage', 'vehicle', vehicle], (context) =>
+    loadVehicleDetail(context, vehicle),
+  );
+  const logsQuery = usePagedQuery(['garage', 'logs', vehicle.id], (context, page) =>
+    listVehicleLogs(context, vehicle.id, page),
+  );
   const { onEndReached, ...historySection } = useCollapsedList(logsQuery);
 
   return (
-    <Page title={vehicle.name} actions={<EditButton onPress={() => navigation.navigate('VehicleForm', { id: vehicle.id })} />}>
+    <Page
+      title={vehicle.name}
+      actions={<EditButton onPress={() => navigation.navigate('VehicleForm', { id: vehicle.id })} />}
+    >
       <QueryContent query={detailQuery}>
         {({ overview, monthlyCosts }) => (
           <QueryContent query={logsQuery}>
@@ -99,7 +117,9 @@ export function VehicleDetailScreen({ record: vehicle }: DetailProps<'vehicle'>)
                 header={
                   <>
                     <MileageActions overview={overview} />
-                    {vehicle.registrationDue && <RegistrationRow vehicle={vehicle} dueDate={vehicle.registrationDue} />}
+                    {vehicle.registrationDue && (
+                      <RegistrationRow vehicle={vehicle} dueDate={vehicle.registrationDue} />
+                    )}
                     <EconomyChart overview={overview} />
                     {monthlyCosts.map((costs) => (
                       <CostChart key={costs.currency} costs={costs} />

@@ -37,7 +37,15 @@ function VehicleForm({ vehicle, name = '' }: { vehicle: Vehicle | undefined; nam
       onSubmit={(fields) => commitChanges((context) => saveVehicle(context, id, fields))}
     >
       <TextField control={control} name="name" label={t('fields.name')} autoFocus={!vehicle} />
-      {!vehicle && <NumberField control={control} name="odometer" label={t('garage.odometer')} keypad="integer" suffix={distanceUnit} />}
+      {!vehicle && (
+        <NumberField
+          control={control}
+          name="odometer"
+          label={t('garage.odometer')}
+          keypad="integer"
+          suffix={distanceUnit}
+        />
+      )}
       <DateField control={control} name="registrationDue" label={t('garage.registration.field')} isOptional />
       <ChoiceField
         control={control}

@@ -41,13 +41,21 @@ function NoVehicleSheet({ title }: { title: string }) {
   const onPress = () => navigation.dispatch(StackActions.replace('VehicleForm'));
   return (
     <SheetPanel title={title} onClose={navigation.goBack}>
-      <Notice area="garage" message={t('garage.empty')} action={{ label: t('garage.vehicle.add'), onPress }} />
+      <Notice
+        area="garage"
+        message={t('garage.empty')}
+        action={{ label: t('garage.vehicle.add'), onPress }}
+      />
     </SheetPanel>
   );
 }
 
 /** Loads the log and the vehicles that it can be for, before its form mounts. */
-export function VehicleLogSheet<Name extends LogCollection>({ collection, params, children }: VehicleLogSheetProps<Name>) {
+export function VehicleLogSheet<Name extends LogCollection>({
+  collection,
+  params,
+  children,
+}: VehicleLogSheetProps<Name>) {
   const { t } = useTranslation();
   const today = useToday();
   const logCollection: LogCollection = collection;
@@ -68,7 +76,11 @@ export function VehicleLogSheet<Name extends LogCollection>({ collection, params
       {(log) => {
         const vehicleId = log?.vehicleId ?? params?.vehicleId;
         return (
-          <InitialFormData title={title} dataKey={['vehicleChoices', vehicleId]} load={(context) => listVehicleChoices(context, vehicleId)}>
+          <InitialFormData
+            title={title}
+            dataKey={['vehicleChoices', vehicleId]}
+            load={(context) => listVehicleChoices(context, vehicleId)}
+          >
             {(vehicles) => renderForm(log, vehicles)}
           </InitialFormData>
         );

@@ -1,6 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { fillField, pressButton, pressControl, renderApp, waitUntilTextIsGone } from '../../../../test/renderApp';
+import {
+  fillField,
+  pressButton,
+  pressControl,
+  renderApp,
+  waitUntilTextIsGone,
+} from '../../../../test/renderApp';
 import { putRecord } from '../../../domain/records/changes';
 
 const units = { distanceUnit: 'km', volumeUnit: 'L' };
@@ -46,7 +52,9 @@ test('logs fuel typed with decimal commas in the English app', async () => {
   await fillField('Odometer', '50420');
   await pressButton('Save');
   await waitUntilTextIsGone('Filled the tank');
-  expect(await reader.listRecords('fuelLog')).toMatchObject([{ volume: 38.5, costMinor: 4235, odometer: 50_420 }]);
+  expect(await reader.listRecords('fuelLog')).toMatchObject([
+    { volume: 38.5, costMinor: 4235, odometer: 50_420 },
+  ]);
 });
 
 test('logs a service from a link for the chosen vehicle', async () => {
@@ -57,7 +65,9 @@ test('logs a service from a link for the chosen vehicle', async () => {
   await pressControl('radio', 'Vespa');
   await pressButton('Save');
   await waitUntilTextIsGone('Log a service');
-  expect(await reader.listRecords('serviceLog')).toMatchObject([{ vehicleId: 'vespa', description: 'Brakes', costMinor: 8050 }]);
+  expect(await reader.listRecords('serviceLog')).toMatchObject([
+    { vehicleId: 'vespa', description: 'Brakes', costMinor: 8050 },
+  ]);
 });
 
 test('corrects the mileage by editing its reading', async () => {

@@ -1,6 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { getBillDeletionText, getOccurrenceKey, OwedRow, PaymentRow } from '../../../components/Money/BillRows';
+import {
+  getBillDeletionText,
+  getOccurrenceKey,
+  OwedRow,
+  PaymentRow,
+} from '../../../components/Money/BillRows';
 import { PaymentChart } from '../../../components/Money/PaymentChart';
 import { DeleteButton } from '../../../components/Records/DeleteButton';
 import { EditButton } from '../../../components/Records/HeaderButtons';
@@ -12,8 +17,17 @@ import { Page } from '../../../components/UI/Page';
 import { QueryContent } from '../../../components/UI/QueryContent';
 import { RecordList } from '../../../components/UI/RecordList';
 import { Tag } from '../../../components/UI/Tag';
-import { getBillCompletion, type Bill, type BillOccurrence, type PaidOccurrence } from '../../../domain/areas/money/billOccurrences';
-import { describeBillAttention, listBillOccurrences, listPaymentHistory } from '../../../domain/areas/money/billQueries';
+import {
+  getBillCompletion,
+  type Bill,
+  type BillOccurrence,
+  type PaidOccurrence,
+} from '../../../domain/areas/money/billOccurrences';
+import {
+  describeBillAttention,
+  listBillOccurrences,
+  listPaymentHistory,
+} from '../../../domain/areas/money/billQueries';
 import { useCollapsedList } from '../../../hooks/useCollapsedList';
 import { useCheckOff } from '../../../hooks/useCommit';
 import { useDataQuery, usePagedQuery } from '../../../hooks/useDataQuery';
@@ -36,7 +50,11 @@ function BillSummary({ bill, occurrences }: { bill: Bill; occurrences: BillOccur
   return (
     <>
       <Card>
-        <Figure size="display" label={t(`money.bills.repeat.${bill.repeat}`)} value={formatter.formatMoney(bill)} />
+        <Figure
+          size="display"
+          label={t(`money.bills.repeat.${bill.repeat}`)}
+          value={formatter.formatMoney(bill)}
+        />
         <StatusTag occurrence={oldest} />
       </Card>
       {oldest && occurrences.length === 1 && (
@@ -54,14 +72,19 @@ function BillSummary({ bill, occurrences }: { bill: Bill; occurrences: BillOccur
 export function BillDetailScreen({ record: bill }: DetailProps<'bill'>) {
   const { t } = useEnvironment();
   const navigation = useNavigation();
-  const owedQuery = useDataQuery(['money', 'owed', bill.id], (context) => listBillOccurrences(context, bill.id));
+  const owedQuery = useDataQuery(['money', 'owed', bill.id], (context) =>
+    listBillOccurrences(context, bill.id),
+  );
   const historyQuery = usePagedQuery(['money', 'payments', bill.id], (context, page) =>
     listPaymentHistory(context, page, bill.id),
   );
   const { onEndReached, ...historySection } = useCollapsedList(historyQuery);
 
   return (
-    <Page title={bill.name} actions={<EditButton onPress={() => navigation.navigate('BillForm', { id: bill.id })} />}>
+    <Page
+      title={bill.name}
+      actions={<EditButton onPress={() => navigation.navigate('BillForm', { id: bill.id })} />}
+    >
       <QueryContent query={owedQuery}>
         {(occurrences) => (
           <QueryContent query={historyQuery}>
@@ -74,12 +97,20 @@ export function BillDetailScreen({ record: bill }: DetailProps<'bill'>) {
                   </>
                 }
                 sections={[
-                  { key: 'owed', title: t('money.bills.unpaid'), items: occurrences.length > 1 ? occurrences : [] },
+                  {
+                    key: 'owed',
+                    title: t('money.bills.unpaid'),
+                    items: occurrences.length > 1 ? occurrences : [],
+                  },
                   { key: 'paid', title: t('money.bills.payments'), ...historySection },
                 ]}
                 getKey={getOccurrenceKey}
                 renderItem={(occurrence) =>
-                  'payment' in occurrence ? <PaymentRow occurrence={occurrence} /> : <OwedRow occurrence={occurrence} variant="date" />
+                  'payment' in occurrence ? (
+                    <PaymentRow occurrence={occurrence} />
+                  ) : (
+                    <OwedRow occurrence={occurrence} variant="date" />
+                  )
                 }
                 footer={<DeleteButton record={bill} {...getBillDeletionText(t, bill)} />}
                 onEndReached={onEndReached}

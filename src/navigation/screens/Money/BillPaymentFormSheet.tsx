@@ -25,7 +25,12 @@ function BillPaymentForm({ payment }: { payment: BillPayment }) {
       onSubmit={(fields) => commitChanges([putBillPayment(fields)])}
       onDelete={() => commit(reopenPayment(payment), t('money.bills.paymentDeleted'))}
     >
-      <MoneyField control={control} name="amountMinor" label={t('fields.amount')} currency={payment.currency} />
+      <MoneyField
+        control={control}
+        name="amountMinor"
+        label={t('fields.amount')}
+        currency={payment.currency}
+      />
       <DateField control={control} name="paidOn" label={t('money.bills.paymentDate')} />
     </FormSheet>
   );

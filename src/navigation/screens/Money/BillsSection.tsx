@@ -1,5 +1,6 @@
 import { getOccurrenceKey, PaidRow, SwipeableOwedRow } from '../../../components/Money/BillRows';
 import { MonthTotals } from '../../../components/Money/MonthTotals';
+import { groupIntoSections } from '../../../components/Records/groupIntoSections';
 import { Card } from '../../../components/UI/Card';
 import { Notice } from '../../../components/UI/Notice';
 import { QueryContent } from '../../../components/UI/QueryContent';
@@ -9,7 +10,6 @@ import { listPaymentHistory, loadBillsOverview } from '../../../domain/areas/mon
 import { getMonthStart, type LocalDate } from '../../../domain/dates/localDate';
 import { useDataQuery, usePagedQuery } from '../../../hooks/useDataQuery';
 import { useEnvironment } from '../../../hooks/useEnvironment';
-import { groupBy } from '../../../utils/collections';
 import type { SectionProps } from './sectionProps';
 
 function getGroup({ dueDate }: BillOccurrence, today: LocalDate) {
@@ -35,14 +35,18 @@ export function BillsSection({ addAction }: SectionProps) {
                 )
               }
               sections={[
-                ...[...groupBy(overview.occurrences, (occurrence) => getGroup(occurrence, today))].map(
-                  ([group, items]) => ({ key: group, title: t(`money.bills.groups.${group}`), items }),
+                ...groupIntoSections(overview.occurrences, (occurrence) =>
+                  t(`money.bills.groups.${getGroup(occurrence, today)}`),
                 ),
                 { key: 'paid', title: t('money.bills.groups.paid'), items: history },
               ]}
               getKey={getOccurrenceKey}
               renderItem={(occurrence) =>
-                'payment' in occurrence ? <PaidRow occurrence={occurrence} /> : <SwipeableOwedRow occurrence={occurrence} />
+                'payment' in occurrence ? (
+                  <PaidRow occurrence={occurrence} />
+                ) : (
+                  <SwipeableOwedRow occurrence={occurrence} />
+                )
               }
               empty={<Notice area="money" message={t('money.bills.empty')} action={addAction} />}
               onEndReached={historyQuery.loadMore}

@@ -27,7 +27,10 @@ function MoneyPage({ initialSection }: { initialSection: (typeof SECTIONS)[numbe
   const navigation = useNavigation();
   const [section, setSection] = useState(initialSection);
   const { refreshSource, isRefreshing } = useSourceRefresh(section);
-  const addAction = { label: t(`money.${section}.add`), onPress: () => navigation.navigate(FORM_ROUTES[section]) };
+  const addAction = {
+    label: t(`money.${section}.add`),
+    onPress: () => navigation.navigate(FORM_ROUTES[section]),
+  };
 
   return (
     <Page
@@ -35,7 +38,12 @@ function MoneyPage({ initialSection }: { initialSection: (typeof SECTIONS)[numbe
       actions={
         <>
           {refreshSource && (
-            <IconButton icon="refresh" accessibilityLabel={t('money.refresh')} isDisabled={isRefreshing} onPress={refreshSource} />
+            <IconButton
+              icon="refresh"
+              accessibilityLabel={t('money.refresh')}
+              isDisabled={isRefreshing}
+              onPress={refreshSource}
+            />
           )}
           {section !== 'retirement' && <AddButton {...addAction} />}
         </>

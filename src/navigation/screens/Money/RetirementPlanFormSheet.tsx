@@ -10,7 +10,11 @@ import { RetirementForecast } from '../../../components/Money/RetirementForecast
 import { Card } from '../../../components/UI/Card';
 import { Columns } from '../../../components/UI/Columns';
 import { Typography } from '../../../components/UI/Typography';
-import { loadRetirementPlan, saveRetirementPlan, type RetirementPlan } from '../../../domain/areas/money/retirement';
+import {
+  loadRetirementPlan,
+  saveRetirementPlan,
+  type RetirementPlan,
+} from '../../../domain/areas/money/retirement';
 import { retirementPlanSchema } from '../../../domain/areas/money/schema';
 import type { RecordOf } from '../../../domain/records/collections';
 import { useDeleteRecord } from '../../../hooks/useDeleteRecord';
@@ -45,7 +49,11 @@ function RetirementPlanForm({ plan }: { plan: RecordOf<'retirementPlan'> | null 
   const deleteRecord = useDeleteRecord();
   const form = useRecordForm(
     retirementPlanSchema,
-    plan ?? { currency: settings.currency, annualReturnPct: DEFAULT_RETURN_PCT, retireAge: DEFAULT_RETIRE_AGE },
+    plan ?? {
+      currency: settings.currency,
+      annualReturnPct: DEFAULT_RETURN_PCT,
+      retireAge: DEFAULT_RETIRE_AGE,
+    },
   );
   const { control } = form;
   const currency = useWatch({ control, name: 'currency' });
@@ -59,15 +67,40 @@ function RetirementPlanForm({ plan }: { plan: RecordOf<'retirementPlan'> | null 
     >
       <LiveForecast control={control} />
       <Columns>
-        <MoneyField control={control} name="currentBalanceMinor" label={t('money.retirement.balance')} currency={currency} />
-        <MoneyField control={control} name="monthlyContributionMinor" label={t('money.retirement.contribution')} currency={currency} />
+        <MoneyField
+          control={control}
+          name="currentBalanceMinor"
+          label={t('money.retirement.balance')}
+          currency={currency}
+        />
+        <MoneyField
+          control={control}
+          name="monthlyContributionMinor"
+          label={t('money.retirement.contribution')}
+          currency={currency}
+        />
       </Columns>
       <Columns>
-        <NumberField control={control} name="currentAge" label={t('money.retirement.currentAge')} keypad="integer" />
-        <NumberField control={control} name="retireAge" label={t('money.retirement.retireAge')} keypad="integer" />
+        <NumberField
+          control={control}
+          name="currentAge"
+          label={t('money.retirement.currentAge')}
+          keypad="integer"
+        />
+        <NumberField
+          control={control}
+          name="retireAge"
+          label={t('money.retirement.retireAge')}
+          keypad="integer"
+        />
       </Columns>
       <Columns>
-        <NumberField control={control} name="annualReturnPct" label={t('money.retirement.annualReturn')} suffix="%" />
+        <NumberField
+          control={control}
+          name="annualReturnPct"
+          label={t('money.retirement.annualReturn')}
+          suffix="%"
+        />
         <CurrencyField control={control} name="currency" label={t('fields.currency')} />
       </Columns>
     </FormSheet>
@@ -77,7 +110,11 @@ function RetirementPlanForm({ plan }: { plan: RecordOf<'retirementPlan'> | null 
 export function RetirementPlanFormSheet() {
   const { t } = useTranslation();
   return (
-    <InitialFormData title={t('money.retirement.plan')} dataKey={['retirementPlan']} load={loadRetirementPlan}>
+    <InitialFormData
+      title={t('money.retirement.plan')}
+      dataKey={['retirementPlan']}
+      load={loadRetirementPlan}
+    >
       {(plan) => <RetirementPlanForm plan={plan} />}
     </InitialFormData>
   );

@@ -14,7 +14,8 @@ import type { SectionProps } from './sectionProps';
 
 function PlanRows({ plan }: { plan: RetirementPlan }) {
   const { t, formatter } = useEnvironment();
-  const formatAmount = (amountMinor: number) => formatter.formatWholeMoney({ amountMinor, currency: plan.currency });
+  const formatAmount = (amountMinor: number) =>
+    formatter.formatWholeMoney({ amountMinor, currency: plan.currency });
   return (
     <RowGroup>
       <Row title={t('money.retirement.balance')} value={formatAmount(plan.currentBalanceMinor)} />
@@ -43,13 +44,21 @@ export function RetirementSection({ addAction }: SectionProps) {
               <Card>
                 <RetirementForecast plan={plan} />
               </Card>
-              <Section title={t('money.retirement.yourPlan')} action={{ ...addAction, label: t('common.edit') }}>
+              <Section
+                title={t('money.retirement.yourPlan')}
+                action={{ ...addAction, label: t('common.edit') }}
+              >
                 <PlanRows plan={plan} />
                 <Footnote>{t('money.retirement.footnote')}</Footnote>
               </Section>
             </>
           ) : (
-            <Notice area="money" icon="leaf-outline" message={t('money.retirement.empty')} action={addAction} />
+            <Notice
+              area="money"
+              icon="leaf-outline"
+              message={t('money.retirement.empty')}
+              action={addAction}
+            />
           )}
         </PageScroll>
       )}

@@ -19,7 +19,10 @@ function SalesDayForm({ day, date }: { day: SalesDay | undefined; date?: string 
   const { t, today, settings } = useEnvironment();
   const { commitChanges } = useRuntime();
   const deleteRecord = useDeleteRecord();
-  const form = useRecordForm(salesDaySchema, day ?? { date: readDateParameter(date) ?? today, currency: settings.currency });
+  const form = useRecordForm(
+    salesDaySchema,
+    day ?? { date: readDateParameter(date) ?? today, currency: settings.currency },
+  );
   const { control } = form;
   const currency = useWatch({ control, name: 'currency' });
 
@@ -40,7 +43,13 @@ function SalesDayForm({ day, date }: { day: SalesDay | undefined; date?: string 
         autoFocus={!day}
       />
       <Columns>
-        <MoneyField control={control} name="proceedsMinor" label={t('money.sales.proceeds')} keypad="signed" currency={currency} />
+        <MoneyField
+          control={control}
+          name="proceedsMinor"
+          label={t('money.sales.proceeds')}
+          keypad="signed"
+          currency={currency}
+        />
         <CurrencyField control={control} name="currency" label={t('fields.currency')} />
       </Columns>
     </FormSheet>

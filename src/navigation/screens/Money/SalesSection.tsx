@@ -1,13 +1,12 @@
 import { SalesDayRow } from '../../../components/Money/SalesDayRow';
 import { SalesSummaryCards } from '../../../components/Money/SalesSummaryCards';
+import { groupIntoSections } from '../../../components/Records/groupIntoSections';
 import { Notice } from '../../../components/UI/Notice';
 import { QueryContent } from '../../../components/UI/QueryContent';
 import { RecordList } from '../../../components/UI/RecordList';
 import { listSalesDays, listSalesSummaries } from '../../../domain/areas/money/sales';
-import { getMonthStart } from '../../../domain/dates/localDate';
 import { useDataQuery, usePagedQuery } from '../../../hooks/useDataQuery';
 import { useEnvironment } from '../../../hooks/useEnvironment';
-import { groupBy } from '../../../utils/collections';
 import { capitalizeText } from '../../../utils/text';
 import type { SectionProps } from './sectionProps';
 
@@ -22,14 +21,19 @@ export function SalesSection({ addAction, onRefresh }: SectionProps) {
           {(days) => (
             <RecordList
               header={summaries.length > 0 && <SalesSummaryCards summaries={summaries} />}
-              sections={[...groupBy(days, (day) => getMonthStart(day.date))].map(([monthStart, items]) => ({
-                key: monthStart,
-                title: capitalizeText(formatter.formatDate(monthStart, 'monthWithYear')),
-                items,
-              }))}
+              sections={groupIntoSections(days, (day) =>
+                capitalizeText(formatter.formatDate(day.date, 'monthWithYear')),
+              )}
               getKey={(day) => day.id}
               renderItem={(day) => <SalesDayRow day={day} />}
-              empty={<Notice area="money" icon="bar-chart-outline" message={t('money.sales.empty')} action={addAction} />}
+              empty={
+                <Notice
+                  area="money"
+                  icon="bar-chart-outline"
+                  message={t('money.sales.empty')}
+                  action={addAction}
+                />
+              }
               onEndReached={daysQuery.loadMore}
               onRefresh={onRefresh}
             />

@@ -12,7 +12,14 @@ import { Row } from '../../../components/UI/Row';
 import { RowGroup } from '../../../components/UI/RowGroup';
 import { Section } from '../../../components/UI/Section';
 import { Tag } from '../../../components/UI/Tag';
-import { describeTriggeredAlert, formatPrice, listPriceAlerts, removePriceAlert, type PriceAlert, type WatchItem } from '../../../domain/areas/money/watchlist';
+import {
+  describeTriggeredAlert,
+  formatPrice,
+  listPriceAlerts,
+  removePriceAlert,
+  type PriceAlert,
+  type WatchItem,
+} from '../../../domain/areas/money/watchlist';
 import { useCommit } from '../../../hooks/useCommit';
 import { useEnvironment } from '../../../hooks/useEnvironment';
 import { useNow } from '../../../hooks/useNow';
@@ -29,8 +36,14 @@ function PriceCard({ item }: { item: WatchItem }) {
       <Figure
         size="display"
         label={item.name}
-        value={lastPrice === null ? t('money.watchlist.noPrice') : formatPrice(formatter, lastPrice, item.currency)}
-        detail={fetchedAt ? t('money.watchlist.updated', { age: formatter.formatAge(new Date(fetchedAt), now) }) : undefined}
+        value={
+          lastPrice === null ? t('money.watchlist.noPrice') : formatPrice(formatter, lastPrice, item.currency)
+        }
+        detail={
+          fetchedAt
+            ? t('money.watchlist.updated', { age: formatter.formatAge(new Date(fetchedAt), now) })
+            : undefined
+        }
       />
       {alertText && <Tag tone="warning" label={alertText} />}
     </Card>
@@ -40,9 +53,13 @@ function PriceCard({ item }: { item: WatchItem }) {
 function AlertRow({ item, alert }: { item: WatchItem; alert: PriceAlert }) {
   const { t, formatter } = useEnvironment();
   const commit = useCommit();
-  const title = t(`money.watchlist.thresholds.${alert.field}`, { price: formatPrice(formatter, alert.threshold, item.currency) });
+  const title = t(`money.watchlist.thresholds.${alert.field}`, {
+    price: formatPrice(formatter, alert.threshold, item.currency),
+  });
   const distanceText = item.lastPrice
-    ? t('money.watchlist.distance', { percent: formatter.formatNumber(Math.abs(alert.threshold / item.lastPrice - 1) * 100, 1) })
+    ? t('money.watchlist.distance', {
+        percent: formatter.formatNumber(Math.abs(alert.threshold / item.lastPrice - 1) * 100, 1),
+      })
     : undefined;
   return (
     <Row
@@ -76,7 +93,10 @@ export function WatchItemDetailScreen({ record: item }: DetailProps<'watchItem'>
         <Section title={t('money.watchlist.alerts')}>
           {alerts.length === 0 && (
             <Card>
-              <InlineNotice message={t('money.watchlist.noAlerts')} action={{ label: t('common.add'), onPress: openForm }} />
+              <InlineNotice
+                message={t('money.watchlist.noAlerts')}
+                action={{ label: t('common.add'), onPress: openForm }}
+              />
             </Card>
           )}
           <RowGroup>

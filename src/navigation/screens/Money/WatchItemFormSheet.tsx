@@ -19,7 +19,14 @@ function WatchItemForm({ item, symbol = '' }: { item: WatchItem | undefined; sym
   const id = useRecordId(item?.id);
   const form = useRecordForm(
     watchItemSchema,
-    item ?? { symbol, name: '', currency: settings.currency, lastPrice: null, alertAbove: null, alertBelow: null },
+    item ?? {
+      symbol,
+      name: '',
+      currency: settings.currency,
+      lastPrice: null,
+      alertAbove: null,
+      alertBelow: null,
+    },
   );
   const { control } = form;
   const suffix = formatter.getCurrencySymbol(useWatch({ control, name: 'currency' }));
@@ -46,8 +53,18 @@ function WatchItemForm({ item, symbol = '' }: { item: WatchItem | undefined; sym
         <CurrencyField control={control} name="currency" label={t('fields.currency')} />
       </Columns>
       <Columns>
-        <NumberField control={control} name="alertAbove" label={t('money.watchlist.alertAbove')} suffix={suffix} />
-        <NumberField control={control} name="alertBelow" label={t('money.watchlist.alertBelow')} suffix={suffix} />
+        <NumberField
+          control={control}
+          name="alertAbove"
+          label={t('money.watchlist.alertAbove')}
+          suffix={suffix}
+        />
+        <NumberField
+          control={control}
+          name="alertBelow"
+          label={t('money.watchlist.alertBelow')}
+          suffix={suffix}
+        />
       </Columns>
     </FormSheet>
   );

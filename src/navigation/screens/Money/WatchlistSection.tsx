@@ -19,7 +19,14 @@ export function WatchlistSection({ addAction, onRefresh }: SectionProps) {
           getKey={(item) => item.id}
           renderItem={(item) => <WatchItemRow item={item} />}
           footer={items.length > 0 && <Footnote>{t('money.watchlist.footnote')}</Footnote>}
-          empty={<Notice area="money" icon="trending-up-outline" message={t('money.watchlist.empty')} action={addAction} />}
+          empty={
+            <Notice
+              area="money"
+              icon="trending-up-outline"
+              message={t('money.watchlist.empty')}
+              action={addAction}
+            />
+          }
           onEndReached={query.loadMore}
           onRefresh={onRefresh}
         />

@@ -14,7 +14,14 @@ declare global {
     interface RootParamList {
       /** With `id` it edits that bill. The other parameters fill in a new one; `amount` is in major units. */
       BillForm:
-        | { id?: string; name?: string; amount?: string; currency?: string; dueDate?: string; repeat?: string }
+        | {
+            id?: string;
+            name?: string;
+            amount?: string;
+            currency?: string;
+            dueDate?: string;
+            repeat?: string;
+          }
         | undefined;
       BillPaymentForm: { id: string };
       WatchItemForm: { id?: string; symbol?: string } | undefined;

@@ -1,6 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
-import { fillField, pickDateTime, pressButton, pressControl, renderApp, waitUntilTextIsGone } from '../../../../test/renderApp';
+import {
+  fillField,
+  pickDateTime,
+  pressButton,
+  pressControl,
+  renderApp,
+  waitUntilTextIsGone,
+} from '../../../../test/renderApp';
 import { putBillPayment } from '../../../domain/areas/money/billCommands';
 import { saveRetirementPlan } from '../../../domain/areas/money/retirement';
 import { putSalesDay } from '../../../domain/areas/money/sales';
@@ -66,7 +73,9 @@ describe('bills', () => {
 
 describe('watchlist', () => {
   const path = 'area/money?section=watchlist';
-  const records = [putRecord('watchItem', 'apple', { symbol: 'AAPL', currency: 'USD', lastPrice: 220, alertAbove: 250 })];
+  const records = [
+    putRecord('watchItem', 'apple', { symbol: 'AAPL', currency: 'USD', lastPrice: 220, alertAbove: 250 }),
+  ];
 
   test('creates a symbol with a price entered by hand', async () => {
     await renderApp({ path: 'form/watchItem' });
