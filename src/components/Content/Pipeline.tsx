@@ -33,7 +33,6 @@ function Stage({ label, opacity, count, isCurrent }: StageProps) {
       <Typography
         variant="micro"
         tone={isCurrent ? 'text' : 'secondaryText'}
-        weight={isCurrent ? 'semibold' : 'medium'}
         numberOfLines={1}
         adjustsFontSizeToFit
       >
@@ -48,7 +47,7 @@ export function PipelineCounts() {
   const { t } = useEnvironment();
   const query = useDataQuery(['content', 'counts'], countContentByStatus);
   return (
-    <Card>
+    <Card style={styles.card}>
       <QueryContent query={query} variant="inline">
         {(counts) => (
           <View style={styles.stages}>
@@ -73,6 +72,7 @@ export function PipelinePosition({ currentStatus }: { currentStatus: ContentStat
   const currentIndex = CONTENT_STATUSES.indexOf(currentStatus);
   return (
     <Card
+      style={styles.card}
       accessible
       role="img"
       aria-label={`${t('fields.status')}: ${t(`content.statuses.${currentStatus}`)}`}
@@ -92,7 +92,8 @@ export function PipelinePosition({ currentStatus }: { currentStatus: ContentStat
 }
 
 const styles = StyleSheet.create({
-  stages: { flexDirection: 'row', gap: space.xs },
-  stage: { flexGrow: 1, flexShrink: 1, flexBasis: 'auto', minWidth: '18%', gap: 6 },
+  card: { paddingHorizontal: space.md },
+  stages: { flexDirection: 'row', gap: 3 },
+  stage: { flex: 1, gap: 6 },
   bar: { height: 5, borderRadius: cornerRadius.full },
 });

@@ -7,7 +7,9 @@ import { useCommit } from '../../hooks/useCommit';
 const NEXT_STATUSES = { idea: 'drafting', drafting: 'scheduled', scheduled: 'published' } as const;
 
 /** Moves `item` to the next status. Null once it is published. Scheduling without a date opens the form. */
-export function useAdvanceContent(item: ContentItem): { label: string; onPress(): void } | null {
+export function useAdvanceContent(
+  item: ContentItem,
+): { label: string; shortLabel: string; onPress(): void } | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const commit = useCommit();
@@ -15,6 +17,7 @@ export function useAdvanceContent(item: ContentItem): { label: string; onPress()
   const status = NEXT_STATUSES[item.status];
   return {
     label: t(`content.advanceTo.${status}`),
+    shortLabel: t(`content.advanceToShort.${status}`),
     onPress() {
       if (status === 'scheduled' && item.publishDate === null) {
         navigation.navigate('ContentItemForm', { id: item.id, status });

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { truncateText } from '../../../utils/text';
 import { createGeneralDocument, defineCollection } from '../../records/defineCollection';
 import { bodySchema, localDateSchema, shortTextSchema } from '../../records/fieldSchemas';
 
@@ -15,9 +16,7 @@ const EXCERPT_LENGTH = 160;
 
 /** The start of `body` on one line. */
 export function getExcerpt(body: string): string {
-  const text = body.trim();
-  const excerpt = text.slice(0, EXCERPT_LENGTH).replace(/\s+/g, ' ');
-  return text.length > EXCERPT_LENGTH ? `${excerpt.replace(/ \S*$/, '')}…` : excerpt;
+  return truncateText(body, EXCERPT_LENGTH);
 }
 
 export const journalCollections = {

@@ -40,7 +40,7 @@ export function ContentItemDetailScreen({ record: item }: DetailProps<'contentIt
         </Inline>
         <PipelinePosition currentStatus={item.status} />
         <NotesCard text={item.body} />
-        {advanceAction && <Button {...advanceAction} />}
+        {advanceAction && <Button label={advanceAction.label} onPress={advanceAction.onPress} />}
         <DeleteButton record={item} message={t('record.deleted')} />
       </PageScroll>
     </Page>

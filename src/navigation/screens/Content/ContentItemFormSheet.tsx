@@ -9,7 +9,7 @@ import { saveContentItem, type ContentItem } from '../../../domain/areas/content
 import { CONTENT_STATUSES, contentItemSchema } from '../../../domain/areas/content/schema';
 import { useRecordForm, useRecordId } from '../../../hooks/useRecordForm';
 import { useRuntime } from '../../../hooks/useRuntime';
-import { readDateParameter } from '../../linkParameters';
+import { readChoiceParameter, readDateParameter } from '../../linkParameters';
 import type { RouteParams, RouteProps } from '../../routeDefinition';
 
 function ContentItemForm({
@@ -29,7 +29,7 @@ function ContentItemForm({
       publishDate: readDateParameter(params?.publishDate),
       body: '',
     }),
-    status: CONTENT_STATUSES.find((status) => status === params?.status) ?? item?.status ?? 'idea',
+    status: readChoiceParameter(params?.status, CONTENT_STATUSES) ?? item?.status ?? 'idea',
   });
   const { control } = form;
   return (

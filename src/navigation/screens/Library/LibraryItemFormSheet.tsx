@@ -11,6 +11,7 @@ import { LIBRARY_FORMATS, LIBRARY_STATUSES, libraryItemSchema } from '../../../d
 import { useRecordForm, useRecordId } from '../../../hooks/useRecordForm';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { capitalizeText } from '../../../utils/text';
+import { readChoiceParameter } from '../../linkParameters';
 import type { RouteParams, RouteProps } from '../../routeDefinition';
 
 function LibraryItemForm({
@@ -28,7 +29,7 @@ function LibraryItemForm({
     item ?? {
       title: params?.title ?? '',
       creator: params?.creator ?? '',
-      format: LIBRARY_FORMATS.find((format) => format === params?.format) ?? 'book',
+      format: readChoiceParameter(params?.format, LIBRARY_FORMATS) ?? 'book',
       status: 'queued',
       finishedOn: null,
       body: '',

@@ -15,6 +15,7 @@ import type { LibraryItem } from '../../../domain/areas/library/commands';
 import { listFinishedItems, listUnfinishedItems } from '../../../domain/areas/library/queries';
 import { splitLocalDate } from '../../../domain/dates/localDate';
 import { usePagedQuery } from '../../../hooks/useDataQuery';
+import { readChoiceParameter } from '../../linkParameters';
 import type { AreaScreenProps } from '../../routeDefinition';
 
 const FILTERS = ['unfinished', 'finished'] as const;
@@ -22,7 +23,7 @@ const FILTERS = ['unfinished', 'finished'] as const;
 export function LibraryScreen({ section }: AreaScreenProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [filter, setFilter] = useState(FILTERS.find((option) => option === section) ?? 'unfinished');
+  const [filter, setFilter] = useState(readChoiceParameter(section, FILTERS) ?? 'unfinished');
   const query = usePagedQuery(
     ['library', filter],
     filter === 'finished' ? listFinishedItems : listUnfinishedItems,

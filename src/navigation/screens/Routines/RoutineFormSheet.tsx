@@ -9,6 +9,7 @@ import { ROUTINE_SCHEDULES, routineSchema } from '../../../domain/areas/routines
 import { putRecord } from '../../../domain/records/changes';
 import { useRecordForm, useRecordId } from '../../../hooks/useRecordForm';
 import { useRuntime } from '../../../hooks/useRuntime';
+import { readChoiceParameter } from '../../linkParameters';
 import type { RouteParams, RouteProps } from '../../routeDefinition';
 
 function RoutineForm({
@@ -25,7 +26,7 @@ function RoutineForm({
     routineSchema,
     routine ?? {
       title: params?.title ?? '',
-      schedule: ROUTINE_SCHEDULES.find((schedule) => schedule === params?.schedule) ?? 'daily',
+      schedule: readChoiceParameter(params?.schedule, ROUTINE_SCHEDULES) ?? 'daily',
     },
   );
   return (

@@ -11,6 +11,7 @@ import { splitDuration } from '../../../domain/areas/timers/countdown';
 import { durationSecSchema, timerFormSchema } from '../../../domain/areas/timers/schema';
 import { useRecordForm } from '../../../hooks/useRecordForm';
 import { useRuntime } from '../../../hooks/useRuntime';
+import { readNumberParameter } from '../../linkParameters';
 import type { RouteParams, RouteProps } from '../../routeDefinition';
 
 const LENGTH_OPTIONS = { keypad: 'integer', placeholder: '0' } as const;
@@ -23,7 +24,7 @@ function buildDefaultValues(label: string, durationSec: number) {
 function TimerForm({ timer, params }: { timer: Timer | undefined; params: RouteParams['TimerForm'] }) {
   const { t } = useTranslation();
   const { commitChanges } = useRuntime();
-  const linkedDurationSec = durationSecSchema.safeParse(Number(params?.durationSec)).data ?? 0;
+  const linkedDurationSec = durationSecSchema.safeParse(readNumberParameter(params?.durationSec)).data ?? 0;
   const form = useRecordForm(
     timerFormSchema,
     buildDefaultValues(timer?.label ?? params?.label ?? '', timer?.durationSec ?? linkedDurationSec),

@@ -1,0 +1,15 @@
+import { getSampleId } from '../../dev/sample/sampleContext';
+import { clickButton, defineScreenshots } from './defineScreenshots';
+
+const recordId = getSampleId('contentItem', 'newsletter');
+
+defineScreenshots('content', {
+  list: { path: 'area/content' },
+  empty: { path: 'area/content', scenario: 'empty' },
+  detail: { path: `record/contentItem/${recordId}` },
+  form: { path: `form/contentItem?id=${recordId}` },
+  formError: {
+    path: 'form/contentItem?title=Launch&status=scheduled',
+    prepare: (page, t) => clickButton(page, t('common.save')),
+  },
+});

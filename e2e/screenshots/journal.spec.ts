@@ -1,0 +1,19 @@
+import { getSampleId } from '../../dev/sample/sampleContext';
+import { clickButton, defineScreenshots } from './defineScreenshots';
+
+const recordId = getSampleId('journalEntry', 'flat');
+
+defineScreenshots('journal', {
+  list: { path: 'area/journal' },
+  empty: { path: 'area/journal', scenario: 'empty' },
+  detail: { path: `record/journalEntry/${recordId}` },
+  form: { path: `form/journalEntry?id=${recordId}` },
+  newEntry: { path: 'form/journalEntry' },
+  formError: {
+    path: `form/journalEntry?id=${recordId}`,
+    async prepare(page, t) {
+      await page.getByRole('textbox', { name: t('fields.title') }).fill('Title '.repeat(400));
+      await clickButton(page, t('common.done'));
+    },
+  },
+});

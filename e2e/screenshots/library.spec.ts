@@ -1,0 +1,13 @@
+import { getSampleId } from '../../dev/sample/sampleContext';
+import { clickButton, defineScreenshots } from './defineScreenshots';
+
+const recordId = getSampleId('libraryItem', 'disquiet');
+
+defineScreenshots('library', {
+  list: { path: 'area/library' },
+  empty: { path: 'area/library', scenario: 'empty' },
+  detail: { path: `record/libraryItem/${recordId}` },
+  form: { path: `form/libraryItem?id=${recordId}` },
+  formError: { path: 'form/libraryItem', prepare: (page, t) => clickButton(page, t('common.save')) },
+  finished: { path: 'area/library?section=finished' },
+});

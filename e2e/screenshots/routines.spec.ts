@@ -1,0 +1,12 @@
+import { getSampleId } from '../../dev/sample/sampleContext';
+import { clickButton, defineScreenshots } from './defineScreenshots';
+
+const recordId = getSampleId('routine', 'stretch');
+
+defineScreenshots('routines', {
+  list: { path: 'area/routines' },
+  empty: { path: 'area/routines', scenario: 'empty' },
+  detail: { path: `record/routine/${recordId}` },
+  form: { path: `form/routine?id=${recordId}` },
+  formError: { path: 'form/routine', prepare: (page, t) => clickButton(page, t('common.save')) },
+});
