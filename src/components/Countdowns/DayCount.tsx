@@ -2,7 +2,6 @@ import { View } from 'react-native';
 
 import { countDaysLeft, type Countdown } from '../../domain/areas/countdowns/queries';
 import { useEnvironment } from '../../hooks/useEnvironment';
-import { usePalette } from '../../theme/theme';
 import { Typography } from '../UI/Typography';
 
 export interface DayCountProps {
@@ -14,16 +13,11 @@ export interface DayCountProps {
 /** The days left in large numerals, or the days since once the date has passed. */
 export function DayCount({ countdown, size, alignment }: DayCountProps) {
   const { t, formatter, today } = useEnvironment();
-  const palette = usePalette();
   const dayCount = countDaysLeft(countdown, today);
   const count = Math.abs(dayCount);
   return (
     <View accessible style={{ alignItems: alignment }}>
-      <Typography
-        variant={size}
-        isTabular
-        style={{ color: dayCount < 0 ? palette.secondaryText : palette.text }}
-      >
+      <Typography variant={size} isTabular tone={dayCount < 0 ? 'secondaryText' : 'text'}>
         {dayCount === 0 ? formatter.formatDay(today) : formatter.formatNumber(count)}
       </Typography>
       {dayCount !== 0 && (

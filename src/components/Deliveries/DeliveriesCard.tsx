@@ -10,6 +10,7 @@ import {
 import { useDataQuery } from '../../hooks/useDataQuery';
 import { useEnvironment } from '../../hooks/useEnvironment';
 import { AreaCard, NothingYet } from '../Areas/AreaCard';
+import { CardHeadline } from '../Areas/CardHeadline';
 import { Button } from '../UI/Button';
 import { InlineNotice } from '../UI/InlineNotice';
 import { QueryContent } from '../UI/QueryContent';
@@ -24,15 +25,11 @@ function NextDelivery({ delivery, otherCount }: { delivery: Delivery; otherCount
   const isDue = delivery.expectedDate !== null && delivery.expectedDate <= today;
   return (
     <>
-      <Typography variant="heading" numberOfLines={2}>
-        {delivery.label}
-      </Typography>
-      <Typography
-        variant="caption"
-        tone={getDeliveryStatus(delivery, today) === 'late' ? 'danger' : 'secondaryText'}
-      >
-        {describeDeliveryTiming(environment, delivery)}
-      </Typography>
+      <CardHeadline
+        title={delivery.label}
+        caption={describeDeliveryTiming(environment, delivery)}
+        isOverdue={getDeliveryStatus(delivery, today) === 'late'}
+      />
       <Inline>
         {isDue && (
           <Button

@@ -77,7 +77,15 @@ export function TripChecklist({ trip, list, header, footer }: TripListProps & { 
   const { t } = useTranslation();
   const query = useDataQuery(['tripItems', trip.id], (context) => listTripItems(context, trip.id));
   const items = query.data?.filter((item) => item.list === list) ?? [];
-  const doneCount = items.filter(({ isDone }) => isDone).length;
+  const sections = (['open', 'done'] as const).map((state) => {
+    const stateItems = items.filter(({ isDone }) => isDone === (state === 'done'));
+    return {
+      key: state,
+      title: t(`travel.groups.${list}.${state}`),
+      detail: String(stateItems.length),
+      items: stateItems,
+    };
+  });
   return (
     <RecordList
       header={
@@ -86,14 +94,7 @@ export function TripChecklist({ trip, list, header, footer }: TripListProps & { 
           <TripItemInput tripId={trip.id} list={list} />
         </>
       }
-      sections={[
-        {
-          key: list,
-          title: t(`travel.lists.${list}`),
-          detail: t('travel.progress', { doneCount, totalCount: items.length }),
-          items,
-        },
-      ]}
+      sections={sections}
       getKey={(item) => item.id}
       renderItem={(item) => <TripItemRow item={item} />}
       empty={

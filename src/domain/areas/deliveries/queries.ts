@@ -3,6 +3,7 @@ import type { QueryContext } from '../../context';
 import { countDaysBetween, type LocalDate } from '../../dates/localDate';
 import type { Localizer } from '../../records/defineCollection';
 import { prependToFirstPage } from '../../records/prependToFirstPage';
+import { listRankedRecords } from '../../records/rankedLists';
 import type { Page } from '../../records/recordReader';
 import type { AreaQueries } from '../areaQueryTypes';
 import { markDeliveryArrived, type Delivery } from './commands';
@@ -15,9 +16,8 @@ export function getDeliveryStatus({ expectedDate, arrivedOn }: Delivery, today: 
 }
 
 /** The deliveries on the way by expected date, followed by those without one. */
-export async function listExpectedDeliveries({ reader }: QueryContext): Promise<Delivery[]> {
-  const datedDeliveries = await reader.listRecords('delivery', { isActive: true, hasDate: true });
-  return [...datedDeliveries, ...(await reader.listRecords('delivery', { isActive: true, hasDate: false }))];
+export function listExpectedDeliveries({ reader }: QueryContext): Promise<Delivery[]> {
+  return listRankedRecords(reader, { collection: 'delivery' });
 }
 
 /** Newest first. */

@@ -13,8 +13,6 @@ import { Typography } from '../../../components/UI/Typography';
 import { countDaysLeft } from '../../../domain/areas/countdowns/queries';
 import { useEnvironment } from '../../../hooks/useEnvironment';
 import { space } from '../../../theme/measurements';
-import { tintColor } from '../../../theme/palettes';
-import { usePalette } from '../../../theme/theme';
 import { capitalizeText } from '../../../utils/text';
 import type { DetailProps } from '../../routeDefinition';
 
@@ -31,7 +29,6 @@ function WeekCountRow({ dayCount }: { dayCount: number }) {
 export function CountdownDetailScreen({ record: countdown }: DetailProps<'countdown'>) {
   const { t, formatter, today } = useEnvironment();
   const navigation = useNavigation();
-  const color = usePalette().areas.countdowns;
   const { id, title, targetDate, targetTime } = countdown;
   const dayCount = Math.abs(countDaysLeft(countdown, today));
   return (
@@ -40,7 +37,7 @@ export function CountdownDetailScreen({ record: countdown }: DetailProps<'countd
       actions={<EditButton onPress={() => navigation.navigate('CountdownForm', { id })} />}
     >
       <PageScroll>
-        <Card variant="muted" style={[styles.summary, { backgroundColor: tintColor(color, 0.08) }]}>
+        <Card style={styles.summary}>
           <IconTile area="countdowns" size={48} />
           <DayCount countdown={countdown} size="hero" alignment="center" />
           <Typography variant="title" isCentered selectable>

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { CountdownTile } from '../../../components/Countdowns/CountdownTile';
 import { AddButton } from '../../../components/Records/HeaderButtons';
+import { groupIntoSections } from '../../../components/Records/groupIntoSections';
 import { Notice } from '../../../components/UI/Notice';
 import { Page, PageScroll } from '../../../components/UI/Page';
 import { QueryContent } from '../../../components/UI/QueryContent';
@@ -9,14 +10,14 @@ import { RecordList } from '../../../components/UI/RecordList';
 import { listCountdowns, type Countdown } from '../../../domain/areas/countdowns/queries';
 import { usePagedQuery } from '../../../hooks/useDataQuery';
 import { useEnvironment } from '../../../hooks/useEnvironment';
-import { groupBy } from '../../../utils/collections';
 
 export function CountdownsScreen() {
   const { t, today } = useEnvironment();
   const navigation = useNavigation();
   const query = usePagedQuery(['countdowns', 'list'], listCountdowns);
   const addAction = { label: t('countdowns.add'), onPress: () => navigation.navigate('CountdownForm') };
-  const getGroup = ({ targetDate }: Countdown) => (targetDate < today ? 'past' : 'upcoming');
+  const getGroupTitle = ({ targetDate }: Countdown) =>
+    t(targetDate < today ? 'countdowns.groups.past' : 'countdowns.groups.upcoming');
   return (
     <Page title={t('areas.countdowns')} actions={<AddButton {...addAction} />}>
       <QueryContent query={query}>
@@ -28,11 +29,7 @@ export function CountdownsScreen() {
           ) : (
             <RecordList
               variant="cards"
-              sections={[...groupBy(countdowns, getGroup)].map(([group, items]) => ({
-                key: group,
-                title: t(`countdowns.groups.${group}`),
-                items,
-              }))}
+              sections={groupIntoSections(countdowns, getGroupTitle)}
               getKey={(countdown) => countdown.id}
               renderItem={(countdown) => <CountdownTile countdown={countdown} />}
               onEndReached={query.loadMore}

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { DeliveryRow } from '../../../components/Deliveries/DeliveryRow';
 import { AddButton } from '../../../components/Records/HeaderButtons';
+import { groupIntoSections } from '../../../components/Records/groupIntoSections';
 import { Card } from '../../../components/UI/Card';
 import { Columns } from '../../../components/UI/Columns';
 import { Figure } from '../../../components/UI/Figure';
@@ -13,7 +14,6 @@ import type { Delivery } from '../../../domain/areas/deliveries/commands';
 import { getDeliveryStatus, listDeliveries } from '../../../domain/areas/deliveries/queries';
 import { usePagedQuery } from '../../../hooks/useDataQuery';
 import { useEnvironment } from '../../../hooks/useEnvironment';
-import { groupBy } from '../../../utils/collections';
 
 function DeliveryFigures({ deliveries }: { deliveries: Delivery[] }) {
   const { t, formatter, today } = useEnvironment();
@@ -47,8 +47,8 @@ export function DeliveriesScreen() {
           ) : (
             <RecordList
               header={<DeliveryFigures deliveries={deliveries} />}
-              sections={[...groupBy(deliveries, (delivery) => getDeliveryStatus(delivery, today))].map(
-                ([status, items]) => ({ key: status, title: t(`deliveries.groups.${status}`), items }),
+              sections={groupIntoSections(deliveries, (delivery) =>
+                t(`deliveries.groups.${getDeliveryStatus(delivery, today)}`),
               )}
               getKey={(delivery) => delivery.id}
               renderItem={(delivery) => <DeliveryRow delivery={delivery} />}

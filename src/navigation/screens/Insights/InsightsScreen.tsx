@@ -1,4 +1,5 @@
 import { InsightCard } from '../../../components/Insights/InsightCard';
+import { groupIntoSections } from '../../../components/Records/groupIntoSections';
 import { Card } from '../../../components/UI/Card';
 import { InlineNotice } from '../../../components/UI/InlineNotice';
 import { Notice } from '../../../components/UI/Notice';
@@ -7,7 +8,6 @@ import { RecordList } from '../../../components/UI/RecordList';
 import { Skeleton } from '../../../components/UI/Skeleton';
 import { useEnvironment } from '../../../hooks/useEnvironment';
 import { useInsights } from '../../../hooks/useInsights';
-import { groupBy } from '../../../utils/collections';
 
 export function InsightsScreen() {
   const { t, formatter } = useEnvironment();
@@ -32,11 +32,7 @@ export function InsightsScreen() {
             </Card>
           )
         }
-        sections={[...groupBy(insights, ({ date }) => date)].map(([date, items]) => ({
-          key: date,
-          title: formatter.formatDay(date),
-          items,
-        }))}
+        sections={groupIntoSections(insights, ({ date }) => formatter.formatDay(date))}
         getKey={({ key }) => key}
         renderItem={(insight) => <InsightCard insight={insight} />}
         empty={renderEmptyState()}

@@ -12,7 +12,7 @@ import { useDeleteRecord } from '../../../hooks/useDeleteRecord';
 import { useEnvironment } from '../../../hooks/useEnvironment';
 import { useRecordForm, useRecordId } from '../../../hooks/useRecordForm';
 import { useRuntime } from '../../../hooks/useRuntime';
-import { readDateParameter } from '../../linkParameters';
+import { readChoiceParameter, readDateParameter } from '../../linkParameters';
 import type { RouteParams, RouteProps } from '../../routeDefinition';
 
 const interactionFormSchema = interactionSchema.omit({ at: true }).extend({ date: localDateSchema });
@@ -33,7 +33,7 @@ function InteractionForm({ interaction, params }: InteractionFormProps) {
       ? { ...interaction, date: toLocalDate(new Date(interaction.at)) }
       : {
           personId: params?.personId,
-          type: INTERACTION_TYPES.find((type) => type === params?.type) ?? 'call',
+          type: readChoiceParameter(params?.type, INTERACTION_TYPES) ?? 'call',
           date: readDateParameter(params?.date) ?? today,
           note: params?.note ?? '',
         },

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { PersonRow, ReconnectRow, UpcomingDateRow } from '../../../components/People/PersonRows';
 import { AddButton } from '../../../components/Records/HeaderButtons';
+import { groupIntoSections } from '../../../components/Records/groupIntoSections';
 import { Notice } from '../../../components/UI/Notice';
 import { Page, PageScroll } from '../../../components/UI/Page';
 import { QueryContent } from '../../../components/UI/QueryContent';
@@ -13,11 +14,10 @@ import { SegmentedControl } from '../../../components/UI/SegmentedControl';
 import type { ContactStatus } from '../../../domain/areas/people/contact';
 import type { PersonDateOccurrence } from '../../../domain/areas/people/personDates';
 import { listPeople, loadPeopleOverview } from '../../../domain/areas/people/queries';
-import { getMonthStart } from '../../../domain/dates/localDate';
 import { useDataQuery, usePagedQuery } from '../../../hooks/useDataQuery';
 import { useEnvironment } from '../../../hooks/useEnvironment';
-import { groupBy } from '../../../utils/collections';
 import { capitalizeText } from '../../../utils/text';
+import { readChoiceParameter } from '../../linkParameters';
 import type { AreaScreenProps } from '../../routeDefinition';
 
 const SECTIONS = ['everyone', 'dates', 'reconnect'] as const;
@@ -46,14 +46,11 @@ function PeopleList({ nameQuery }: { nameQuery: string }) {
 
 function UpcomingDateList({ occurrences }: { occurrences: PersonDateOccurrence[] }) {
   const { t, formatter } = useEnvironment();
-  const months = [...groupBy(occurrences, ({ date }) => getMonthStart(date))];
   return (
     <RecordList
-      sections={months.map(([month, items]) => ({
-        key: month,
-        title: capitalizeText(formatter.formatDate(month, 'monthWithYear')),
-        items,
-      }))}
+      sections={groupIntoSections(occurrences, ({ date }) =>
+        capitalizeText(formatter.formatDate(date, 'monthWithYear')),
+      )}
       getKey={({ key }) => key}
       renderItem={(occurrence) => <UpcomingDateRow occurrence={occurrence} />}
       empty={<Notice area="people" icon="gift-outline" message={t('people.empty.dates')} />}
@@ -90,7 +87,7 @@ function ReconnectList({ statuses }: { statuses: ContactStatus[] }) {
 export function PeopleScreen({ section: initialSection }: AreaScreenProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [section, setSection] = useState(SECTIONS.find((name) => name === initialSection) ?? 'everyone');
+  const [section, setSection] = useState(readChoiceParameter(initialSection, SECTIONS) ?? 'everyone');
   const [nameQuery, setNameQuery] = useState('');
   const query = useDataQuery(['people', 'overview'], loadPeopleOverview);
   const addAction = { label: t('people.add'), onPress: () => navigation.navigate('PersonForm') };

@@ -9,6 +9,7 @@ import { useDeleteRecord } from '../../../hooks/useDeleteRecord';
 import { useEnvironment } from '../../../hooks/useEnvironment';
 import { useRecordForm, useRecordId } from '../../../hooks/useRecordForm';
 import { useRuntime } from '../../../hooks/useRuntime';
+import { readChoiceParameter } from '../../linkParameters';
 import type { RouteParams, RouteProps } from '../../routeDefinition';
 
 function TripItemForm({ item, params }: { item: TripItem | undefined; params: RouteParams['TripItemForm'] }) {
@@ -20,7 +21,7 @@ function TripItemForm({ item, params }: { item: TripItem | undefined; params: Ro
     tripItemSchema,
     item ?? {
       tripId: params?.tripId,
-      list: TRIP_LISTS.find((list) => list === params?.list) ?? 'packing',
+      list: readChoiceParameter(params?.list, TRIP_LISTS) ?? 'packing',
       text: params?.text ?? '',
     },
   );
