@@ -64,7 +64,7 @@ export function WeatherPanel({ snapshot, now, isOffline }: WeatherPanelProps) {
           </View>
         </View>
       </View>
-      <View testID="weather-hours" style={styles.hours}>
+      <View style={styles.hours}>
         {hours.map(({ at, label, temperature, weatherCode, isDay }) => (
           <View key={at} style={styles.hour}>
             <Typography variant="caption" tone="onAccent" numberOfLines={1}>

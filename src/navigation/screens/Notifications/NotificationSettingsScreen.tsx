@@ -4,6 +4,7 @@ import { DateTimeInput } from '../../../components/Form/DateTimeInput';
 import { FieldFrame } from '../../../components/Form/FieldFrame';
 import { Button } from '../../../components/UI/Button';
 import { Card } from '../../../components/UI/Card';
+import { Footnote } from '../../../components/UI/Footnote';
 import { Page, PageScroll } from '../../../components/UI/Page';
 import { RowGroup } from '../../../components/UI/RowGroup';
 import { Section } from '../../../components/UI/Section';
@@ -113,9 +114,7 @@ export function NotificationSettingsScreen() {
             <KindSwitch kind="dose" />
             <KindSwitch kind="appointment" />
           </RowGroup>
-          <Typography variant="caption" tone="secondaryText">
-            {t('notifications.familyPrivacy')}
-          </Typography>
+          <Footnote>{t('notifications.familyPrivacy')}</Footnote>
         </Section>
         <Section title={t('notifications.sections.daily')}>
           <RowGroup>
@@ -124,9 +123,7 @@ export function NotificationSettingsScreen() {
           </RowGroup>
           <SummaryTimeField />
         </Section>
-        <Typography variant="caption" tone="secondaryText">
-          {t('notifications.localOnly')}
-        </Typography>
+        <Footnote>{t('notifications.localOnly')}</Footnote>
       </PageScroll>
     </Page>
   );

@@ -2,6 +2,7 @@ import { CommonActions, NavigationContainerRefContext, StackActions } from '@rea
 import { useContext, useEffect } from 'react';
 
 import type { NotificationTarget } from '../../../domain/notifications/notification';
+import { useAppLock } from '../../../hooks/useAppLock';
 import { useOpenDestination } from '../../../hooks/useOpenDestination';
 import { useServices } from '../../../hooks/useRuntime';
 
@@ -10,9 +11,10 @@ const OPEN_TODAY = CommonActions.navigate('Tabs', {
   params: { screen: 'Today', pop: true },
 });
 
-/** Opens what a tapped notification is about. It mounts behind the app lock, so a tap waits for the unlock. */
+/** Opens what a tapped notification is about. While the app is locked, the tap waits for the unlock. */
 export function NotificationTapHandler() {
   const { notifications } = useServices();
+  const { runWhenUnlocked } = useAppLock();
   const container = useContext(NavigationContainerRefContext);
   const openDestination = useOpenDestination();
 
@@ -29,18 +31,22 @@ export function NotificationTapHandler() {
       else openDestination(target);
     };
 
-    const stopWatchingState = container.addListener('state', openPendingTarget);
-    const stopWatchingTaps = notifications.subscribeToTaps((target) => {
+    const handleTap = (target: NotificationTarget) => {
       pendingTarget = target;
       // A form with edits asks before it closes. The target opens once no sheet is left.
       if (container.isReady() && hasOpenSheet()) container.dispatch(StackActions.popToTop());
       else openPendingTarget();
-    });
+    };
+
+    const stopWatchingState = container.addListener('state', openPendingTarget);
+    const stopWatchingTaps = notifications.subscribeToTaps((target) =>
+      runWhenUnlocked(() => handleTap(target)),
+    );
     return () => {
       stopWatchingTaps();
       stopWatchingState();
     };
-  }, [container, notifications, openDestination]);
+  }, [container, notifications, openDestination, runWhenUnlocked]);
 
   return null;
 }

@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { createFakeLock } from '../../../../dev/fakeLock';
 import { createFakeNotifications } from '../../../../dev/fakeNotifications';
 import {
   fillField,
@@ -8,6 +9,7 @@ import {
   renderApp,
   waitUntilTextIsGone,
 } from '../../../../test/renderApp';
+import { STRICTEST_LOCK_SETTINGS } from '../../../domain/lock/lockRules';
 import { putRecord } from '../../../domain/records/changes';
 
 const records = [
@@ -67,5 +69,16 @@ test('asks before a tap closes a form with edits, then opens the record', async 
   await fillField('Title', 'Half typed');
   await act(() => services.notifications.tap(taskTarget));
   await pressButton('Discard');
+  expect(await screen.findByText('Bring a pen')).toBeOnTheScreen();
+});
+
+test('opens the record of a tap on the locked app after the unlock', async () => {
+  const lock = createFakeLock({ failureModes: {} });
+  Object.assign(lock, { settings: STRICTEST_LOCK_SETTINGS, authenticationResult: 'cancelled' });
+  const { services } = await renderApp({ records, services: { lock } });
+  await waitFor(() => expect(lock.promptReasons).toHaveLength(1));
+  await act(() => services.notifications.tap(taskTarget));
+  lock.authenticationResult = 'success';
+  await pressButton(/^Unlock/);
   expect(await screen.findByText('Bring a pen')).toBeOnTheScreen();
 });

@@ -25,6 +25,7 @@ import { useDeleteRecord } from '../../../hooks/useDeleteRecord';
 import { useSettings } from '../../../hooks/useEnvironment';
 import { useRecordForm, useRecordId } from '../../../hooks/useRecordForm';
 import { useRuntime } from '../../../hooks/useRuntime';
+import { readChoiceParameter } from '../../linkParameters';
 import type { RouteProps } from '../../routeDefinition';
 
 /** The form holds the threshold in the user's units. */
@@ -92,7 +93,7 @@ function WeatherRuleForm({
 }
 
 export function WeatherRuleFormSheet({ route }: RouteProps<'WeatherRuleForm'>) {
-  const initialMetric = WEATHER_METRICS.find((metric) => metric === route.params?.metric) ?? 'rainChance';
+  const initialMetric = readChoiceParameter(route.params?.metric, WEATHER_METRICS) ?? 'rainChance';
   return (
     <EditedRecord collection="weatherRule" id={route.params?.id}>
       {(rule) => <WeatherRuleForm rule={rule} initialMetric={initialMetric} />}
