@@ -89,7 +89,12 @@ export function FormSheet<Input extends FieldValues, Output>({
     >
       {children}
       {onDelete && (
-        <Button label={t('common.delete')} variant="danger" icon="trash-outline" onPress={deleteAndClose} />
+        <Button
+          label={t('common.delete')}
+          variant="danger"
+          icon="trash-outline"
+          onPress={() => void deleteAndClose()}
+        />
       )}
     </SheetPanel>
   );

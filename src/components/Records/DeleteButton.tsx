@@ -18,7 +18,12 @@ export function DeleteButton({ record, ...text }: { record: RecordReference } & 
 
   return (
     <RowGroup>
-      <Row icon="trash-outline" title={t('common.delete')} titleTone="danger" onPress={deleteAndLeave} />
+      <Row
+        icon="trash-outline"
+        title={t('common.delete')}
+        titleTone="danger"
+        onPress={() => void deleteAndLeave()}
+      />
     </RowGroup>
   );
 }
