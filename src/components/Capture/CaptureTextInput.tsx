@@ -8,6 +8,7 @@ import { MicrophoneButton } from '../Dictation/MicrophoneButton';
 import type { DictationControls } from '../Dictation/useDictation';
 import { Typography } from '../UI/Typography';
 
+const SHORT_TEXT_LENGTH = 48;
 const COUNTER_THRESHOLD = MAX_CAPTURE_LENGTH - 200;
 
 function LengthCounter({ length }: { length: number }) {
@@ -50,7 +51,7 @@ export function CaptureTextInput({ text, dictation, onChangeText }: CaptureTextI
           maxFontSizeMultiplier={2}
           value={text}
           onChangeText={onChangeText}
-          style={styles.input}
+          style={[styles.input, text.length > SHORT_TEXT_LENGTH && styles.tallInput]}
         />
         <MicrophoneButton dictation={dictation} />
       </View>
@@ -76,4 +77,5 @@ const useStyles = createStyleHook((palette) => ({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
+  tallInput: { minHeight: 104 },
 }));

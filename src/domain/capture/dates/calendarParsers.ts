@@ -6,6 +6,8 @@ const DAY = '(?<day>[12]\\d|3[01]|0?[1-9])';
 const YEAR = '(?<year>(?:19|20)\\d\\d)';
 const MONTH_NAME = `(?<month>${MONTH})`;
 
+const SPANISH_VERB_NEXT =
+  /^ (?:[a-z]+[aei]r(?:me|se|l[aeo]s?)?|tengo|tenemos|hay|toca|vence|llega|viene|voy|vamos)\b/;
 const AFTER_WEEKDAY = new RegExp(`\\b${WEEKDAY},? $`);
 
 /** "On the 31st", "el 31", and the number in "Friday 13". */
@@ -15,9 +17,12 @@ const dayOfMonthParser = defineParser(
     const isEnglishDay = suffix !== undefined && (article !== undefined || /\b(?:on|by|due) $/.test(before));
     const isSpanishDay =
       article !== undefined && article !== 'the ' && !/\b(?:es|era|talla|numero) $/.test(before);
-    const isDay = isEnglishDay || isSpanishDay || AFTER_WEEKDAY.test(before);
+    const isDayBeforeTime = /\bon $/.test(before) && /^ at \d/.test(after);
+    const isDay = isEnglishDay || isDayBeforeTime || isSpanishDay || AFTER_WEEKDAY.test(before);
     const isHour = /^ (?:in the|de la|y (?:media|cuarto)|en punto)\b/.test(after) && !suffix;
-    return isDay && !isHour && isPhraseEnd(after) ? { day: Number(day) } : null;
+    return isDay && !isHour && (isPhraseEnd(after) || (isSpanishDay && SPANISH_VERB_NEXT.test(after)))
+      ? { day: Number(day) }
+      : null;
   },
 );
 
@@ -55,10 +60,20 @@ const spanishNumericParser = defineParser(
       : null,
 );
 
+/** "On 4-22": with a day above 12, the order is certain. */
+const dashedNumericParser = defineParser(
+  '(?<=\\b(?:on|by) )(?<first>\\d\\d?)-(?<second>\\d\\d?)',
+  ({ first, second }, { after }) => {
+    const [month = 0, day = 0] = [Number(first), Number(second)].sort((left, right) => left - right);
+    return month <= 12 && day > 12 && isPhraseEnd(after) && !after.startsWith('-') ? { month, day } : null;
+  },
+);
+
 /** Calendar dates that chrono's own parsers do not read. */
 export const calendarParsers = [
   dayOfMonthParser,
   dayOfRelativeMonthParser,
   ...monthNameParsers,
   spanishNumericParser,
+  dashedNumericParser,
 ];

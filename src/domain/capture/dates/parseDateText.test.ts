@@ -43,6 +43,9 @@ test.each([
   ['party on 29 February', '2028-02-29', null],
   ['party 1 July, 40 guests', '2027-07-01', null],
   ['lunch on Easter Sunday', '2027-03-28', null],
+  ['workshop tomorrow 11-1pm', '2027-01-13', '11:00'],
+  ['March 3 10am', '2027-03-03', '10:00'],
+  ['the first Friday of July', '2027-07-02', null],
   ['facturas a fin de mes', '2027-01-31', null],
 ])('reads "%s" as %s %s', (text, date, time) => {
   expect(parseText(text)).toMatchObject({ date, time });

@@ -50,6 +50,7 @@ const lookalikeFilter = defineFilter(({ text, index, start }, context) => {
   if (!start.isCertain('day')) return true;
   const { before, after } = getSurroundings(context.text, index, text.length);
   if (/^\d/.test(text) && /(?:\d[:.,]|[$€£#] ?)$/.test(before)) return false;
+  if (/\b(?:avenida|calle|plaza) $/.test(before)) return false;
   if (/\d$/.test(text) && COUNTED_NOUN.test(after)) return false;
   if (/^\d\d?\.\d\d?\.\d\d?$/.test(text)) return hasDateMarker(before);
   if (/^\d\d?\/\d\d?$/.test(text)) {

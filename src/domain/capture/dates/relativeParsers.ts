@@ -2,16 +2,20 @@ import {
   addDays,
   addMonths,
   getMonthRange,
+  getMonthStart,
+  listDates,
+  splitLocalDate,
   getWeekday,
   getWeekRange,
   type LocalDate,
 } from '../../dates/localDate';
 import { defineParser, toParts, type Surroundings } from './defineParser';
 import { DURATION, shiftDate } from './offsets';
-import { hasDateMarker, isPhraseEnd, WEEKDAY, WEEKDAYS } from './vocabulary';
+import { hasDateMarker, isPhraseEnd, MONTH, MONTHS, WEEKDAY, WEEKDAYS } from './vocabulary';
 
 const MONDAY = 1;
 const SATURDAY = 6;
+const SPANISH_POSITIONS = ['primer', 'segundo', 'tercer', 'cuarto'];
 
 function defineDayParser(source: string, dayCount: number) {
   return defineParser(source, (_, { today, after }) =>
@@ -75,7 +79,7 @@ function isWeekdayLookalike(word: string, { before, after }: Surroundings): bool
     const isSubject = before === '' && /^ (?:es|tiene|dice|dijo|me|vive|trabaja|cumple)\b/.test(after);
     return (
       isSubject ||
-      /\b(?:a|con|santo|san|don|tio|call|with|to|(?<!(?:fin|final|tarde|noche) )de) $/.test(before)
+      /\b(?:a|con|para|santo|san|don|tio|call|with|to|(?<!(?:fin|final|tarde|noche) )de) $/.test(before)
     );
   }
   const hasNumberNext = /^,? (?:the |at |a las? )?\d/.test(after);
@@ -140,6 +144,27 @@ const weekdayInWeeksParsers = [
   ),
 );
 
+/** "The first Friday of July", "el último lunes del mes". */
+const weekdayOfMonthParser = defineParser(
+  `(?:(?<number>[1-4])(?:st|nd|rd|th)?|(?<word>primer|segundo|tercer|cuarto)|last|ultimo) (?<name>${WEEKDAY}) ` +
+    `(?:of|in|del?) (?:(?<month>${MONTH})|(?<next>next month|proximo mes|mes que viene)|(?:the |this |este )?(?:month|mes))`,
+  ({ number, word = '', name = '', month, next }, { today }) => {
+    const position = Number(number ?? SPANISH_POSITIONS.indexOf(word) + 1);
+    const monthStarts = Array.from({ length: 13 }, (_, index) =>
+      addMonths(getMonthStart(today), index + (next ? 1 : 0)),
+    );
+    const date = monthStarts
+      .filter((start) => month === undefined || splitLocalDate(start).month === MONTHS.get(month))
+      .map((start) =>
+        listDates(getMonthRange(start))
+          .filter((day) => getWeekday(day) === WEEKDAYS.get(name))
+          .at(position - 1),
+      )
+      .find((day) => day !== undefined && day >= today);
+    return date ? toParts(date) : null;
+  },
+);
+
 /** Dates that are stated relative to today. */
 export const relativeParsers = [
   ...namedDayParsers,
@@ -149,6 +174,7 @@ export const relativeParsers = [
   monthEndParser,
   weekendParser,
   weekdayParser,
+  weekdayOfMonthParser,
   ...qualifiedWeekdayParsers,
   ...weekdayInWeeksParsers,
 ];

@@ -1,5 +1,5 @@
 import { defineParser, toParts, type DateParts, type Surroundings } from './defineParser';
-import { isPhraseEnd, WEEKDAY } from './vocabulary';
+import { isPhraseEnd, MONTH, WEEKDAY } from './vocabulary';
 
 /** Values of the `meridiem` part. chrono knows AM and PM; at night, the small hours are AM and the rest PM. */
 export const MERIDIEM = { am: 0, pm: 1, night: 2 } as const;
@@ -13,6 +13,7 @@ const MINUTE_WORDS = new Map([
 const parseMinutes = (text: string) => MINUTE_WORDS.get(text) ?? Number(text);
 
 const HOUR = '(?<hour>2[0-4]|[01]?\\d)';
+const AFTER_MONTH = new RegExp(`\\b${MONTH} $`);
 const DAY_PERIOD_NEXT =
   /^ (?:(?:in the|this|at) (?:morning|afternoon|evening|night)|tonight|(?:de|por|en) la (?:manana|tarde|noche|madrugada)|esta (?:tarde|noche))\b/;
 
@@ -26,6 +27,7 @@ function isBareHour(prefix: string | undefined, hour: number, { before, after }:
   if (DAY_PERIOD_NEXT.test(after)) return true;
   if (prefix === undefined) return false;
   if (/\blas? $/.test(prefix)) {
+    if (/\bla $/.test(prefix) && hour !== 1) return false;
     const hasPreposition = !prefix.startsWith('la') || /\b(?:son|es|de) $/.test(before);
     return hasPreposition && (isPhraseEnd(after) || !/^ ?(?:[a-z]+s\b|[%€])/.test(after));
   }
@@ -34,7 +36,7 @@ function isBareHour(prefix: string | undefined, hour: number, { before, after }:
 
 const clockParser = defineParser(
   '(?<prefix>(?:at|around|circa|at about|at around|@) ?|(?:(?:a|sobre|hacia|para|hasta|antes de) )?las? )?' +
-    `${HOUR}(?:(?<separator>[:.h]| (?=\\d\\d ?[ap]m))(?<minute>[0-5]\\d)(?::[0-5]\\d)?| y (?<past>media|cuarto|[0-5]?\\d)(?: minutos)?)?` +
+    `${HOUR}(?:(?<separator>[:.h]|(?: (?!1[0-2]))?(?=\\d\\d ?[ap]m)|(?<=(?:at|las) \\d\\d?) )(?<minute>[0-5]\\d)(?::[0-5]\\d)?| y (?<past>media|cuarto|[0-5]?\\d)(?: minutos)?)?` +
     "(?<unit> ?(?:o'? ?clock|en punto|-?ish)|(?<hours> ?(?:horas|hrs|hs|h)))?(?<suffix> ?[ap]m|[ap])?" +
     '(?: menos (?<until>cuarto|[12]?\\d))?',
   ({ prefix, hour = '', separator, minute, past, unit, hours, suffix, until }, surroundings) => {
@@ -62,6 +64,25 @@ const spokenClockParser = defineParser(
     if (isNumberRange) return null;
     const minute = parseMinutes(minutes) * (relation === 'to' ? -1 : 1);
     return { hour: Number(hour), minute, ...readMeridiem(hour, suffix) };
+  },
+);
+
+/** "Un cuarto para las 8", "10 para las 8". */
+const spanishSpokenClockParser = defineParser(
+  `(?:un )?(?<minutes>cuarto|5|10|20|25) (?:minutos )?para las? ${HOUR}`,
+  ({ minutes = '', hour }, { after }) =>
+    isPhraseEnd(after) ? { hour: Number(hour), minute: -parseMinutes(minutes) } : null,
+);
+
+/** "3-5pm" and "de 5 a 7 de la tarde" give their start, which shares the end's half of the day unless noon lies between. */
+const timeRangeParser = defineParser(
+  `(?:from |de )?${HOUR}(?:[:.](?<minute>[0-5]\\d))?(?<suffix> ?[ap]m)?(?: ?[-–] ?| to | a )(?<endHour>1[0-2]|\\d)(?:[:.][0-5]\\d)?` +
+    '(?: ?(?<endMorning>am|de la manana)| ?(?:pm|de la (?:tarde|noche)))',
+  ({ hour = '', minute = '0', suffix, endHour, endMorning }, { before }) => {
+    if (/[\d/:.-]$/.test(before) || AFTER_MONTH.test(before)) return null;
+    const crossesNoon = Number(hour) % 12 > Number(endHour) % 12;
+    const meridiem = Boolean(endMorning) === crossesNoon ? MERIDIEM.pm : MERIDIEM.am;
+    return { hour: Number(hour), minute: Number(minute), meridiem, ...readMeridiem(hour, suffix) };
   },
 );
 
@@ -102,6 +123,8 @@ const todayPeriodParser = defineParser(
 export const timeParsers = [
   clockParser,
   spokenClockParser,
+  spanishSpokenClockParser,
+  timeRangeParser,
   ...namedTimeParsers,
   dayPeriodParser,
   todayPeriodParser,

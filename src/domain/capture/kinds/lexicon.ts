@@ -16,7 +16,9 @@ export const ENGLISH_ACTION = buildWordPattern(`
   reschedule research reserve reset respond restock return review revise ring rsvp run scan schedule scrub see sell
   send service set setup sew shave ship shop shred sign sort spray start stop study submit swap sweep take talk tell
   text thank throw tidy transfer trim try turn unload unpack unsubscribe update upgrade upload vacuum verify visit
-  vote walk wash watch water weed wipe work wrap write delete create build finali[sz]e invoice defrag descale
+  vote approve attach chop clip drain edge fertili[sz]e fax flip hem hook inspect
+  label lay log mulch notify patch pressure process reach redeem refinish request restring rotate salt seal shovel
+  snake stain steam store strip tape test thaw tighten touch troubleshoot type unclog wax winteri[sz]e walk wash watch water weed wipe work wrap write delete create build finali[sz]e invoice defrag descale
 `);
 
 /** Words that end like a Spanish infinitive, with or without a pronoun, and are not one. */
@@ -82,7 +84,7 @@ export const INVENTION = buildWordPattern(`
 /** What is said of a person: tastes, work, family, health. */
 export const PERSONAL_PREDICATE = buildWordPattern(`
   likes loves hates prefers enjoys collects plays speaks knows supports drinks eats teaches studies works lives runs
-  owns uses takes wants turns moved married retired graduated grew used doesn't can't born allergic vegan
+  owns uses wants turns moved married retired graduated grew used doesn't can't born allergic vegan
   vegetarian pregnant birthday engaged started does
   prefiere odia colecciona toca juega habla conoce estudia trabaja vive cumple cumpleanos cumple alergic[oa] vegan[oa]
   vegetarian[oa] celiac[oa] embarazada mudo caso nacio jubil[a-z]+ gusta gustan encanta encantan bebe come acaba

@@ -5,17 +5,17 @@ import { StyleSheet, View } from 'react-native';
 import { CaptureTextInput } from '../../../components/Capture/CaptureTextInput';
 import { DetailChipGroup } from '../../../components/Capture/DetailChip';
 import { EntryChips } from '../../../components/Capture/EntryChips';
+import { TargetPicker } from '../../../components/Capture/TargetPicker';
 import { useCaptureDraft } from '../../../components/Capture/useCaptureDraft';
 import { useCaptureEntry } from '../../../components/Capture/useCaptureEntry';
 import { DictationCapsule } from '../../../components/Dictation/DictationCapsule';
 import { useDictation } from '../../../components/Dictation/useDictation';
 import { FieldError } from '../../../components/Form/FieldFrame';
 import { Button } from '../../../components/UI/Button';
-import { ChoiceChips } from '../../../components/UI/ChoiceChips';
 import { SheetPanel } from '../../../components/UI/SheetPanel';
 import { Typography } from '../../../components/UI/Typography';
 import { MAX_CAPTURE_LENGTH } from '../../../domain/capture/analyzeCapture';
-import type { CaptureEntry, CaptureTarget } from '../../../domain/capture/captureEntry';
+import type { CaptureEntry } from '../../../domain/capture/captureEntry';
 import { saveCapture, type CaptureSource } from '../../../domain/capture/commands';
 import type { Localizer } from '../../../domain/records/defineCollection';
 import { useEnvironment } from '../../../hooks/useEnvironment';
@@ -51,7 +51,7 @@ function CaptureForm({ linkedText }: { linkedText: string | undefined }) {
 
   function submitCapture() {
     dictation.cancel();
-    return commitCapture(
+    void commitCapture(
       async (context) => saveCapture(context, { ...(await capture.loadFinalEntry(context)), text, source }),
       describeSavedEntry(environment, capture.entry),
     );
@@ -77,11 +77,9 @@ function CaptureForm({ linkedText }: { linkedText: string | undefined }) {
       <CaptureTextInput text={text} dictation={dictation} onChangeText={typeText} />
       <DictationCapsule dictation={dictation} />
       <View>
-        <ChoiceChips<CaptureTarget | null>
-          accessibilityLabel={t('capture.kindLabel')}
-          options={capture.targets}
+        <TargetPicker
+          targets={capture.targets}
           value={capture.selectedTarget}
-          getLabel={(target) => t(`capture.targets.${target ?? 'note'}`)}
           onChange={capture.chooseTarget}
         />
         <View style={styles.details}>
