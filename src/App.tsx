@@ -5,9 +5,11 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { LockGate } from './components/Lock/LockGate';
+import { LayoutProvider } from './components/Startup/LayoutProvider';
 import { RecoveryScreen } from './components/Startup/RecoveryScreen';
 import { RuntimeProvider } from './components/Startup/RuntimeProvider';
-import { LockGate } from './components/Lock/LockGate';
+
 import { ToastHost } from './components/UI/ToastHost';
 import { useSettings } from './hooks/useEnvironment';
 import { useStartup } from './hooks/useStartup';
@@ -42,7 +44,9 @@ export function App({ services }: { services: Services }) {
         <KeyboardProvider>
           {startup.status === 'open' ? (
             <RuntimeProvider runtime={startup.runtime}>
-              <AppContent />
+              <LayoutProvider>
+                <AppContent />
+              </LayoutProvider>
             </RuntimeProvider>
           ) : (
             <RecoveryScreen

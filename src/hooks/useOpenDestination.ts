@@ -3,6 +3,7 @@ import { useCallback, useContext } from 'react';
 
 import { getRecordDestination, type Destination } from '../domain/agenda/agendaItem';
 import type { RecordReference } from '../domain/records/collections';
+import { ListPaneContext } from './useSplitView';
 
 function buildAction(destination: Destination) {
   switch (destination.type) {
@@ -17,10 +18,17 @@ function buildAction(destination: Destination) {
   }
 }
 
-/** Opens a destination inside the current tab. From a sheet, close the sheet first. */
+/** Opens a destination inside the current tab, or beside the list in a wide window. From a sheet, close the sheet first. */
 export function useOpenDestination(): (destination: Destination) => void {
   const container = useContext(NavigationContainerRefContext);
-  return useCallback((destination) => container?.dispatch(buildAction(destination)), [container]);
+  const listPane = useContext(ListPaneContext);
+  return useCallback(
+    (destination) => {
+      if (listPane && destination.type === 'record') listPane.select(destination);
+      else container?.dispatch(buildAction(destination));
+    },
+    [container, listPane],
+  );
 }
 
 export function useOpenRecord(): (reference: RecordReference) => void {

@@ -7,37 +7,24 @@ import { Touchable } from '../components/UI/Touchable';
 import { Typography } from '../components/UI/Typography';
 import { cornerRadius, space, TAB_BAR_HEIGHT } from '../theme/measurements';
 import { createStyleHook, usePalette } from '../theme/theme';
+import { isTabSelected, selectTab, TABS, type Tab } from './tabs';
 
-const TABS = [
-  { name: 'TodayTab', label: 'today', icon: 'sunny' },
-  { name: 'CalendarTab', label: 'calendar', icon: 'calendar' },
-  { name: 'AskTab', label: 'ask', icon: 'chatbubble' },
-  { name: 'AreasTab', label: 'areas', icon: 'grid' },
-] as const;
-
-export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+export function TabBar(props: BottomTabBarProps) {
+  const { navigation, insets } = props;
   const { t } = useTranslation();
   const styles = useStyles();
   const palette = usePalette();
 
-  function renderTab({ name, label, icon }: (typeof TABS)[number]) {
-    const isSelected = state.routes[state.index]?.name === name;
-    function selectTab() {
-      // The tab's stack listens for this event and returns to its first screen when already selected.
-      navigation.emit({
-        type: 'tabPress',
-        target: state.routes.find((route) => route.name === name)?.key,
-        canPreventDefault: true,
-      });
-      if (!isSelected) navigation.navigate(name);
-    }
+  function renderTab(tab: Tab) {
+    const { name, label, icon } = tab;
+    const isSelected = isTabSelected(props, tab);
     return (
       <Touchable
         key={name}
         role="tab"
         aria-label={t(`tabs.${label}`)}
         aria-selected={isSelected}
-        onPress={selectTab}
+        onPress={() => selectTab(props, tab)}
         style={styles.tab}
       >
         <Icon

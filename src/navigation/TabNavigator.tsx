@@ -5,11 +5,13 @@ import { ErrorBoundary } from 'react-error-boundary';
 
 import { Page } from '../components/UI/Page';
 import { LoadFailure } from '../components/UI/QueryContent';
+import { useIsWide } from '../hooks/useLayout';
 import { areaViews } from './areaViews';
 import { screenRoutes } from './routes';
 import { AreasScreen } from './screens/Areas/AreasScreen';
 import { AskScreen } from './screens/Ask/AskScreen';
 import { TodayScreen } from './screens/Today/TodayScreen';
+import { Sidebar } from './Sidebar';
 import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator();
@@ -47,8 +49,12 @@ const AskTab = () => renderTabStack('Ask', AskScreen);
 const AreasTab = () => renderTabStack('Areas', AreasScreen);
 
 export function TabNavigator() {
+  const isWide = useIsWide();
   return (
-    <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+    <Tabs.Navigator
+      screenOptions={{ headerShown: false, tabBarPosition: isWide ? 'left' : 'bottom' }}
+      tabBar={(props) => (isWide ? <Sidebar {...props} /> : <TabBar {...props} />)}
+    >
       <Tabs.Screen name="TodayTab" component={TodayTab} />
       <Tabs.Screen name="CalendarTab" component={CalendarTab} />
       <Tabs.Screen name="AskTab" component={AskTab} />

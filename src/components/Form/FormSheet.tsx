@@ -5,9 +5,11 @@ import { useTranslation } from 'react-i18next';
 
 import { CommandError } from '../../domain/errors';
 import { useConfirm } from '../../hooks/useConfirm';
+import { useIsWide } from '../../hooks/useLayout';
 import { Button } from '../UI/Button';
 import { SheetPanel } from '../UI/SheetPanel';
 import { FieldError } from './FieldFrame';
+import { ReturnKeyContext } from './TextBox';
 
 export interface FormSheetProps<Input extends FieldValues, Output> {
   title: string;
@@ -36,6 +38,8 @@ export function FormSheet<Input extends FieldValues, Output>({
   const confirm = useConfirm();
   const { dirtyFields, isSubmitting, errors } = useFormState({ control: form.control });
   const [outcome, setOutcome] = useState<'saved' | 'deleted' | null>(null);
+  const isBusy = isSubmitting || outcome !== null;
+  const isWide = useIsWide();
 
   usePreventRemove(outcome === null && Object.keys(dirtyFields).length > 0, async ({ data }) => {
     const isDiscarded = await confirm({
@@ -79,15 +83,11 @@ export function FormSheet<Input extends FieldValues, Output>({
       footer={
         <>
           <FieldError message={errors.root?.message} />
-          <Button
-            label={submitLabel ?? t('common.save')}
-            isBusy={isSubmitting || outcome !== null}
-            onPress={submitForm}
-          />
+          <Button label={submitLabel ?? t('common.save')} isBusy={isBusy} onPress={submitForm} />
         </>
       }
     >
-      {children}
+      <ReturnKeyContext value={isWide && !isBusy ? submitForm : undefined}>{children}</ReturnKeyContext>
       {onDelete && (
         <Button
           label={t('common.delete')}

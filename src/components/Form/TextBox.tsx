@@ -1,10 +1,13 @@
-import { useState, type Ref } from 'react';
+import { createContext, useContext, useState, type Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 
 import { fontFamilies, space, textStyles } from '../../theme/measurements';
 import { createStyleHook, useActiveScheme, usePalette } from '../../theme/theme';
 import { Typography } from '../UI/Typography';
 import { FieldBox } from './FieldFrame';
+
+/** What Return does in a one-line input. A form provides its Save in a wide window, where a keyboard is likely. */
+export const ReturnKeyContext = createContext<(() => void) | undefined>(undefined);
 
 export interface TextBoxProps extends Omit<TextInputProps, 'style'> {
   accessibilityLabel: string;
@@ -19,10 +22,12 @@ export function TextBox({ suffix, hasError, onFocus, onBlur, ...props }: TextBox
   const styles = useStyles();
   const palette = usePalette();
   const scheme = useActiveScheme();
+  const onReturn = useContext(ReturnKeyContext);
   const [isFocused, setIsFocused] = useState(false);
   return (
     <FieldBox isActive={isFocused} hasError={hasError}>
       <TextInput
+        onSubmitEditing={props.multiline ? undefined : onReturn}
         {...props}
         keyboardAppearance={scheme}
         maxFontSizeMultiplier={2}

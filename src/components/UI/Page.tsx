@@ -1,9 +1,11 @@
-import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useNavigationState, useRoute } from '@react-navigation/native';
+import { useContext, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsWide } from '../../hooks/useLayout';
+import { DetailPaneContext, useLeaveScreen } from '../../hooks/useSplitView';
 import { space } from '../../theme/measurements';
 import { createStyleHook } from '../../theme/theme';
 import { IconButton } from './IconButton';
@@ -20,15 +22,19 @@ export interface PageProps {
   actions?: ReactNode;
   /** Stays below the header while the content scrolls, such as a segmented control. */
   toolbar?: ReactNode;
+  /** In a wide window a page keeps to a readable column, unless it lays out columns of its own. */
+  isFullWidth?: boolean;
   children: ReactNode;
 }
 
 /** The frame of every screen in a tab: safe area, header and back button. */
-export function Page({ title, eyebrow, isScrolled, actions, toolbar, children }: PageProps) {
+export function Page({ title, eyebrow, isScrolled, actions, toolbar, isFullWidth, children }: PageProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const navigation = useNavigation();
+  const leaveScreen = useLeaveScreen();
+  const isWide = useIsWide();
+  const isBesideList = useContext(DetailPaneContext) !== null && isWide;
   const route = useRoute();
   const isFirstScreen = useNavigationState((state) => state.routes[0]?.key === route.key);
   const isLarge = isFirstScreen && !isScrolled;
@@ -37,33 +43,35 @@ export function Page({ title, eyebrow, isScrolled, actions, toolbar, children }:
     <View
       style={[styles.page, { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }]}
     >
-      <View style={[styles.header, isFirstScreen && styles.tallHeader]}>
-        {!isFirstScreen && (
-          <View style={styles.back}>
-            <IconButton
-              icon="arrow-back"
-              variant="plain"
-              accessibilityLabel={t('common.back')}
-              onPress={navigation.goBack}
-            />
+      <View style={[styles.column, !isFullWidth && styles.readableColumn]}>
+        <View style={[styles.header, isFirstScreen && styles.tallHeader]}>
+          {!isFirstScreen && (
+            <View style={styles.back}>
+              <IconButton
+                icon={isBesideList ? 'close' : 'arrow-back'}
+                variant="plain"
+                accessibilityLabel={t(isBesideList ? 'common.close' : 'common.back')}
+                onPress={leaveScreen}
+              />
+            </View>
+          )}
+          <View style={[styles.titles, isLarge && styles.largeTitles]}>
+            {isLarge && eyebrow ? (
+              <Typography variant="caption" tone="secondaryText" numberOfLines={1}>
+                {eyebrow}
+              </Typography>
+            ) : null}
+            {title ? (
+              <Typography role="heading" variant={isLarge ? 'display' : 'heading'} numberOfLines={1}>
+                {title}
+              </Typography>
+            ) : null}
           </View>
-        )}
-        <View style={[styles.titles, isLarge && styles.largeTitles]}>
-          {isLarge && eyebrow ? (
-            <Typography variant="caption" tone="secondaryText" numberOfLines={1}>
-              {eyebrow}
-            </Typography>
-          ) : null}
-          {title ? (
-            <Typography role="heading" variant={isLarge ? 'display' : 'heading'} numberOfLines={1}>
-              {title}
-            </Typography>
-          ) : null}
+          {actions}
         </View>
-        {actions}
+        {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
+        {children}
       </View>
-      {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
-      {children}
     </View>
   );
 }
@@ -86,6 +94,8 @@ export function PageScroll({ children, onRefresh }: { children: ReactNode; onRef
 
 const useStyles = createStyleHook((palette) => ({
   page: { flex: 1, backgroundColor: palette.background },
+  column: { flex: 1, width: '100%', alignSelf: 'center' },
+  readableColumn: { maxWidth: 760 },
   header: {
     flexDirection: 'row',
     alignItems: 'flex-end',

@@ -1,8 +1,10 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useContext, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { ListPaneContext } from '../../hooks/useSplitView';
 import { cornerRadius, space } from '../../theme/measurements';
+import { tintColor } from '../../theme/palettes';
 import { createStyleHook } from '../../theme/theme';
 import { RowSeparator } from './RowGroup';
 import { SectionTitle, type SectionTitleProps } from './Section';
@@ -67,15 +69,20 @@ export function RecordList<Item>({
   const styles = useStyles();
   const refreshControl = useRefreshControl(onRefresh);
   const entries = listEntries(sections, getKey);
+  const selectedId = useContext(ListPaneContext)?.selectedId;
 
   function renderEntry({ item: entry }: { item: Entry<Item> }) {
     if (entry.type === 'title') return <SectionTitle {...entry.titleProps} />;
+    const highlight = selectedId !== undefined && getKey(entry.item).includes(selectedId) && (
+      <View style={[StyleSheet.absoluteFill, styles.selection]} />
+    );
     if (variant === 'cards') return <View style={styles.spaced}>{renderItem(entry.item)}</View>;
     return (
       <View style={entry.isLast && styles.spaced}>
         <View style={[styles.cell, entry.isFirst && styles.firstCell, entry.isLast && styles.lastCell]}>
           {!entry.isFirst && <RowSeparator />}
           {renderItem(entry.item)}
+          {highlight}
         </View>
       </View>
     );
@@ -105,6 +112,7 @@ export function RecordList<Item>({
 const useStyles = createStyleHook((palette) => ({
   content: { paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.xxl },
   block: { gap: space.md },
+  selection: { pointerEvents: 'none', backgroundColor: tintColor(palette.text, 0.06) },
   spaced: { paddingBottom: space.md },
   cell: {
     overflow: 'hidden',

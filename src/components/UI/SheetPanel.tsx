@@ -6,6 +6,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsWide } from '../../hooks/useLayout';
 import { cornerRadius, MOTION_DURATION_MS, space } from '../../theme/measurements';
 import { createStyleHook } from '../../theme/theme';
 import { IconButton } from './IconButton';
@@ -23,11 +24,12 @@ export interface SheetPanelProps {
   children: ReactNode;
 }
 
-/** A bottom sheet with its backdrop. It fills a route that `defineSheet` declared. */
+/** A sheet with its backdrop: at the bottom on a phone, and centred in a wide window. It fills a route that `defineSheet` declared. */
 export function SheetPanel({ title, onClose, footer, children }: SheetPanelProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isWide = useIsWide();
   const offset = useSharedValue(RISE_DISTANCE);
   const position = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
   useEffect(() => offset.set(withTiming(0, SETTLE)), [offset]);
@@ -45,7 +47,7 @@ export function SheetPanel({ title, onClose, footer, children }: SheetPanelProps
     <KeyboardAvoidingView
       behavior="padding"
       keyboardVerticalOffset={-insets.bottom}
-      style={[styles.frame, { paddingTop: insets.top + space.xl }]}
+      style={[styles.frame, isWide && styles.centeredFrame, { paddingTop: insets.top + space.xl }]}
     >
       <Pressable
         aria-hidden
@@ -58,11 +60,15 @@ export function SheetPanel({ title, onClose, footer, children }: SheetPanelProps
         aria-modal
         aria-label={title}
         onAccessibilityEscape={onClose}
-        style={[styles.panel, { paddingBottom: insets.bottom + space.md }, position]}
+        style={[
+          styles.panel,
+          isWide ? styles.centeredPanel : { paddingBottom: insets.bottom + space.md },
+          position,
+        ]}
       >
         <GestureDetector gesture={drag}>
           <View collapsable={false}>
-            <View style={styles.handle} />
+            {!isWide && <View style={styles.handle} />}
             <View style={styles.header}>
               <Typography role="heading" variant="heading" style={styles.title}>
                 {title}
@@ -91,6 +97,14 @@ export function SheetPanel({ title, onClose, footer, children }: SheetPanelProps
 
 const useStyles = createStyleHook((palette) => ({
   frame: { flex: 1, justifyContent: 'flex-end' },
+  centeredFrame: { justifyContent: 'center', alignItems: 'center' },
+  centeredPanel: {
+    width: 540,
+    marginBottom: space.xxl,
+    paddingTop: space.sm,
+    paddingBottom: space.lg,
+    borderRadius: cornerRadius.sheet,
+  },
   backdrop: { backgroundColor: palette.backdrop },
   panel: {
     flexShrink: 1,

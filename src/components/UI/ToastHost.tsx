@@ -7,6 +7,7 @@ import FlashMessage, {
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsWide } from '../../hooks/useLayout';
 import {
   cornerRadius,
   MIN_TOUCH_SIZE,
@@ -48,11 +49,12 @@ function Toast({ message }: MessageComponentProps) {
 /** Draws what `showToast` sends, above the tab bar. */
 export function ToastHost() {
   const insets = useSafeAreaInsets();
+  const tabBarHeight = useIsWide() ? 0 : TAB_BAR_HEIGHT;
   // The library's own exit animation would clear a toast that arrives while it is running.
   return (
     <FlashMessage
       animated={false}
-      position={{ bottom: insets.bottom + TAB_BAR_HEIGHT + space.md }}
+      position={{ bottom: insets.bottom + tabBarHeight + space.md }}
       MessageComponent={Toast}
     />
   );

@@ -11,17 +11,19 @@ import { Page, PageScroll } from '../../../components/UI/Page';
 import { Touchable } from '../../../components/UI/Touchable';
 import { Typography } from '../../../components/UI/Typography';
 import { useSettings } from '../../../hooks/useEnvironment';
+import { useLayoutClass } from '../../../hooks/useLayout';
 import { cornerRadius, space } from '../../../theme/measurements';
 import { createStyleHook } from '../../../theme/theme';
 import { splitIntoChunks } from '../../../utils/collections';
 
-const COLUMN_COUNT = 2;
+const COLUMN_COUNTS = { phone: 2, tablet: 3, desktop: 3 };
 
 export function AreasScreen() {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
   const { enabledAreas } = useSettings();
+  const columnCount = COLUMN_COUNTS[useLayoutClass()];
   const arrangeAction = { label: t('areasTab.arrange'), onPress: () => navigation.navigate('AreaSettings') };
   return (
     <Page
@@ -42,12 +44,14 @@ export function AreasScreen() {
         {enabledAreas.length === 0 && (
           <Notice icon="grid-outline" message={t('areasTab.allOff')} action={arrangeAction} />
         )}
-        {splitIntoChunks(enabledAreas, COLUMN_COUNT).map((areas) => (
+        {splitIntoChunks(enabledAreas, columnCount).map((areas) => (
           <Columns key={areas.join()}>
             {areas.map((area) => (
               <AreaTile key={area} area={area} />
             ))}
-            {areas.length < COLUMN_COUNT && <View />}
+            {Array.from({ length: columnCount - areas.length }, (_, index) => (
+              <View key={index} />
+            ))}
           </Columns>
         ))}
       </PageScroll>

@@ -11,7 +11,7 @@ import {
 } from '../../../domain/records/collections';
 import { useDataQuery } from '../../../hooks/useDataQuery';
 import { areaViews } from '../../areaViews';
-import type { DetailScreens, RouteProps } from '../../routeDefinition';
+import type { DetailScreens, RouteParams, RouteProps } from '../../routeDefinition';
 import { MissingPage } from './MissingPage';
 
 const detailScreens: DetailScreens = Object.assign(
@@ -41,8 +41,7 @@ function RecordDetail({ record }: { record: AnyRecord }) {
   return <Screen />;
 }
 
-export function RecordScreen({ route }: RouteProps<'Record'>) {
-  const { collection, id } = route.params;
+export function RecordPane({ collection, id }: RouteParams['Record']) {
   const query = useDataQuery(['record', collection, id], (context) =>
     loadDisplayedRecord(context, collection, id),
   );
@@ -59,4 +58,8 @@ export function RecordScreen({ route }: RouteProps<'Record'>) {
       <QueryContent query={query}>{() => null}</QueryContent>
     </Page>
   );
+}
+
+export function RecordScreen({ route }: RouteProps<'Record'>) {
+  return <RecordPane {...route.params} />;
 }

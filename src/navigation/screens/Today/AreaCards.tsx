@@ -4,6 +4,7 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { AreaCard } from '../../../components/Areas/AreaCard';
 import { Columns } from '../../../components/UI/Columns';
 import { LoadFailure } from '../../../components/UI/QueryContent';
+import { Stack } from '../../../components/UI/Stack';
 import type { AreaKey } from '../../../domain/areas/areaKeys';
 import { useSettings } from '../../../hooks/useEnvironment';
 import { areaViews } from '../../areaViews';
@@ -38,13 +39,25 @@ function IsolatedCard({ area }: { area: AreaKey }) {
   );
 }
 
-export const AreaCards = memo(function AreaCards() {
+/** With two columns, rows are dealt to them in turn, so the user's order still reads from the top. */
+export const AreaCards = memo(function AreaCards({ columnCount = 1 }: { columnCount?: number }) {
   const { enabledAreas } = useSettings();
-  return arrangeRows(enabledAreas).map((areas) => (
-    <Columns key={areas.join()}>
-      {areas.map((area) => (
-        <IsolatedCard key={area} area={area} />
+  const rows = arrangeRows(enabledAreas);
+  return (
+    <Columns>
+      {Array.from({ length: columnCount }, (_, columnIndex) => (
+        <Stack key={columnIndex}>
+          {rows
+            .filter((__, rowIndex) => rowIndex % columnCount === columnIndex)
+            .map((areas) => (
+              <Columns key={areas.join()}>
+                {areas.map((area) => (
+                  <IsolatedCard key={area} area={area} />
+                ))}
+              </Columns>
+            ))}
+        </Stack>
       ))}
     </Columns>
-  ));
+  );
 });

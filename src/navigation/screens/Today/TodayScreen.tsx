@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
+import { StyleSheet, View } from 'react-native';
 
 import { AgendaFailure } from '../../../components/Agenda/AgendaFailure';
 import { AgendaRow } from '../../../components/Agenda/AgendaRow';
@@ -12,7 +13,7 @@ import { useTimelineSections } from '../../../components/Today/useTimelineSectio
 import { Card } from '../../../components/UI/Card';
 import { IconButton } from '../../../components/UI/IconButton';
 import { InlineNotice } from '../../../components/UI/InlineNotice';
-import { Page } from '../../../components/UI/Page';
+import { Page, PageScroll } from '../../../components/UI/Page';
 import { RecordList } from '../../../components/UI/RecordList';
 import { SegmentedControl } from '../../../components/UI/SegmentedControl';
 import { Skeleton } from '../../../components/UI/Skeleton';
@@ -21,6 +22,8 @@ import { buildTimeline } from '../../../domain/agenda/timeline';
 import { getHorizonRange, HORIZONS, type Horizon } from '../../../domain/dates/horizon';
 import { useAgenda } from '../../../hooks/useAgenda';
 import { useEnvironment } from '../../../hooks/useEnvironment';
+import { useLayoutClass } from '../../../hooks/useLayout';
+import { space } from '../../../theme/measurements';
 import { capitalizeText } from '../../../utils/text';
 import { AreaCards } from './AreaCards';
 
@@ -32,6 +35,7 @@ export function TodayScreen() {
   const queryClient = useQueryClient();
   const [horizon, setHorizon] = useState<Horizon>('today');
   const [isScrolled, setIsScrolled] = useState(false);
+  const layoutClass = useLayoutClass();
   const isToday = horizon === 'today';
   const range = useMemo(() => getHorizonRange(horizon, today), [horizon, today]);
   const agenda = useAgenda(range);
@@ -81,6 +85,7 @@ export function TodayScreen() {
           : formatter.formatDateRange(range)
       }
       isScrolled={isScrolled}
+      isFullWidth
       actions={
         <>
           <IconButton
@@ -96,23 +101,41 @@ export function TodayScreen() {
         </>
       }
     >
-      <RecordList
-        sections={sections}
-        getKey={(item) => item.key}
-        renderItem={(item) => <AgendaRow item={item} emphasis={horizon === 'year' ? 'date' : 'none'} />}
-        header={header}
-        empty={!isToday && emptyTimeline}
-        footer={
-          <>
-            <ErrorBoundary fallback={null}>
-              <TodayInsights />
-            </ErrorBoundary>
-            <AreaCards />
-          </>
-        }
-        onRefresh={() => queryClient.invalidateQueries()}
-        onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > COMPACT_HEADER_OFFSET)}
-      />
+      <View style={styles.columns}>
+        <View style={styles.agenda}>
+          <RecordList
+            sections={sections}
+            getKey={(item) => item.key}
+            renderItem={(item) => <AgendaRow item={item} emphasis={horizon === 'year' ? 'date' : 'none'} />}
+            header={header}
+            empty={!isToday && emptyTimeline}
+            footer={
+              <>
+                <ErrorBoundary fallback={null}>
+                  <TodayInsights />
+                </ErrorBoundary>
+                {layoutClass === 'phone' && <AreaCards />}
+              </>
+            }
+            onRefresh={() => queryClient.invalidateQueries()}
+            onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > COMPACT_HEADER_OFFSET)}
+          />
+        </View>
+        {layoutClass !== 'phone' && (
+          <View style={layoutClass === 'desktop' ? styles.wideCards : styles.cards}>
+            <PageScroll>
+              <AreaCards columnCount={layoutClass === 'desktop' ? 2 : 1} />
+            </PageScroll>
+          </View>
+        )}
+      </View>
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  columns: { flex: 1, flexDirection: 'row' },
+  agenda: { flex: 1 },
+  cards: { flex: 1, marginLeft: -space.lg },
+  wideCards: { flex: 2, marginLeft: -space.lg },
+});
