@@ -94,6 +94,9 @@ const config: ExpoConfig = {
     'expo-speech-recognition',
     'expo-sqlite',
     'react-native-health-connect',
+    './plugins/withVoice.ts',
+    './plugins/withWidgets.ts',
+    './plugins/withWatch.ts',
   ],
 };
 

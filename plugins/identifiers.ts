@@ -1,2 +1,3 @@
 /** Change this to an identifier that your developer account owns. The others follow from it. */
 export const APPLICATION_ID = 'app.mirador.dashboard';
+export const APP_GROUP_ID = `group.${APPLICATION_ID}`;

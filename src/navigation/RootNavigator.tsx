@@ -11,6 +11,7 @@ import { useActiveScheme, usePalette } from '../theme/theme';
 import { createLinking } from './linking';
 import { sheetRoutes } from './routes';
 import { NotificationTapHandler } from './screens/Notifications/NotificationTapHandler';
+import { SystemEntryHandler } from './screens/Voice/SystemEntryHandler';
 import { TabNavigator } from './TabNavigator';
 
 const RootStack = createNativeStackNavigator();
@@ -49,6 +50,7 @@ export function RootNavigator() {
         ))}
       </RootStack.Navigator>
       <NotificationTapHandler />
+      <SystemEntryHandler />
     </NavigationContainer>
   );
 }

@@ -6,9 +6,13 @@ import { RecordScreen } from './screens/Areas/RecordScreen';
 import { askRoutes } from './screens/Ask';
 import { captureRoutes } from './screens/Capture';
 import { dataRoutes } from './screens/Data';
+import { importRoutes } from './screens/Import';
 import { insightRoutes } from './screens/Insights';
 import { notificationRoutes } from './screens/Notifications';
+import { privacyRoutes } from './screens/Privacy';
 import { settingsRoutes } from './screens/Settings';
+import { voiceRoutes } from './screens/Voice';
+import { widgetRoutes } from './screens/Widget';
 
 declare global {
   namespace ReactNavigation {
@@ -28,6 +32,10 @@ const routes: RouteDefinition[] = [
   ...dataRoutes,
   ...insightRoutes,
   ...notificationRoutes,
+  ...importRoutes,
+  ...privacyRoutes,
+  ...widgetRoutes,
+  ...voiceRoutes,
   ...settingsRoutes,
 ];
 

@@ -10,6 +10,7 @@ import { createDeviceClassifier } from './capture/deviceClassifier';
 import { createDeviceDictation } from './capture/deviceDictation';
 import { openDeviceDatabase } from './database';
 import { createDeviceHealth } from './health/deviceHealth';
+import { createDeviceContacts } from './imports/deviceContacts';
 import { createDeviceLock } from './lock/deviceLock';
 import { createDeviceMail } from './mail/deviceMail';
 import { NativeDateTimePicker } from './NativeDateTimePicker';
@@ -18,8 +19,13 @@ import { createDevicePermissions } from './permissions/devicePermissions';
 import { getDeviceRegion } from './region';
 import { createDeviceCloud } from './sync/deviceCloud';
 import { deviceHaptics, deviceLifecycle, deviceLinks } from './system';
+import { createDeviceLiveTimers } from './timers/deviceLiveTimers';
+import { createDeviceLauncher } from './voice/deviceLauncher';
+import { createDeviceVoice } from './voice/deviceVoice';
+import { createDeviceWatch } from './watch/deviceWatch';
 import { createDeviceLocation } from './weather/deviceLocation';
 import { createDeviceWeather } from './weather/deviceWeather';
+import { createDeviceWidgets } from './widget/deviceWidgets';
 
 export function createDeviceServices(): Services {
   return {
@@ -46,5 +52,11 @@ export function createDeviceServices(): Services {
     cloud: createDeviceCloud(),
     lock: createDeviceLock(),
     files: createDeviceFiles(),
+    contacts: createDeviceContacts(),
+    widgets: createDeviceWidgets(),
+    liveTimers: createDeviceLiveTimers(),
+    voice: createDeviceVoice(),
+    launcher: createDeviceLauncher(),
+    watch: createDeviceWatch(),
   };
 }

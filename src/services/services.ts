@@ -7,6 +7,7 @@ import type { Classifier } from './capture/classifier';
 import type { Dictation } from './capture/dictation';
 import type { AppLifecycle, DateTimePickerView, Haptics, KeyValueStore, Links } from './device';
 import type { HealthSource } from './health/healthSource';
+import type { ContactSource } from './imports/contactSource';
 import type { LockService } from './lock/lockService';
 import type { MailSource } from './mail/mailSource';
 import type { QuoteSource } from './money/quoteSource';
@@ -14,8 +15,13 @@ import type { SalesSource } from './money/salesSource';
 import type { NotificationService } from './notifications/notificationService';
 import type { PermissionService } from './permissionService';
 import type { CloudService } from './sync/cloudService';
+import type { LiveTimerService } from './timers/liveTimerService';
+import type { LauncherService } from './voice/launcherService';
+import type { VoiceService } from './voice/voiceService';
+import type { WatchService } from './watch/watchService';
 import type { LocationSource } from './weather/locationSource';
 import type { WeatherSource } from './weather/weatherSource';
+import type { WidgetService } from './widget/widgetService';
 
 /** Everything outside the app. `index.ts` hands in the real adapters; the dev entry and tests hand in fakes. */
 export interface Services {
@@ -42,6 +48,12 @@ export interface Services {
   cloud: CloudService;
   lock: LockService;
   files: FileService;
+  contacts: ContactSource;
+  widgets: WidgetService;
+  liveTimers: LiveTimerService;
+  voice: VoiceService;
+  launcher: LauncherService;
+  watch: WatchService;
   /** Absent in production: prices and sales are entered or imported by hand. */
   quotes?: QuoteSource;
   sales?: SalesSource;

@@ -3,8 +3,12 @@ import { recoverJournalDrafts } from './journal/journalDrafts';
 import { startNotificationScheduling } from './notifications/startNotificationScheduling';
 import type { Runtime } from './runtime';
 import { startSync } from './sync/startSync';
+import { startLiveTimers } from './timers/startLiveTimers';
 import { startTimerTracking } from './timers/startTimerTracking';
+import { startVoice } from './voice/startVoice';
+import { startWatchLink } from './watch/startWatchLink';
 import { startWeatherRefresh } from './weather/startWeatherRefresh';
+import { startWidgetPublishing } from './widget/startWidgetPublishing';
 
 /** Permissions, calendars and health data can change while the app is away, and send no event. */
 function startForegroundRefresh({ services, dataChanges }: Runtime): Unsubscribe {
@@ -22,6 +26,10 @@ export function startBackgroundWork(runtime: Runtime): Unsubscribe {
     startWeatherRefresh(runtime),
     startTimerTracking(runtime),
     startNotificationScheduling(runtime),
+    startWidgetPublishing(runtime),
+    startLiveTimers(runtime),
+    startVoice(runtime),
+    startWatchLink(runtime),
   ];
   return () => stopFunctions.forEach((stop) => stop());
 }

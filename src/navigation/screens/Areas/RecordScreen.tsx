@@ -10,6 +10,7 @@ import {
   type AnyRecord,
 } from '../../../domain/records/collections';
 import { useDataQuery } from '../../../hooks/useDataQuery';
+import { useOnScreenRecord } from '../../../hooks/useOnScreenRecord';
 import { areaViews } from '../../areaViews';
 import type { DetailScreens, RouteParams, RouteProps } from '../../routeDefinition';
 import { MissingPage } from './MissingPage';
@@ -33,6 +34,7 @@ async function loadDisplayedRecord(
 }
 
 function RecordDetail({ record }: { record: AnyRecord }) {
+  useOnScreenRecord(record);
   const Detail = detailScreens[record.collection] as ComponentType<{ record: AnyRecord }> | undefined;
   if (Detail) return <Detail record={record} />;
   const { area } = getCollectionDefinition(record.collection);

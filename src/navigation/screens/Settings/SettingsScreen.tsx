@@ -32,6 +32,18 @@ export function SettingsScreen() {
               onPress={() => navigate('NotificationSettings')}
             />
             <Row
+              icon="albums-outline"
+              title={t('settings.widget')}
+              hasChevron
+              onPress={() => navigate('WidgetSettings')}
+            />
+            <Row
+              icon="mic-outline"
+              title={t('settings.voice')}
+              hasChevron
+              onPress={() => navigate('VoiceSettings')}
+            />
+            <Row
               icon="rainy-outline"
               title={t('settings.weatherAlerts')}
               hasChevron
@@ -62,6 +74,12 @@ export function SettingsScreen() {
               onPress={() => navigate('PermissionSettings')}
             />
             <Row
+              icon="download-outline"
+              title={t('settings.import')}
+              hasChevron
+              onPress={() => navigate('Import')}
+            />
+            <Row
               icon="trash-outline"
               title={t('settings.trash.title')}
               hasChevron
@@ -71,6 +89,12 @@ export function SettingsScreen() {
         </Section>
         <DataSettingsSection />
         <RowGroup>
+          <Row
+            icon="shield-checkmark-outline"
+            title={t('settings.privacy')}
+            hasChevron
+            onPress={() => navigate('Privacy')}
+          />
           <Row
             icon="information-circle-outline"
             title={t('settings.about.title')}

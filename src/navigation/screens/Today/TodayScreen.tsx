@@ -17,6 +17,7 @@ import { Page, PageScroll } from '../../../components/UI/Page';
 import { RecordList } from '../../../components/UI/RecordList';
 import { SegmentedControl } from '../../../components/UI/SegmentedControl';
 import { Skeleton } from '../../../components/UI/Skeleton';
+import { FailedVoiceActions } from '../../../components/Voice/FailedVoiceActions';
 import { requiresAttention } from '../../../domain/agenda/agendaItem';
 import { buildTimeline } from '../../../domain/agenda/timeline';
 import { getHorizonRange, HORIZONS, type Horizon } from '../../../domain/dates/horizon';
@@ -56,6 +57,7 @@ export function TodayScreen() {
       />
       {!isToday && <LoadStrip horizon={horizon} periods={periods} />}
       <AgendaFailure agenda={agenda} />
+      <FailedVoiceActions />
       <NeedsYou
         key={horizon}
         items={agenda.isLoading ? undefined : agenda.items.filter(requiresAttention)}

@@ -1,0 +1,6 @@
+import type { WatchService } from '../src/services/watch/watchService';
+import type { DevEnvironment } from './environment';
+
+export function createFakeWatch(_environment: DevEnvironment): WatchService {
+  return {};
+}

@@ -1,0 +1,11 @@
+import type { RouteDefinition } from '../../routeDefinition';
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList {
+      Import: undefined;
+    }
+  }
+}
+
+export const importRoutes: RouteDefinition[] = [];

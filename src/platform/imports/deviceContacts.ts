@@ -1,0 +1,5 @@
+import type { ContactSource } from '../../services/imports/contactSource';
+
+export function createDeviceContacts(): ContactSource {
+  return {};
+}

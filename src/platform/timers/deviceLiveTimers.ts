@@ -1,0 +1,5 @@
+import type { LiveTimerService } from '../../services/timers/liveTimerService';
+
+export function createDeviceLiveTimers(): LiveTimerService {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { LauncherService } from '../../services/voice/launcherService';
+
+export function createDeviceLauncher(): LauncherService {
+  return {};
+}

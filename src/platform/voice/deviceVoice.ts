@@ -1,0 +1,5 @@
+import type { VoiceService } from '../../services/voice/voiceService';
+
+export function createDeviceVoice(): VoiceService {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { WatchService } from '../../services/watch/watchService';
+
+export function createDeviceWatch(): WatchService {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { WidgetService } from '../../services/widget/widgetService';
+
+export function createDeviceWidgets(): WidgetService {
+  return {};
+}
