@@ -94,8 +94,12 @@ export function createSearchReader(connection: Connection): SearchReader {
       return [...new Set(tiers.flat())];
     },
 
-    findRelatedIds: async (terms, limit) =>
-      terms.length === 0 ? [] : selectIds(SELECT_MOST_RELEVANT, buildExpression([terms], quotePrefix), limit),
+    async findRelatedIds(terms, limit) {
+      if (terms.length === 0) return [];
+      // A whole word matches both forms, so it ranks above a longer word that only starts with the term.
+      const forms = terms.flatMap((term) => [quoteWord(term), quotePrefix(term)]);
+      return selectIds(SELECT_MOST_RELEVANT, forms.join(' OR '), limit);
+    },
 
     async filterIndexedTerms(terms) {
       const rows = await connection.query<{ termIndex: number }>(

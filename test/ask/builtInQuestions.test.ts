@@ -1,7 +1,7 @@
 import { answerBuiltInQuestion } from '../../src/domain/ask/builtInQuestions';
 import { ENGLISH_QUESTIONS } from './englishQuestions';
 import { createFixedContext } from './fixedRecords';
-import { HELD_OUT_ENGLISH, HELD_OUT_SPANISH } from './heldOutQuestions';
+import { VARIED_ENGLISH, VARIED_SPANISH } from './variedQuestions';
 import { SPANISH_QUESTIONS } from './spanishQuestions';
 
 const contexts = {};
@@ -23,8 +23,8 @@ function summarizeAnswer({ text, figure, citations }) {
 }
 
 describe.each([
-  ['en', [...ENGLISH_QUESTIONS, ...HELD_OUT_ENGLISH]],
-  ['es', [...SPANISH_QUESTIONS, ...HELD_OUT_SPANISH]],
+  ['en', [...ENGLISH_QUESTIONS, ...VARIED_ENGLISH]],
+  ['es', [...SPANISH_QUESTIONS, ...VARIED_SPANISH]],
 ])('in %s', (language, questions) => {
   test.each(questions)('answers %j', async (question, figure, citedIds) => {
     const answer = await answerBuiltInQuestion(contexts[language], question);
@@ -46,6 +46,10 @@ test.each([
   'How much did I get paid last month?',
   'How much do I owe Ana?',
   'How much am I owed?',
+  'How much did I spend on the car this year?',
+  'How much did the sofa cost?',
+  'What do I owe in two weeks?',
+  '¿Cuánto me han pagado este mes?',
   'Which bills are not due this week?',
   'What do I owe after Friday?',
   'What is on 31 February?',

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { joinDetails } from '../../utils/text';
+import { joinDetails, truncateText } from '../../utils/text';
 import { getRecordDestination, type AgendaItem, type Destination } from '../agenda/agendaItem';
 import { AREA_KEYS, type AreaKey } from '../areas/areaKeys';
 import {
@@ -54,8 +54,8 @@ export function createAnswer(
     figure,
     citations: citations.slice(0, MAX_CITATION_COUNT).map((citation) => ({
       ...citation,
-      title: citation.title.slice(0, MAX_CITATION_TEXT_LENGTH),
-      subtitle: citation.subtitle.slice(0, MAX_CITATION_TEXT_LENGTH),
+      title: truncateText(citation.title, MAX_CITATION_TEXT_LENGTH),
+      subtitle: truncateText(citation.subtitle, MAX_CITATION_TEXT_LENGTH),
     })),
     omittedCount: Math.max(0, citations.length - MAX_CITATION_COUNT),
   };

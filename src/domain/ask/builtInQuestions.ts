@@ -4,7 +4,6 @@ import type { Answer } from './answer';
 import { parsePeriod } from './period';
 import { createPattern, type Question, type QuestionTopic } from './questionTopic';
 import { agendaTopic, overdueTopic, pastAgendaTopic } from './topics/agenda';
-import { owedTopic, paidTopic } from './topics/bills';
 import { birthdayListTopic, birthdayTopic } from './topics/birthdays';
 import { lastContactTopic, reconnectTopic } from './topics/contact';
 import { countdownTopic } from './topics/countdowns';
@@ -12,6 +11,8 @@ import { deliveriesTopic } from './topics/deliveries';
 import { economyTopic, fuelSpendTopic, lastServiceTopic } from './topics/garage';
 import { sleepTopic, stepsTopic } from './topics/health';
 import { notesTopic } from './topics/notes';
+import { billAmountTopic, owedTopic } from './topics/owed';
+import { paidTopic, pastCostTopic } from './topics/paid';
 import { streakTopic } from './topics/routines';
 import { nextTripTopic, packingTopic } from './topics/travel';
 import { weatherTopic } from './topics/weather';
@@ -34,10 +35,12 @@ const TOPICS: readonly QuestionTopic[] = [
   paidTopic,
   fuelSpendTopic,
   owedTopic,
+  pastCostTopic,
   deliveriesTopic,
   overdueTopic,
   lastServiceTopic,
   countdownTopic,
+  billAmountTopic,
   pastAgendaTopic,
   agendaTopic,
 ];

@@ -1,3 +1,4 @@
+import { truncateText } from '../../utils/text';
 import type { AgendaItem, AgendaKind } from '../agenda/agendaItem';
 import { loadAgenda } from '../agenda/listAgenda';
 import type { AreaKey } from '../areas/areaKeys';
@@ -18,7 +19,7 @@ const MAX_TITLE_LENGTH = 60;
 const DUE_KINDS: readonly AgendaKind[] = ['task', 'reminder', 'bill', 'registration', 'project', 'content'];
 
 function formatTitles({ t, formatter }: QueryContext, items: readonly AgendaItem[]): string {
-  const titles = items.slice(0, MAX_TITLE_COUNT).map(({ title }) => title.slice(0, MAX_TITLE_LENGTH));
+  const titles = items.slice(0, MAX_TITLE_COUNT).map(({ title }) => truncateText(title, MAX_TITLE_LENGTH));
   const count = items.length - titles.length;
   return formatter.formatList(count > 0 ? [...titles, t('common.moreCount', { count })] : titles);
 }

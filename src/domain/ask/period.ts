@@ -32,6 +32,8 @@ const MONDAY = 1;
 const RECENT_MONTH_COUNT = 2;
 const UNIT = '(?<unit>weekend|fin de semana|finde|week|semana|month|mes|year|ano)';
 const WEEKDAY_NAME = new RegExp(`\\b(?!mar\\b)${WEEKDAY}\\b`);
+// "In two weeks" can be one day, that week or the time until then.
+const AMBIGUOUS_OFFSET = /\b(?:in|within|en|dentro de) (?:\d+|an?|una?) (?:week|month|year|semana|mes|ano)/;
 const BOUND = /\b(?:(?<since>since|desde)|(?<before>before|antes del?)|by|until|till|through|hasta)\b/;
 
 function getYearRange(year: number): DateRange {
@@ -39,11 +41,15 @@ function getYearRange(year: number): DateRange {
 }
 
 /** The calendar week, weekend, month or year that is `offset` of them from today's. */
-function getCalendarRange(unit = '', offset: number, { today, firstWeekday }: PeriodOptions): DateRange {
+function getCalendarRange(unit = '', offset: number, options: PeriodOptions): DateRange {
+  const { today, firstWeekday } = options;
   if (unit === 'week' || unit === 'semana') return getWeekRange(addDays(today, offset * 7), firstWeekday);
   if (unit === 'month' || unit === 'mes') return getMonthRange(addMonths(today, offset));
   if (unit === 'year' || unit === 'ano') return getYearRange(splitLocalDate(today).year + offset);
   const sunday = getWeekRange(addDays(today, offset * 7), MONDAY).to;
+  // Looking back on a weekday, "the weekend" is the one that has just ended.
+  if (offset === 0 && options.direction === 'past' && addDays(sunday, -1) > today)
+    return getCalendarRange(unit, -1, options);
   return { from: addDays(sunday, -1), to: sunday };
 }
 
@@ -69,6 +75,9 @@ function defineRange(source: string, getRange: (groups: Groups, options: PeriodO
 }
 
 const RANGE_RULES = [
+  ...[`(?<count>\\d\\d?) ${UNIT}e?s? ago`, `hace (?<count>\\d\\d?) ${UNIT}e?s?`].map((source) =>
+    defineRange(source, ({ count, unit }, options) => getCalendarRange(unit, -Number(count), options)),
+  ),
   defineRange(
     '(?:(?<past>last|past|ultim[oa]s)|next|coming|proxim[oa]s|siguientes) (?<count>[1-9]\\d{0,2}) ' +
       '(?<unit>days?|dias|nights|noches|weeks?|semanas|months?|meses|years?|anos)',
@@ -138,6 +147,7 @@ export function parsePeriod(
 ): ParsedPeriod | null {
   const { today, firstWeekday } = context;
   const text = canonicalizeText(question).text.replace(/'s\b/g, '');
+  if (AMBIGUOUS_OFFSET.test(text)) return null;
   const period =
     findNamedRange(text, { today, firstWeekday, direction }) ?? findDates(context, text, direction);
   if (!period) return null;

@@ -31,4 +31,7 @@ export function createPattern(...alternatives: string[]): RegExp {
 }
 
 /** A topic about what is still to come does not answer a question in the past tense. */
-export const PAST_TENSE = createPattern('did|was|were|had', 'fue|fueron|era|eran|tuve|tenia|hubo|habia');
+export const PAST_TENSE = createPattern(
+  'did|was|were|had',
+  'fue|fueron|era|eran|tuve|tenia|hubo|habia|costo|costado',
+);

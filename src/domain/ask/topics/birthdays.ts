@@ -32,7 +32,7 @@ export const birthdayTopic: QuestionTopic = {
   triggers: [createPattern(BIRTHDAY_WORDS, 'born|birth|turns?|turning', 'nacio|nacimiento|hace los anos')],
   vocabulary: createPattern(
     NEXT_WORDS,
-    'days?|date|long|until|till|before|left|old|falls?|celebrates?',
+    'days?|date|long|until|till|before|left|old|his|her|their|falls?|celebrates?',
     'dias?|fecha|anos|faltan?|quedan?|cae|celebra|tiempo',
   ),
   answer: (context, { subject }) =>

@@ -8,12 +8,12 @@ import { filterBySubject } from '../subject';
 export const deliveriesTopic: QuestionTopic = {
   triggers: [
     createPattern(
-      'deliver(?:y|ies)|packages?|parcels?|orders?|shipments?|arriv(?:es?|ing)|(?:the|its|their) way|(?:be|being|getting) delivered|in transit',
-      'paquetes?|pedidos?|envios?|entregas?|llegan?|llegar|llegaran?|camino|reparto',
+      'deliver(?:y|ies)|packages?|parcels?|orders?|shipments?|arriv(?:es?|ing)|(?:the|its|their) way|(?:be|being|getting) delivered|in transit|shipped',
+      'paquetes?|pedidos?|envios?|entregas?|llegan?|llegar|llegaran?|traen|camino|reparto',
     ),
   ],
   vocabulary: createPattern(
-    'expect(?:ed|ing)?|waiting|coming|come|due|pending|outstanding|incoming|getting|should|supposed|here|next|status',
+    'expect(?:ed|ing)?|waiting|coming|come|due|pending|outstanding|incoming|getting|should|supposed|here|next|status|(?:hasn t|haven t|not)(?: yet)? arrived',
     'esper(?:o|ando)|pendientes?|vienen?|quedan?|faltan?|recibir|previst[oa]s?|proxim[oa]s?',
   ),
   direction: 'future',

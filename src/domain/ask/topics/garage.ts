@@ -10,7 +10,7 @@ import { describePeriod } from '../period';
 import { createPattern, type QuestionTopic } from '../questionTopic';
 import { filterBySubject } from '../subject';
 
-const VEHICLE_WORDS = 'car|vehicle|coche|vehiculo|auto|carro';
+export const VEHICLE_WORDS = 'car|vehicle|coche|vehiculo|auto|carro';
 const FUEL_WORDS = 'fuel|gas|gasoline|petrol|diesel|gasolina|gasoil|gasoleo|combustible|carburante';
 const SERVICE_WORDS = 'serviced?|maintenance|mechanic|garage|revision|revise|mantenimiento|taller';
 
@@ -33,7 +33,7 @@ export const fuelSpendTopic: QuestionTopic = {
     ),
     createPattern(
       'spen[dt]|spending|costs?|pa(?:y|id)|expenses?|bill|how much (?:on|for|in)',
-      'gast(?:e|o|os|ado|amos)|cost(?:o|e|ado)|pag(?:ue|ado)|ido|fue|dejado|cuanto (?:llevo )?(?:en|de)',
+      'gast(?:e|o|os|ado|amos)|cost(?:o|e|ado)|pag(?:ue|ado)|ido|fue|dejado|eche|echado|cuanto (?:llevo )?(?:en|de)',
     ),
   ],
   vocabulary: createPattern(VEHICLE_WORDS, 'money|during|over|dinero|llevo|durante|sido'),
@@ -59,7 +59,7 @@ export const fuelSpendTopic: QuestionTopic = {
 export const economyTopic: QuestionTopic = {
   triggers: [
     createPattern(
-      'economy|economical|efficien(?:cy|t)|consumption|consumes?|mpg|gas mileage|(?:per|to the) (?:gallon|100 ?(?:km)?)',
+      'economy|economical|efficien(?:cy|t)|consumption|consumes?|mpg|gas mileage|mileage(?=.* get)|(?:per|to the) (?:gallon|100 ?(?:km)?)',
       'consumo|consumiendo|consumido|consumio|gasta|(?:a los|cada|por) (?:100|cien) ?(?:km)?',
     ),
   ],

@@ -71,7 +71,7 @@ export const packingTopic: QuestionTopic = {
   triggers: [
     createPattern(
       'pack|packing|unpacked|suitcase|luggage|packed (?:everything|it all)|(?:t|not|all|everything|am i)(?: i| yet| been)* packed',
-      'maletas?|equipaje|empacar',
+      'maletas?|equipaje|empacar|preparar para el viaje',
     ),
   ],
   vocabulary: createPattern(

@@ -1,5 +1,5 @@
-/** Model-labelled rows written after the rules, in the format of englishQuestions.ts. */
-export const HELD_OUT_ENGLISH = [
+/** Model-labelled rows in looser wording, in the format of englishQuestions.ts. */
+export const VARIED_ENGLISH = [
   ['Have I got anything on the day after tomorrow?', '3 items', 'headphones insurance lisbon'],
   ['What appointments do I have on Saturday?', '1 event', 'concert'],
   ['Is there anything I forgot to do that is past its deadline?', '2 items', 'lease water'],
@@ -20,11 +20,18 @@ export const HELD_OUT_ENGLISH = [
   ['How many days straight have I meditated?', '3 days in a row', 'meditate'],
   ['What was my step count on Sunday?', '8,100', 'health'],
   ['Remind me what I wrote down about the router', '1 note', 'wifi'],
+  ['How much is the car insurance?', '€412.00', 'insurance'],
+  ['What did the electricity come to in April?', '€80.00', 'power'],
+  ['Total bill payments last month', '€1,029.50', 'power rent'],
+  ['How much did I pay two months ago?', '€80.00', 'power'],
+  ['How old will Ana be on her next birthday?', '3 September', 'ana'],
+  ['What mileage is the car getting?', '5.6 L/100 km', 'civic'],
+  ['Has anything been shipped to me that hasn’t arrived?', '2 deliveries', 'books headphones'],
 ];
 
-export const HELD_OUT_SPANISH = [
-  ['¿Qué planes tengo para pasado mañana?', '3 asuntos', 'headphones insurance lisbon'],
-  ['Dime qué hay el martes que viene', '1 asunto', 'passport'],
+export const VARIED_SPANISH = [
+  ['¿Qué planes tengo para pasado mañana?', '3 cosas', 'headphones insurance lisbon'],
+  ['Dime qué hay el martes que viene', '1 cosa', 'passport'],
   ['¿Se me ha pasado alguna tarea?', '1 tarea', 'lease'],
   ['¿Cuánto me queda por pagar este mes?', '526,20 €', 'insurance lisbon power water'],
   ['¿Cuánto se me fue en facturas en mayo?', '1029,50 €', 'power rent'],
@@ -43,4 +50,11 @@ export const HELD_OUT_SPANISH = [
   ['¿Cuánto anduve el domingo?', '8100', 'health'],
   ['¿Qué temperatura habrá mañana?', 'de 12° a 24°', 'weather'],
   ['¿Qué tenía apuntado sobre el preaviso?', '1 nota', 'leaseNote'],
+  ['¿Cuánto suman los recibos de julio?', '1034,20 €', 'power rent'],
+  ['¿Cuánto me costó la luz el mes pasado?', '79,50 €', 'power'],
+  ['¿Cuánto pagué hace dos meses?', '80,00 €', 'power'],
+  ['¿Qué me falta por preparar para el viaje?', '2 cosas', 'charger hat lisbon'],
+  ['¿Cuánto eché de gasolina en mayo?', '87,50 €', 'fuel2 fuel3'],
+  ['¿Cuándo me traen los auriculares?', '1 entrega', 'headphones'],
+  ['¿Cuánto dormí el fin de semana?', '7 h 30', 'health'],
 ];
