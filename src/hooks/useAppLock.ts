@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
@@ -36,15 +35,6 @@ export function useReauthentication(): (reason: string) => Promise<boolean> {
   return async (reason) => !lockEnabled || authenticate(reason);
 }
 
-/** Links that wait for the unlock. On iOS, a sheet opened behind the lock would be presented above it. */
 export function useUnlockedLinks(): Links {
-  const { links } = useServices();
-  const { runWhenUnlocked } = useAppLock();
-  return useMemo(
-    () => ({
-      ...links,
-      subscribe: (listener) => links.subscribe((url) => runWhenUnlocked(() => listener(url))),
-    }),
-    [links, runWhenUnlocked],
-  );
+  return useAppLock().links;
 }

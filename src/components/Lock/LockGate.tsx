@@ -4,6 +4,7 @@ import { Keyboard, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useAppLock } from '../../hooks/useAppLock';
+import { useServices } from '../../hooks/useRuntime';
 import { isAppCovered } from '../../services/lock/appLock';
 import { createStyleHook } from '../../theme/theme';
 import { AppSwitcherCover } from './AppSwitcherCover';
@@ -20,8 +21,11 @@ export function LockGate({ children }: { children: ReactNode }) {
   const appLock = useAppLock();
   const state = useStore(appLock.store);
   const isCovered = isAppCovered(state);
+  const isLockEnabled = state.settings?.lockEnabled;
+  const { lock } = useServices();
 
   useEffect(() => appLock.start(), [appLock]);
+  useEffect(() => (isLockEnabled ? lock.blockScreenCapture?.() : undefined), [isLockEnabled, lock]);
 
   // The keyboard is a window above every overlay, and it would type into the hidden field.
   useEffect(() => {

@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { hasLockTimedOut, type ClockReading, type LockSettings } from '../../domain/lock/lockRules';
 import type { Unsubscribe } from '../../utils/emitter';
 import { memoizeByObject } from '../../utils/memoizeByObject';
-import type { LifecycleState } from '../device';
+import type { LifecycleState, Links } from '../device';
 import type { Services } from '../services';
 import type { AuthenticationPrompt, AuthenticationResult } from './lockService';
 import { readLockSettings, subscribeToLockSettings } from './lockSettings';
@@ -21,11 +21,13 @@ interface AppLockState {
 
 export interface AppLock {
   store: StoreApi<AppLockState>;
-  /** Reads the settings and follows the lifecycle. The result stops it. */
+  /** Reads the settings and follows the lifecycle. The result stops it and locks again. */
   start(): Unsubscribe;
   unlock(prompt: AuthenticationPrompt): Promise<void>;
   /** Runs `action` at once, or when the lock and the cover are gone. */
   runWhenUnlocked(action: () => void): void;
+  /** Links that wait for the unlock. On iOS, a sheet opened behind the lock would be presented above it. */
+  links: Links;
 }
 
 /** Whether the lock screen or the app-switcher cover hides the app. */
@@ -35,7 +37,7 @@ export function isAppCovered({ isLocked, isActive, settings }: AppLockState): bo
 
 const UNLOCKED = { isLocked: false, hasUnlocked: true, lastResult: null };
 
-function createAppLock({ lock, lifecycle, getNow }: Services): AppLock {
+function createAppLock({ lock, lifecycle, links, getNow }: Services): AppLock {
   const store = createStore<AppLockState>(() => ({
     settings: null,
     isLocked: true,
@@ -45,6 +47,7 @@ function createAppLock({ lock, lifecycle, getNow }: Services): AppLock {
   }));
   let leftAt: ClockReading | null = null;
   let isPrompting = false;
+  let urlBeforeFirstUnlock: string | null = null;
 
   async function loadSettings() {
     const settings = await readLockSettings(lock);
@@ -62,6 +65,15 @@ function createAppLock({ lock, lifecycle, getNow }: Services): AppLock {
     store.setState({ isActive: true, isLocked: isLocked || isTimedOut });
   }
 
+  function runWhenUnlocked(action: () => void) {
+    if (!isAppCovered(store.getState())) return action();
+    const unsubscribe = store.subscribe((state) => {
+      if (isAppCovered(state)) return;
+      unsubscribe();
+      action();
+    });
+  }
+
   return {
     store,
     start() {
@@ -69,8 +81,17 @@ function createAppLock({ lock, lifecycle, getNow }: Services): AppLock {
       const stopFunctions = [
         lifecycle.subscribe(handleLifecycle),
         subscribeToLockSettings(lock, (settings) => store.setState({ settings })),
+        links.subscribe((url) => {
+          if (!store.getState().hasUnlocked) urlBeforeFirstUnlock = url;
+        }),
       ];
-      return () => stopFunctions.forEach((stop) => stop());
+      return () => {
+        stopFunctions.forEach((stop) => stop());
+        // Android can destroy the screen and keep the process, and the next screen is a new launch.
+        store.setState(store.getInitialState());
+        leftAt = null;
+        urlBeforeFirstUnlock = null;
+      };
     },
     async unlock(prompt) {
       if (isPrompting) return;
@@ -83,13 +104,11 @@ function createAppLock({ lock, lifecycle, getNow }: Services): AppLock {
       }
       isPrompting = false;
     },
-    runWhenUnlocked(action) {
-      if (!isAppCovered(store.getState())) return action();
-      const unsubscribe = store.subscribe((state) => {
-        if (isAppCovered(state)) return;
-        unsubscribe();
-        action();
-      });
+    runWhenUnlocked,
+    links: {
+      ...links,
+      getInitialUrl: async () => urlBeforeFirstUnlock ?? links.getInitialUrl(),
+      subscribe: (listener) => links.subscribe((url) => runWhenUnlocked(() => listener(url))),
     },
   };
 }

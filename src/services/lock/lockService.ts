@@ -16,4 +16,6 @@ export interface LockService {
   authenticate(prompt: AuthenticationPrompt): Promise<AuthenticationResult>;
   /** Milliseconds on a clock that the user cannot set. */
   getMonotonicMs(): number;
+  /** Android takes its app-switcher snapshot before a cover can be drawn. The result lifts the block. */
+  blockScreenCapture?(): () => void;
 }

@@ -2,12 +2,12 @@ import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Instant } from '../../domain/dates/localDate';
-import { createCheckpoint, getPurgeCutoff } from '../../domain/sync/syncCheckpoint';
+import { createCheckpoint } from '../../domain/sync/syncCheckpoint';
 import { memoizeByObject } from '../../utils/memoizeByObject';
 import { applyTimeout, TimeoutError } from '../../utils/timeout';
 import type { Runtime } from '../runtime';
 import { CloudError, type CloudAccount } from './cloudService';
-import { CLOUD_TIMEOUT_MS, runSyncPass } from './syncPass';
+import { CLOUD_TIMEOUT_MS, purgeTombstones, runSyncPass } from './syncPass';
 
 export type SyncPhase = 'disabled' | 'signedOut' | 'accountChanged' | 'syncing' | 'synced' | 'failed';
 
@@ -59,8 +59,7 @@ function createSyncEngine(runtime: Runtime): SyncEngine {
   let pauseCount = 0;
 
   async function attemptPass(): Promise<SyncPhase> {
-    const cutoff = getPurgeCutoff(runtime.services.getNow());
-    await runtime.writeLock.runExclusive(() => syncStore.purgeTombstones(cutoff));
+    await purgeTombstones(runtime);
     const checkpoint = syncStore.getCheckpoint();
     if (!checkpoint.isEnabled) return 'disabled';
 

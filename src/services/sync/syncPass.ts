@@ -1,6 +1,6 @@
 import type { Instant } from '../../domain/dates/localDate';
 import { mergeRecords } from '../../domain/sync/mergeRecords';
-import { ERASURE_ID, isReconciliationDue } from '../../domain/sync/syncCheckpoint';
+import { ERASURE_ID, getPurgeCutoff, isReconciliationDue } from '../../domain/sync/syncCheckpoint';
 import { keepLatestVersions, type VersionedRecord } from '../../domain/sync/versionedRecord';
 import type { ChangeBatch } from '../../storage/repository';
 import { applyTimeout, yieldToEventLoop } from '../../utils/timeout';
@@ -107,8 +107,16 @@ async function pushChanges({ runtime, account, isCancelled }: SyncPass): Promise
   return hasUploaded;
 }
 
+export function purgeTombstones({ repository, services, writeLock }: Runtime): Promise<void> {
+  return writeLock.runExclusive(() =>
+    repository.syncStore.purgeTombstones(getPurgeCutoff(services.getNow())),
+  );
+}
+
 export async function runSyncPass(pass: SyncPass): Promise<void> {
   await pullChanges(pass);
+  // A tombstone can arrive already expired.
+  await purgeTombstones(pass.runtime);
   // The second pull finds any version that beat an upload, and moves the cursor past the uploads.
   if (await pushChanges(pass)) await pullChanges(pass);
 }

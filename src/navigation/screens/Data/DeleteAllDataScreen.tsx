@@ -55,7 +55,7 @@ function DeletionCard({ scope, wording }: { scope: DeletionScope; wording: Delet
         label={t(`backup.deleteAll.actions.${scope}`)}
         variant="danger"
         isBusy={status === 'deleting'}
-        onPress={confirmAndDelete}
+        onPress={() => void confirmAndDelete()}
       />
     </Card>
   );

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { Footnote } from '../../../components/UI/Footnote';
 import { Page, PageScroll } from '../../../components/UI/Page';
 import { RowGroup } from '../../../components/UI/RowGroup';
 import { SwitchRow } from '../../../components/UI/SwitchRow';
@@ -8,7 +9,6 @@ import { showToast } from '../../../hooks/toast';
 import { useAuthentication, useLockSettings } from '../../../hooks/useAppLock';
 import { useServices } from '../../../hooks/useRuntime';
 import { updateLockSettings } from '../../../services/lock/lockSettings';
-import { SettingsFootnote } from './SettingsFootnote';
 import { StatusCard } from './StatusCard';
 
 export function LockSettingsScreen() {
@@ -42,7 +42,7 @@ export function LockSettingsScreen() {
             onChange={(isOn) => changeSettings({ lockEnabled: isOn })}
           />
         </RowGroup>
-        <SettingsFootnote>{t('lock.settings.enableFootnote')}</SettingsFootnote>
+        <Footnote>{t('lock.settings.enableFootnote')}</Footnote>
         <RowGroup>
           <SwitchRow
             icon="medkit-outline"
@@ -51,7 +51,7 @@ export function LockSettingsScreen() {
             onChange={(isOn) => changeSettings({ includeHealthInVoice: isOn })}
           />
         </RowGroup>
-        <SettingsFootnote>{t('lock.settings.includeHealthFootnote')}</SettingsFootnote>
+        <Footnote>{t('lock.settings.includeHealthFootnote')}</Footnote>
       </PageScroll>
     </Page>
   );

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { Footnote } from '../../../components/UI/Footnote';
 import { Page, PageScroll } from '../../../components/UI/Page';
 import { Row } from '../../../components/UI/Row';
 import { RowGroup } from '../../../components/UI/RowGroup';
@@ -9,7 +10,6 @@ import { useNow } from '../../../hooks/useNow';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { useSyncEngine, useSyncReport } from '../../../hooks/useSync';
 import { capitalizeText } from '../../../utils/text';
-import { SettingsFootnote } from './SettingsFootnote';
 import { SyncStateCard } from './SyncStateCard';
 import { useSyncActions } from './useSyncActions';
 
@@ -71,7 +71,7 @@ export function SyncSettingsScreen() {
             )}
           </RowGroup>
         )}
-        <SettingsFootnote>{t(`sync.${provider}.footnote`)}</SettingsFootnote>
+        <Footnote>{t(`sync.${provider}.footnote`)}</Footnote>
       </PageScroll>
     </Page>
   );
