@@ -51,7 +51,7 @@ function EventLine({ event, tag }: { event: ShownEvent; tag?: TagProps }) {
         {timeText}
       </Typography>
       <CalendarMark calendar={event.calendar} variant="line" />
-      <Typography numberOfLines={1} style={styles.title}>
+      <Typography numberOfLines={2} style={styles.title}>
         {title}
       </Typography>
       {tag && (

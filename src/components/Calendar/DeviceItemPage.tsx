@@ -83,7 +83,7 @@ export function DeviceItemPage<Item extends WithCalendar<DeviceEvent | DeviceRem
               icon="trash-outline"
               title={t('common.delete')}
               titleTone="danger"
-              onPress={() => confirmDeletion(item)}
+              onPress={() => void confirmDeletion(item)}
             />
           )}
         </RowGroup>

@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { loadHealthWeek, type HealthWeek } from '../../domain/areas/health/healthViews';
 import { listOpenDoses } from '../../domain/areas/health/queries';
@@ -18,13 +18,13 @@ import { RowGroup } from '../UI/RowGroup';
 import { Stack } from '../UI/Stack';
 import { ActivityRings } from './ActivityRings';
 import { formatMetric } from './formatMetric';
+import { useIsNarrowScreen } from './useIsNarrowScreen';
 
 const DOSE_LEAD_TIME_MS = 60 * MINUTE_MS;
-const NARROW_SCREEN_WIDTH = 360;
 
 function TodayFigures({ rings, days }: HealthWeek) {
   const { t, formatter } = useEnvironment();
-  const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
+  const isNarrow = useIsNarrowScreen();
   const size = isNarrow ? 'heading' : 'title';
   const day = days.at(-1);
   return (

@@ -25,6 +25,7 @@ import { Tag } from '../UI/Tag';
 import { Typography } from '../UI/Typography';
 import { ActivityRings } from './ActivityRings';
 import { formatMetric } from './formatMetric';
+import { useIsNarrowScreen } from './useIsNarrowScreen';
 
 const SMALL_CHART_HEIGHT = 32;
 
@@ -58,9 +59,10 @@ function Caption({ text }: { text: string }) {
 
 function RingsCard({ rings }: { rings: readonly ActivityRing[] }) {
   const { t, formatter } = useEnvironment();
+  const isNarrow = useIsNarrowScreen();
   return (
     <Card style={styles.ringsCard}>
-      <ActivityRings rings={rings} size={120} thickness={13} />
+      <ActivityRings rings={rings} size={isNarrow ? 96 : 120} thickness={isNarrow ? 10 : 13} />
       <Stack gap="sm" style={styles.ringFigures}>
         {rings.map(({ kind, value, goal }) => (
           <Figure
@@ -150,6 +152,7 @@ export function HealthMetrics() {
   const { t } = useEnvironment();
   const permission = usePermission('health');
   const query = useDataQuery(['health', 'week'], loadHealthWeek);
+  const CardPair = useIsNarrowScreen() ? Stack : Columns;
   const { status } = permission;
   const week = query.data;
   if (query.isError || status === undefined || week === undefined) {
@@ -177,10 +180,10 @@ export function HealthMetrics() {
     <>
       {week.rings.length > 0 && <RingsCard rings={week.rings} />}
       <StepsCard days={week.days} />
-      <Columns>
+      <CardPair>
         <HeartRateCard days={week.days} />
         <SleepCard days={week.days} />
-      </Columns>
+      </CardPair>
     </>
   );
 }

@@ -174,6 +174,13 @@ describe('writing events', () => {
     expect(series.update).not.toHaveBeenCalled();
   });
 
+  test('does not write a location that is unchanged', async () => {
+    const occurrence = buildNativeEvent();
+    mockCalendar([occurrence]);
+    await source.updateEvent(event, { ...fields, title: 'Retro' });
+    expect(occurrence.update.mock.calls[0][0]).not.toHaveProperty('location');
+  });
+
   test('rejects an edit of an event that is gone', async () => {
     mockCalendar([]);
     await expect(source.updateEvent(event, fields)).rejects.toThrow(

@@ -83,10 +83,15 @@ async function updateEvent(event: DeviceEvent, fields: EventFields): Promise<str
     await deleteOccurrence(occurrence);
     return replacement.id;
   }
-  // An all-day event has no time zone on iOS, and UTC on Android.
-  const needsTimeZone = occurrence.allDay && !details.allDay;
-  const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
-  await occurrence.update(needsTimeZone ? { ...details, timeZone } : details);
+  const { location, ...otherDetails } = details;
+  await occurrence.update({
+    ...otherDetails,
+    // On iOS the location can hold coordinates, which writing its text would replace.
+    ...(location !== event.location && { location }),
+    // An all-day event has no time zone on iOS, and UTC on Android.
+    ...(occurrence.allDay &&
+      !details.allDay && { timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone }),
+  });
   return occurrence.id;
 }
 

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeHealth } from '../../../../dev/fakeHealth';
 import {
@@ -85,7 +85,7 @@ describe('medications', () => {
     const { reader } = await renderApp({ path: 'record/medication/vitamin', records: [vitamin, log] });
     await pressButton('Delete');
     await screen.findByText('Its dose log is deleted with it.');
-    await fireEvent.press(screen.getAllByRole('button', { name: 'Delete' }).at(-1));
+    await pressButton('Delete');
     await screen.findByText('Medication deleted');
     expect(await reader.countRecords('doseLog')).toBe(0);
   });
