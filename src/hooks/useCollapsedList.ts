@@ -10,7 +10,7 @@ export function useCollapsedList<Item>({ data = [], loadMore }: PagedQuery<Item>
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
   const toggleAction = {
-    label: t(isExpanded ? 'money.history.showLess' : 'money.history.showAll'),
+    label: t(isExpanded ? 'common.showLess' : 'common.showEverything'),
     onPress: () => setIsExpanded(!isExpanded),
   };
   return {

@@ -113,7 +113,11 @@ export function PaymentRow({ occurrence: { bill, payment, amount } }: { occurren
     <Row
       {...markerProps}
       title={title}
-      subtitle={t('money.bills.paidOn', { day: formatter.formatOnDay(payment.paidOn) })}
+      subtitle={
+        payment.paidOn === payment.dueDate
+          ? undefined
+          : t('money.bills.paidOn', { day: formatter.formatOnDay(payment.paidOn) })
+      }
       value={formatter.formatMoney(amount)}
       onPress={() => navigation.navigate('BillPaymentForm', { id: payment.id })}
     />

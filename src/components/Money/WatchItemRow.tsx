@@ -1,24 +1,22 @@
-import {
-  describeTriggeredAlert,
-  formatPrice,
-  listPriceAlerts,
-  type WatchItem,
-} from '../../domain/areas/money/watchlist';
+import { formatPrice, listPriceAlerts, type WatchItem } from '../../domain/areas/money/watchlist';
 import { useDeleteRecord } from '../../hooks/useDeleteRecord';
 import { useEnvironment } from '../../hooks/useEnvironment';
 import { useNow } from '../../hooks/useNow';
 import { useOpenRecord } from '../../hooks/useOpenDestination';
-import { joinDetails } from '../../utils/text';
+import { capitalizeText } from '../../utils/text';
 import { Row } from '../UI/Row';
 import { SwipeActions } from '../UI/SwipeActions';
 
 export function WatchItemRow({ item }: { item: WatchItem }) {
-  const environment = useEnvironment();
-  const { t, formatter } = environment;
+  const { t, formatter } = useEnvironment();
   const now = useNow();
   const openRecord = useOpenRecord();
   const deleteRecord = useDeleteRecord();
-  const alertText = describeTriggeredAlert(environment, item);
+  const alerts = listPriceAlerts(item);
+  const triggeredAlert = alerts.find(({ isTriggered }) => isTriggered);
+  const description = triggeredAlert
+    ? t(`money.watchlist.triggeredShort.${triggeredAlert.field}`)
+    : item.name;
   const age = item.fetchedAt
     ? formatter.formatAge(new Date(item.fetchedAt), now)
     : t('money.watchlist.noPrice');
@@ -26,10 +24,10 @@ export function WatchItemRow({ item }: { item: WatchItem }) {
     <SwipeActions onDelete={() => deleteRecord(item, { message: t('money.watchlist.deleted') })}>
       <Row
         area="money"
-        icon={listPriceAlerts(item).length > 0 ? 'notifications-outline' : 'trending-up-outline'}
+        icon={alerts.length > 0 ? 'notifications-outline' : 'trending-up-outline'}
         title={item.symbol}
-        subtitle={joinDetails(alertText ?? item.name, age)}
-        subtitleTone={alertText ? 'warning' : undefined}
+        subtitle={[description, capitalizeText(age)].filter(Boolean).join('\n')}
+        subtitleTone={triggeredAlert ? 'warning' : undefined}
         value={item.lastPrice === null ? undefined : formatPrice(formatter, item.lastPrice, item.currency)}
         onPress={() => openRecord(item)}
       />

@@ -16,6 +16,7 @@ import { Figure } from '../../../components/UI/Figure';
 import { Page } from '../../../components/UI/Page';
 import { QueryContent } from '../../../components/UI/QueryContent';
 import { RecordList } from '../../../components/UI/RecordList';
+import { Inline } from '../../../components/UI/Stack';
 import { Tag } from '../../../components/UI/Tag';
 import {
   getBillCompletion,
@@ -55,7 +56,9 @@ function BillSummary({ bill, occurrences }: { bill: Bill; occurrences: BillOccur
           label={t(`money.bills.repeat.${bill.repeat}`)}
           value={formatter.formatMoney(bill)}
         />
-        <StatusTag occurrence={oldest} />
+        <Inline>
+          <StatusTag occurrence={oldest} />
+        </Inline>
       </Card>
       {oldest && occurrences.length === 1 && (
         <Button

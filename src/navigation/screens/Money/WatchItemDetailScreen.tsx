@@ -11,6 +11,7 @@ import { Page, PageScroll } from '../../../components/UI/Page';
 import { Row } from '../../../components/UI/Row';
 import { RowGroup } from '../../../components/UI/RowGroup';
 import { Section } from '../../../components/UI/Section';
+import { Inline } from '../../../components/UI/Stack';
 import { Tag } from '../../../components/UI/Tag';
 import {
   describeTriggeredAlert,
@@ -45,7 +46,11 @@ function PriceCard({ item }: { item: WatchItem }) {
             : undefined
         }
       />
-      {alertText && <Tag tone="warning" label={alertText} />}
+      {alertText && (
+        <Inline>
+          <Tag tone="warning" label={alertText} />
+        </Inline>
+      )}
     </Card>
   );
 }
