@@ -1,5 +1,5 @@
 import type { WidgetService } from '../../services/widget/widgetService';
 
 export function createDeviceWidgets(): WidgetService {
-  return {};
+  return { listCheckOffs: async () => [], publish: async () => undefined };
 }
