@@ -5,6 +5,10 @@ const recordId = getSampleId('journalEntry', 'flat');
 
 defineScreenshots('journal', {
   list: { path: 'area/journal' },
+  card: {
+    prepare: (page) =>
+      page.getByTestId('card-journal').evaluate((card) => card.scrollIntoView({ block: 'center' })),
+  },
   empty: { path: 'area/journal', scenario: 'empty' },
   detail: { path: `record/journalEntry/${recordId}` },
   form: { path: `form/journalEntry?id=${recordId}` },

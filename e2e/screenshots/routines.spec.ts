@@ -5,6 +5,10 @@ const recordId = getSampleId('routine', 'stretch');
 
 defineScreenshots('routines', {
   list: { path: 'area/routines' },
+  card: {
+    prepare: (page) =>
+      page.getByTestId('card-routines').evaluate((card) => card.scrollIntoView({ block: 'center' })),
+  },
   empty: { path: 'area/routines', scenario: 'empty' },
   detail: { path: `record/routine/${recordId}` },
   form: { path: `form/routine?id=${recordId}` },

@@ -35,6 +35,7 @@ function Stage({ label, opacity, count, isCurrent }: StageProps) {
         tone={isCurrent ? 'text' : 'secondaryText'}
         numberOfLines={1}
         adjustsFontSizeToFit
+        style={styles.label}
       >
         {label}
       </Typography>
@@ -95,5 +96,6 @@ const styles = StyleSheet.create({
   card: { paddingHorizontal: space.md },
   stages: { flexDirection: 'row', gap: 3 },
   stage: { flex: 1, gap: 6 },
+  label: { letterSpacing: -0.3 },
   bar: { height: 5, borderRadius: cornerRadius.full },
 });

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
 import {
+  describeProgress,
   describeProjectDueDate,
   loadProjectsCard,
   type ProjectProgress,
@@ -12,6 +13,7 @@ import { space } from '../../theme/measurements';
 import { AreaCard, NothingYet } from '../Areas/AreaCard';
 import { CardHeadline } from '../Areas/CardHeadline';
 import { QueryContent } from '../UI/QueryContent';
+import { Typography } from '../UI/Typography';
 import { ProjectProgressBar } from './ProjectProgressBar';
 
 function FeaturedProject({ progress }: { progress: ProjectProgress }) {
@@ -25,8 +27,11 @@ function FeaturedProject({ progress }: { progress: ProjectProgress }) {
         caption={due?.label ?? environment.t(`projects.statuses.${project.status}`)}
         isOverdue={due?.isOverdue}
       />
-      <View style={styles.bar}>
+      <View style={styles.progress}>
         <ProjectProgressBar progress={progress} />
+        <Typography variant="caption" tone="secondaryText">
+          {describeProgress(environment, progress)}
+        </Typography>
       </View>
     </>
   );
@@ -51,5 +56,5 @@ export function ProjectsCard() {
 }
 
 const styles = StyleSheet.create({
-  bar: { paddingVertical: space.xs },
+  progress: { gap: space.sm, paddingTop: space.xs },
 });

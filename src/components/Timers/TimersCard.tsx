@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Timer } from '../../domain/areas/timers/commands';
 import { getTimerName } from '../../domain/areas/timers/countdown';
 import { findFeaturedTimer } from '../../domain/areas/timers/queries';
 import { useDataQuery } from '../../hooks/useDataQuery';
 import { useEnvironment } from '../../hooks/useEnvironment';
-import { MIN_TOUCH_SIZE } from '../../theme/measurements';
+import { MIN_TOUCH_SIZE, space } from '../../theme/measurements';
 import { joinDetails } from '../../utils/text';
 import { AreaCard, NothingYet } from '../Areas/AreaCard';
 import { QueryContent } from '../UI/QueryContent';
@@ -19,18 +19,18 @@ function FeaturedTimer({ timer }: { timer: Timer }) {
   const environment = useEnvironment();
   const isStateShown = timer.state === 'paused' || timer.state === 'finished';
   return (
-    <>
-      <Inline gap="xs" style={styles.clock}>
+    <Inline gap="xs" style={styles.clock}>
+      <View style={styles.text}>
         <TimerDigits timer={timer} variant="title" />
-        <TimerRingButton timer={timer} size={MIN_TOUCH_SIZE} />
-      </Inline>
-      <Typography variant="caption" tone="secondaryText" numberOfLines={2}>
-        {joinDetails(
-          getTimerName(environment, timer),
-          isStateShown && environment.t(`timers.states.${timer.state}`),
-        )}
-      </Typography>
-    </>
+        <Typography variant="caption" tone="secondaryText" numberOfLines={2}>
+          {joinDetails(
+            getTimerName(environment, timer),
+            isStateShown && environment.t(`timers.states.${timer.state}`),
+          )}
+        </Typography>
+      </View>
+      <TimerRingButton timer={timer} size={MIN_TOUCH_SIZE} />
+    </Inline>
   );
 }
 
@@ -53,5 +53,6 @@ export function TimersCard() {
 }
 
 const styles = StyleSheet.create({
-  clock: { justifyContent: 'space-between' },
+  clock: { justifyContent: 'space-between', rowGap: space.sm },
+  text: { maxWidth: '100%', gap: space.xs },
 });

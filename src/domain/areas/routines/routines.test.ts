@@ -23,7 +23,8 @@ function calculateJanuaryStreaks(schedule, logDays, todayDay, firstWeekday = 1) 
 test.each([
   ['continues across a weekend on weekdays', 'weekdays', [14, 15, 18], 18, 3],
   ['ignores a weekend log on weekdays', 'weekdays', [15, 16, 18], 18, 2],
-  ['holds during the weekend', 'weekdays', [14, 15], 17, 2],
+  ['holds on Saturday', 'weekdays', [14, 15], 16, 2],
+  ['holds on Sunday', 'weekdays', [14, 15], 17, 2],
   ['ends on Saturday when Friday has no log', 'weekdays', [13, 14], 16, 0],
   ['holds while today has no log', 'daily', [10, 11], 12, 2],
   ['ends after a day without a log', 'daily', [9, 10], 12, 0],

@@ -1,5 +1,8 @@
-import { addDays, getWeekRange, isInRange, isWeekend, type LocalDate } from '../../dates/localDate';
+import { getWeekRange, isInRange, isWeekend, splitLocalDate, type LocalDate } from '../../dates/localDate';
 import type { RoutineSchedule } from './schema';
+
+const DAY_MS = 86_400_000;
+const REFERENCE_SUNDAY_MS = Date.UTC(1970, 0, 4);
 
 export interface Streaks {
   /** Consecutive periods up to today. The period in progress does not break it while it has no log. */
@@ -24,28 +27,34 @@ export function isDueOn(
   return !logDates.some((logDate) => isInRange(logDate, week));
 }
 
-/** A period needs one log: it is a day, or a calendar week for a weekly routine. Its first date identifies it. */
-function getPeriodStart(schedule: RoutineSchedule, date: LocalDate, firstWeekday: number): LocalDate {
-  if (schedule === 'weekly') return getWeekRange(date, firstWeekday).from;
-  return isScheduledOn(schedule, date) ? date : getPeriodStart(schedule, addDays(date, -1), firstWeekday);
+/**
+ * A period needs one log: it is a day, or a calendar week for a weekly routine. Consecutive periods have
+ * consecutive indexes, and a weekend has the index of its Friday.
+ */
+function getPeriodIndex(schedule: RoutineSchedule, date: LocalDate, firstWeekday: number): number {
+  const { year, month, day } = splitLocalDate(date);
+  const dayIndex = (Date.UTC(year, month - 1, day) - REFERENCE_SUNDAY_MS) / DAY_MS;
+  if (schedule === 'daily') return dayIndex;
+  if (schedule === 'weekly') return Math.floor((dayIndex - firstWeekday) / 7);
+  const weekIndex = Math.floor(dayIndex / 7);
+  return weekIndex * 5 + Math.min(dayIndex - weekIndex * 7, 5);
 }
 
+/** `logDates` must be ascending. */
 export function calculateStreaks(
   schedule: RoutineSchedule,
   logDates: readonly LocalDate[],
   { today, firstWeekday }: { today: LocalDate; firstWeekday: number },
 ): Streaks {
-  const getPeriod = (date: LocalDate) => getPeriodStart(schedule, date, firstWeekday);
-  const getPreviousPeriod = (period: LocalDate) => getPeriod(addDays(period, -1));
-  const countedDates = logDates.filter((date) => date <= today && isScheduledOn(schedule, date)).sort();
-
-  const lengthsByLastPeriod = new Map<LocalDate, number>();
-  for (const period of countedDates.map(getPeriod)) {
-    lengthsByLastPeriod.set(period, (lengthsByLastPeriod.get(getPreviousPeriod(period)) ?? 0) + 1);
+  const lengthsByLastPeriod = new Map<number, number>();
+  for (const date of logDates) {
+    if (date > today || !isScheduledOn(schedule, date)) continue;
+    const period = getPeriodIndex(schedule, date, firstWeekday);
+    lengthsByLastPeriod.set(period, (lengthsByLastPeriod.get(period - 1) ?? 0) + 1);
   }
-  const currentPeriod = getPeriod(today);
-  // On a day off no period is in progress: the last one has ended, and it needs its log.
-  const lastEndedPeriod = isScheduledOn(schedule, today) ? getPreviousPeriod(currentPeriod) : currentPeriod;
+  const currentPeriod = getPeriodIndex(schedule, today, firstWeekday);
+  // On a weekend no weekday is in progress: Friday has ended, and it needs its log.
+  const lastEndedPeriod = isScheduledOn(schedule, today) ? currentPeriod - 1 : currentPeriod;
   return {
     current: lengthsByLastPeriod.get(currentPeriod) ?? lengthsByLastPeriod.get(lastEndedPeriod) ?? 0,
     longest: Math.max(0, ...lengthsByLastPeriod.values()),
