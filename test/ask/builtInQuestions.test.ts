@@ -1,4 +1,6 @@
 import { answerBuiltInQuestion } from '../../src/domain/ask/builtInQuestions';
+import { putRecord } from '../../src/domain/records/changes';
+import { createTestRuntime } from '../createTestRuntime';
 import { ENGLISH_QUESTIONS } from './englishQuestions';
 import { createFixedContext } from './fixedRecords';
 import { VARIED_ENGLISH, VARIED_SPANISH } from './variedQuestions';
@@ -90,4 +92,10 @@ test('states the period, what is overdue and what falls during a trip', async ()
 
 test('answers a Spanish question while the app is in English', async () => {
   expect((await answerBuiltInQuestion(contexts.en, '¿Cuánto pagué en mayo?')).figure).toBe('€1,029.50');
+});
+
+test('counts every record of a long answer and cites the first 30', async () => {
+  const records = Array.from({ length: 35 }, (_, index) => putRecord('task', `task${index}`, { title: 'Late', dueDate: '2027-01-01' }));
+  const { context } = await createTestRuntime({ records });
+  expect(await answerBuiltInQuestion(context, 'What is overdue?')).toMatchObject({ figure: '35 items', omittedCount: 5 });
 });

@@ -15,7 +15,7 @@ import {
 } from '../dates/localDate';
 import type { Localizer } from '../records/defineCollection';
 
-export interface ParsedPeriod {
+interface ParsedPeriod {
   range: DateRange;
   /** The text without the period. */
   remainder: string;

@@ -1,6 +1,6 @@
 import { normalizeText } from '../../utils/text';
 
-export interface TextSegment {
+interface TextSegment {
   text: string;
   isMatch: boolean;
 }

@@ -11,7 +11,7 @@ import { splitWords } from './words';
 export const SEARCH_PAGE_SIZE = 25;
 const MAX_TERM_COUNT = 12;
 
-export interface SearchResults {
+interface SearchResults {
   /** The area of the best match comes first. */
   groups: { area: AreaKey; hits: SearchHit[] }[];
   /** The words to highlight, corrections included. */

@@ -5,7 +5,7 @@ import { countDaysBetween, getLaterDate, isInRange } from '../../dates/localDate
 import { getHorizonRange } from '../../dates/horizon';
 import type { QueryContext } from '../../context';
 import { createPattern, PAST_TENSE, type Question, type QuestionTopic } from '../questionTopic';
-import { citeAgendaItem, createAnswer, joinSentences, type Answer } from '../answer';
+import { citeAgendaItem, createAnswer, createListAnswer, joinSentences, type Answer } from '../answer';
 import { describePeriod } from '../period';
 
 const MAX_DAY_COUNT = 366;
@@ -58,9 +58,8 @@ export const overdueTopic: QuestionTopic = {
     const warning = describeFailedAreas(context, agenda.failedAreas);
     if (items.length === 0) return createAnswer(joinSentences(t(`ask.overdue.none.${noun}`), warning));
     const figure = t(`ask.counts.${noun}`, { count: items.length });
-    return createAnswer(
-      joinSentences(t('ask.overdue.some', { figure }), warning),
-      items.map((item) => citeAgendaItem(context, item)),
+    return createListAnswer(
+      joinSentences(t('ask.overdue.some', { figure }), warning), items, (item) => citeAgendaItem(context, item),
       figure,
     );
   },
@@ -94,12 +93,11 @@ async function answerAgenda(
   if (items.length === 0)
     return createAnswer(joinSentences(t(`ask.agenda.none.${noun}`, { period: periodText }), warning));
   const figure = t(`ask.counts.${noun}`, { count: items.length });
-  return createAnswer(
+  return createListAnswer(
     joinSentences(
       t(range.to < today ? 'ask.agenda.past' : 'ask.agenda.some', { figure, period: periodText }),
       warning,
-    ),
-    items.map((item) => citeAgendaItem(context, item)),
+    ), items, (item) => citeAgendaItem(context, item),
     figure,
   );
 }

@@ -3,7 +3,7 @@ import { listAreaAgenda } from '../../agenda/listAgenda';
 import type { Person } from '../../areas/people/commands';
 import { findNextBirthday, listUpcomingDates } from '../../areas/people/personDates';
 import type { QueryContext } from '../../context';
-import { citeAgendaItem, citeRecord, createAnswer, joinSentences, type Answer } from '../answer';
+import { citeAgendaItem, citeRecord, createAnswer, createListAnswer, joinSentences, type Answer } from '../answer';
 import { describePeriod } from '../period';
 import { createPattern, type QuestionTopic } from '../questionTopic';
 import { answerAboutPerson } from './person';
@@ -79,9 +79,8 @@ export const birthdayListTopic: QuestionTopic = {
     const periodText = describePeriod(context, period);
     if (items.length === 0) return createAnswer(t('ask.birthday.none', { period: periodText }));
     const figure = t('ask.counts.birthdays', { count: items.length });
-    return createAnswer(
-      t('ask.agenda.some', { figure, period: periodText }),
-      items.map((item) => citeAgendaItem(context, item)),
+    return createListAnswer(
+      t('ask.agenda.some', { figure, period: periodText }), items, (item) => citeAgendaItem(context, item),
       figure,
     );
   },

@@ -3,7 +3,7 @@ import { describeLastContact, listReconnects } from '../../areas/people/contact'
 import { INTERACTION_TYPES } from '../../areas/people/schema';
 import type { QueryContext } from '../../context';
 import { toLocalDate } from '../../dates/localDate';
-import { citeRecord, createAnswer, type Answer } from '../answer';
+import { citeRecord, createAnswer, createListAnswer, type Answer } from '../answer';
 import { createPattern, type QuestionTopic } from '../questionTopic';
 import { answerAboutPerson } from './person';
 
@@ -94,9 +94,8 @@ export const reconnectTopic: QuestionTopic = {
     const [first] = statuses;
     if (!first) return createAnswer(context.t('ask.reconnect.none'));
     const figure = context.t('ask.counts.people', { count: statuses.length });
-    return createAnswer(
-      context.t('ask.reconnect.some', { count: statuses.length, figure, name: first.person.name }),
-      statuses.map((status) => citeRecord(context, status.person, describeLastContact(context, status))),
+    return createListAnswer(
+      context.t('ask.reconnect.some', { count: statuses.length, figure, name: first.person.name }), statuses, (status) => citeRecord(context, status.person, describeLastContact(context, status)),
       figure,
     );
   },

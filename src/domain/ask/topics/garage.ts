@@ -5,7 +5,7 @@ import { findMainVehicle, loadVehicleOverview } from '../../areas/garage/queries
 import type { QueryContext } from '../../context';
 import { getMonthRange } from '../../dates/localDate';
 import { splitWords } from '../../search/words';
-import { citeRecord, createAnswer } from '../answer';
+import { citeRecord, createAnswer, createListAnswer } from '../answer';
 import { describePeriod } from '../period';
 import { createPattern, type QuestionTopic } from '../questionTopic';
 import { filterBySubject } from '../subject';
@@ -48,9 +48,8 @@ export const fuelSpendTopic: QuestionTopic = {
     const periodText = describePeriod(context, range);
     if (logs.length === 0) return createAnswer(t('ask.fuel.none', { period: periodText }));
     const figure = formatter.formatTotals(totals);
-    return createAnswer(
-      t('ask.fuel.spend', { count: logs.length, figure, period: periodText }),
-      logs.map((log) => citeRecord(context, log)),
+    return createListAnswer(
+      t('ask.fuel.spend', { count: logs.length, figure, period: periodText }), logs, (log) => citeRecord(context, log),
       figure,
     );
   },

@@ -2,7 +2,7 @@ import { attachBills, type Bill, type PaidOccurrence } from '../../areas/money/b
 import { listPaymentHistory } from '../../areas/money/billQueries';
 import type { QueryContext } from '../../context';
 import { addMonths, getMonthRange, isInRange, type DateRange } from '../../dates/localDate';
-import { citeRecord, createAnswer, type Answer } from '../answer';
+import { citeRecord, createAnswer, createListAnswer, type Answer } from '../answer';
 import { describePeriod } from '../period';
 import { createPattern, PAST_TENSE, type Question, type QuestionTopic } from '../questionTopic';
 import {
@@ -65,9 +65,8 @@ async function answerPaid(
     );
   }
   const figure = formatTotal(context, payments);
-  return createAnswer(
-    t('ask.paid.some', { count: payments.length, figure, period: periodText }),
-    payments.map((paid) => citeOccurrence(context, paid, paid.payment.paidOn)),
+  return createListAnswer(
+    t('ask.paid.some', { count: payments.length, figure, period: periodText }), payments, (paid) => citeOccurrence(context, paid, paid.payment.paidOn),
     figure,
   );
 }
