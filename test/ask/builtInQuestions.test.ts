@@ -95,7 +95,12 @@ test('answers a Spanish question while the app is in English', async () => {
 });
 
 test('counts every record of a long answer and cites the first 30', async () => {
-  const records = Array.from({ length: 35 }, (_, index) => putRecord('task', `task${index}`, { title: 'Late', dueDate: '2027-01-01' }));
+  const records = Array.from({ length: 35 }, (_, index) =>
+    putRecord('task', `task${index}`, { title: 'Late', dueDate: '2027-01-01' }),
+  );
   const { context } = await createTestRuntime({ records });
-  expect(await answerBuiltInQuestion(context, 'What is overdue?')).toMatchObject({ figure: '35 items', omittedCount: 5 });
+  expect(await answerBuiltInQuestion(context, 'What is overdue?')).toMatchObject({
+    figure: '35 items',
+    omittedCount: 5,
+  });
 });

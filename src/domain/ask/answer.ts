@@ -62,7 +62,12 @@ export function createAnswer(
 }
 
 /** `createAnswer` for a list that can be long. Only the items that are shown pass through `citeItem`. */
-export function createListAnswer<Item>(text: string, items: readonly Item[], citeItem: (item: Item) => Citation, figure: string): Answer {
+export function createListAnswer<Item>(
+  text: string,
+  items: readonly Item[],
+  citeItem: (item: Item) => Citation,
+  figure: string,
+): Answer {
   const citations = items.slice(0, MAX_CITATION_COUNT).map(citeItem);
   return { ...createAnswer(text, citations, figure), omittedCount: items.length - citations.length };
 }

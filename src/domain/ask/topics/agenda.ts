@@ -59,7 +59,9 @@ export const overdueTopic: QuestionTopic = {
     if (items.length === 0) return createAnswer(joinSentences(t(`ask.overdue.none.${noun}`), warning));
     const figure = t(`ask.counts.${noun}`, { count: items.length });
     return createListAnswer(
-      joinSentences(t('ask.overdue.some', { figure }), warning), items, (item) => citeAgendaItem(context, item),
+      joinSentences(t('ask.overdue.some', { figure }), warning),
+      items,
+      (item) => citeAgendaItem(context, item),
       figure,
     );
   },
@@ -97,7 +99,9 @@ async function answerAgenda(
     joinSentences(
       t(range.to < today ? 'ask.agenda.past' : 'ask.agenda.some', { figure, period: periodText }),
       warning,
-    ), items, (item) => citeAgendaItem(context, item),
+    ),
+    items,
+    (item) => citeAgendaItem(context, item),
     figure,
   );
 }

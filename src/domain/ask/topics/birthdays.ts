@@ -3,7 +3,14 @@ import { listAreaAgenda } from '../../agenda/listAgenda';
 import type { Person } from '../../areas/people/commands';
 import { findNextBirthday, listUpcomingDates } from '../../areas/people/personDates';
 import type { QueryContext } from '../../context';
-import { citeAgendaItem, citeRecord, createAnswer, createListAnswer, joinSentences, type Answer } from '../answer';
+import {
+  citeAgendaItem,
+  citeRecord,
+  createAnswer,
+  createListAnswer,
+  joinSentences,
+  type Answer,
+} from '../answer';
 import { describePeriod } from '../period';
 import { createPattern, type QuestionTopic } from '../questionTopic';
 import { answerAboutPerson } from './person';
@@ -80,7 +87,9 @@ export const birthdayListTopic: QuestionTopic = {
     if (items.length === 0) return createAnswer(t('ask.birthday.none', { period: periodText }));
     const figure = t('ask.counts.birthdays', { count: items.length });
     return createListAnswer(
-      t('ask.agenda.some', { figure, period: periodText }), items, (item) => citeAgendaItem(context, item),
+      t('ask.agenda.some', { figure, period: periodText }),
+      items,
+      (item) => citeAgendaItem(context, item),
       figure,
     );
   },

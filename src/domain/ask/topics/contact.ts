@@ -95,7 +95,9 @@ export const reconnectTopic: QuestionTopic = {
     if (!first) return createAnswer(context.t('ask.reconnect.none'));
     const figure = context.t('ask.counts.people', { count: statuses.length });
     return createListAnswer(
-      context.t('ask.reconnect.some', { count: statuses.length, figure, name: first.person.name }), statuses, (status) => citeRecord(context, status.person, describeLastContact(context, status)),
+      context.t('ask.reconnect.some', { count: statuses.length, figure, name: first.person.name }),
+      statuses,
+      (status) => citeRecord(context, status.person, describeLastContact(context, status)),
       figure,
     );
   },

@@ -49,7 +49,9 @@ export const fuelSpendTopic: QuestionTopic = {
     if (logs.length === 0) return createAnswer(t('ask.fuel.none', { period: periodText }));
     const figure = formatter.formatTotals(totals);
     return createListAnswer(
-      t('ask.fuel.spend', { count: logs.length, figure, period: periodText }), logs, (log) => citeRecord(context, log),
+      t('ask.fuel.spend', { count: logs.length, figure, period: periodText }),
+      logs,
+      (log) => citeRecord(context, log),
       figure,
     );
   },

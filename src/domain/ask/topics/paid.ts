@@ -66,7 +66,9 @@ async function answerPaid(
   }
   const figure = formatTotal(context, payments);
   return createListAnswer(
-    t('ask.paid.some', { count: payments.length, figure, period: periodText }), payments, (paid) => citeOccurrence(context, paid, paid.payment.paidOn),
+    t('ask.paid.some', { count: payments.length, figure, period: periodText }),
+    payments,
+    (paid) => citeOccurrence(context, paid, paid.payment.paidOn),
     figure,
   );
 }
