@@ -28,6 +28,7 @@ function readEveryEntry(text) {
 test.each([
   ['descale the kettle', 'task'],
   ['devolverle el libro a Marta', 'task'],
+  ['tengo que mover el coche', 'task'],
   ['the spare key is under the blue pot', 'note'],
   ['la caldera se revisó en 2026', 'note'],
   ['what if the hallway had a skylight', 'idea'],

@@ -63,7 +63,7 @@ async function saveInteractionEntry(
   // `logInteraction` reads the person, who is not stored until this commit.
   assertNotInFuture(context, entry.date);
   return [
-    ...savePerson(context, personId, { name: entry.name, isFamily: true }),
+    ...savePerson(context, personId, { name: requireValue(context, 'name', entry.name), isFamily: true }),
     putRecord('interaction', context.createId(), fields),
   ];
 }

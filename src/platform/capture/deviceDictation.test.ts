@@ -5,7 +5,9 @@ import { createDeviceDictation } from './deviceDictation';
 
 const mockListeners = new Map();
 
-jest.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'en', regionCode: 'GB' }] }));
+jest.mock('expo-localization', () => ({
+  getLocales: () => [{ languageCode: 'en', regionCode: 'GB', languageTag: 'en-GB' }],
+}));
 jest.mock('expo-speech-recognition', () => ({
   ExpoSpeechRecognitionModule: {
     supportsOnDeviceRecognition: jest.fn(),

@@ -17,10 +17,11 @@ async function findLocale(language: Language): Promise<string | null> {
   if (!recognizer.supportsOnDeviceRecognition()) return null;
   // Android lists the downloaded on-device models here, and none below Android 13, where on-device is only a preference.
   const { installedLocales } = await recognizer.getSupportedLocales({});
-  const [{ languageCode, regionCode }] = getLocales();
-  const deviceLocale = `${languageCode}-${regionCode}`;
+  const [{ languageCode, regionCode, languageTag }] = getLocales();
+  // The device's locale is in doubt when its language variant and its region differ.
+  const isDeviceLocaleCertain = languageTag === `${languageCode}-${regionCode}`;
   const candidates = installedLocales.filter((locale) => locale.startsWith(`${language}-`));
-  if (candidates.includes(deviceLocale)) return deviceLocale;
+  if (isDeviceLocaleCertain && candidates.includes(languageTag)) return languageTag;
   // iOS vouches for the device's locale only, and for an unsupported one it silently uses Apple's servers.
   return Platform.OS === 'ios' ? null : (candidates[0] ?? null);
 }

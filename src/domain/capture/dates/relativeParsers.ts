@@ -26,7 +26,10 @@ function defineDayParser(source: string, dayCount: number) {
 const namedDayParsers = [
   defineDayParser('today|hoy(?! en dia)', 0),
   // "La mañana" and "esta mañana" are the morning.
-  defineDayParser('tomorrow|tomorow|tommorr?ow|tmrw?|(?<!\\b(?:la|esta|una|cada|media) )manana', 1),
+  defineDayParser(
+    'tomorrow|tomorow|tommorr?ow|tmrw?|(?<!\\b(?:la|esta|una|cada|media|(?:turno|horario) de) )manana',
+    1,
+  ),
   defineDayParser(
     'the (?:next|following) day|the day after(?= ?[.?!]|$)|(?:el|al) (?:dia siguiente|proximo dia)',
     1,

@@ -94,7 +94,7 @@ const INTERACTION_OPENINGS = Object.entries({
 
 /** A past contact with a known person, or with a relative such as "Mum", who is then added. */
 export function readInteraction(input: CaptureInput): EntryOf<'interaction'> | null {
-  const { line, plainLine, subject, details, known, today } = input;
+  const { line, plainLine, subject, known, today } = input;
   const opening = INTERACTION_OPENINGS.find(
     ({ pattern }) => pattern.test(plainLine) || pattern.test(foldText(subject)),
   );
@@ -114,6 +114,6 @@ export function readInteraction(input: CaptureInput): EntryOf<'interaction'> | n
     name: capitalizeText(name),
     type: opening.type,
     date,
-    note: capitalizeText(`${rest.replace(/^[ ,.:;–—-]+/, '')}\n${details}`.trim()),
+    note: capitalizeText(rest.replace(/^[ ,.:;–—-]+/, '')),
   };
 }

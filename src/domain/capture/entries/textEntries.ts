@@ -1,4 +1,5 @@
-import { capitalizeText } from '../../../utils/text';
+import { capitalizeText, truncateText } from '../../../utils/text';
+import { parseTags } from '../../areas/notes/tags';
 import { addDays } from '../../dates/localDate';
 import { findOccurrence } from '../../dates/recurrence';
 import type { CaptureEntry, EntryOf } from '../captureEntry';
@@ -7,7 +8,7 @@ import { foldText, type CaptureInput } from './captureInput';
 const TASK_OPENING =
   /^(?:please )?(?:(?:to ?-?do|task|tarea|pendiente|reminder|recordatorio): ?|(?:remind me|remember|(?:don't|do not) forget|i need|i have|need) to |(?:recuerdame|acordarme de|no olvidar|tengo que|hay que) )/;
 const NOTE_LABEL = /^(?:note|nota|idea|quote|cita|frase): ?/;
-const HASHTAG = /(?<=^|\s)#([A-Za-zÀ-ž][\wÀ-ž-]*)/g;
+const HASHTAG = /(?<=^|\s)#[A-Za-zÀ-ž][\wÀ-ž-]*/g;
 const MAX_NOTE_TITLE_LENGTH = 140;
 const SHORTENED_TITLE_LENGTH = 60;
 
@@ -42,19 +43,14 @@ export function readTask({
   };
 }
 
-function shortenTitle(title: string): string {
-  const start = [...title].slice(0, SHORTENED_TITLE_LENGTH).join('');
-  return `${start.replace(/ \S*$/, '')}…`;
-}
-
 /** The first line is the title. A long one is shortened, and the body then holds the whole text. */
 export function readNote(
   { text, line, details }: CaptureInput,
   target: 'note' | 'idea' | 'quote',
 ): CaptureEntry {
   const title = removeOpening(line.replace(/(?: #[A-Za-zÀ-ž][\wÀ-ž-]*)+$/, ''), NOTE_LABEL);
-  const tags = [...new Set([...text.matchAll(HASHTAG)].map(([, tag = '']) => tag.toLowerCase()))];
+  const tags = parseTags((text.match(HASHTAG) ?? []).join(''));
   if (title.length > MAX_NOTE_TITLE_LENGTH && target !== 'quote')
-    return { target, title: shortenTitle(title), body: text, tags };
+    return { target, title: truncateText(title, SHORTENED_TITLE_LENGTH), body: text, tags };
   return { target, title, body: details, tags };
 }

@@ -36,7 +36,7 @@ const taskCues: Cue[] = [
       'needs? to|needs (?:an?|[a-z]+ing)|(?:have|got) to|gotta|(?:tengo|hay|tenemos) que|necesito|me toca|pendiente',
     ),
   ],
-  [3, matchOpening('must|need|i must|i need|falta|faltan|toca|debo')],
+  [3, matchOpening('must|need|should|i (?:must|need|should)|falta|faltan|toca|debo|deberia')],
   [3.5, (text) => text.opensWithAction],
   [
     2,
@@ -64,7 +64,7 @@ const noteCues: Cue[] = [
   [
     2.25,
     matchWords(
-      'opens|closes|closed|costs|takes about|happens|measures|abre|cierra|cuesta|mide|tarda|pasa|incluye',
+      'opens|closes|closed|ends|lasts|acaba a|dura|costs|takes about|happens|measures|abre|cierra|cuesta|mide|tarda|pasa|incluye',
     ),
     (text) => !text.hasAbstractNoun,
   ],
@@ -85,6 +85,11 @@ const noteCues: Cue[] = [
 const opensWithMakingVerb = matchOpening('create|build|make|write|design|develop|implement|crear|montar');
 
 const ideaCues: Cue[] = [
+  [
+    1.5,
+    matchOpening('an?|una?'),
+    (text) => !text.hasStatementVerb && !text.hasDigit && !text.isProse && text.wordCount >= 5,
+  ],
   [8, matchPlain('^(?:[a-z]+ ){0,2}ideas? ?(?:[:,–—-]|(?:for|para|de)\\b)|^idea\\b')],
   [6, matchOpening("what if|how about|what about|why not|why don't we|imagine (?:an?|if)")],
   [6, matchOpening('y si|que tal|por que no|imagina(?:te)? (?:una?|que)|que pasaria')],
@@ -100,7 +105,12 @@ const ideaCues: Cue[] = [
       'me pregunto si|se me ocurr[a-z]+|(?:estaria|seria) (?:bien|bueno|genial|guay|chulo|buena?)|molaria|alguien deberia|pero para',
     ),
   ],
-  [3, matchOpening('maybe|perhaps|thinking|possible|concept|quizas?|tal vez|a lo mejor|igual|posible')],
+  [
+    3,
+    matchOpening(
+      'maybe|perhaps|thinking|possible|concept|quizas?|tal vez|a lo mejor|igual|posible|seria|estaria|podria(?:mos)?',
+    ),
+  ],
   [2, matchWords('could|would|instead of|podria(?:mos|n)?|daria|seria|puede ser|en vez de|en lugar de')],
   [2, matchPlain('^(?!.*\\bsi\\b).*\\b(?:podria|daria|seria)\\b'), (text) => text.opensWithAction],
   [
@@ -121,7 +131,7 @@ const ideaCues: Cue[] = [
   ],
   [
     2,
-    matchPlain('^(?:[a-z-]+ ){1,2}(?:that|where|que|donde) '),
+    matchPlain('^(?!tengo|tenemos|creo|dice|parece|ojo)(?:[a-z-]+ ){1,2}(?:that|where|que|donde) '),
     (text) => !text.opensWithFunctionWord && !text.opensWithAction && !text.opensInPast,
   ],
   // A product name and its pitch: "Recipe Scaler - Resize any recipe".
@@ -138,6 +148,12 @@ const ATTRIBUTION =
   /\S+ \S+ \S+ ?(?: -{1,2}|[–—~]) ?[A-ZÁÉÍÓÚ][^\s\d]*(?: (?:[A-ZÁÉÍÓÚ][^\s\d]*|de|la|del|von|van|da|y|the|of|proverb|chino|popular)){0,5}$/;
 
 const quoteCues: Cue[] = [
+  // Advice has the grammar of an errand, but names nothing to act on.
+  [
+    1,
+    (text) =>
+      text.isProse && text.opensWithAction && !text.hasDate && !text.hasLaterName && text.hasStatementVerb,
+  ],
   [8, matchLabel('quote|frase|refran|proverb|proverbio|dicho|saying')],
   [8, matchOriginal(/^["“«‘'].{6,}["”»’']\.?(?: ?[–—(-].{2,60})?$/)],
   [7, matchOriginal(ATTRIBUTION), (text) => /[.!?"”»] ?[–—~-]/.test(text.original) || !text.opensWithAction],
@@ -154,7 +170,7 @@ const quoteCues: Cue[] = [
   [
     1,
     matchWords('you|your|we|who|never|always|nothing|cannot|quien|nunca|siempre|nada|nadie|sino|no|not'),
-    (text) => text.isProse,
+    (text) => text.isProse && !text.opensInPast,
   ],
 ];
 
@@ -162,6 +178,12 @@ const PHONE_NUMBER =
   '(?:^|[ +(])\\d{3}[ )-]{0,2}\\d{2,4}(?:[ -]?\\d{2,4}){0,2}\\b(?<=\\d{4}|\\d{3} \\d{3}|\\d\\d \\d\\d)';
 
 const personCues: Cue[] = [
+  [
+    1.5,
+    matchPlain('^[a-z]+(?<!ing|tion|ment|s) is '),
+    (text) => text.mayOpenWithName && !text.isProse && !text.hasDigit,
+  ],
+  [2.75, matchOriginal(/ (?:is|es) [A-ZÁÉÍÓÚ][a-záéíóúñ]+$/), matchOpening('the|my|our|el|la|mi|nuestr[oa]')],
   [8, matchLabel('person|persona|contact|contacto')],
   [
     7,

@@ -65,10 +65,11 @@ export const ABSTRACT_NOUN = buildWordPattern(`
   world men man mankind human knowledge freedom dreams? destiny fate virtue character greatness opportunit(?:y|ies)
   imagination beauty peace patience kindness friendship experience nature future power thoughts? spirit joy purpose
   oneself yourself ourselves himself others possibilit(?:y|ies) mistakes? journey change art genius god enemy
+  people goals? strength wonder passion attitude adversity excellence effort knowing living
   vida amor verdad sabiduria sabios? necios? tontos? felicidad feliz exito fracaso miedo esperanza fe alma corazon
   mundo hombres? humanidad humanos? libertad suenos destino virtud belleza paz paciencia amistad experiencia
   naturaleza pensamientos? espiritu muerte dios arte genio razon inteligencia ignorancia justicia mentiras? enemigos?
-  dolor ciencia historia politica guerra fortuna conciencia pasion silencio mujeres tiempo dinero poder pueblo
+  ciencia historia politica guerra fortuna conciencia pasion silencio mujeres tiempo dinero poder pueblo
 `);
 
 /** Things that people think of making. */
@@ -88,5 +89,5 @@ export const PERSONAL_PREDICATE = buildWordPattern(`
   vegetarian pregnant birthday engaged started does
   prefiere odia colecciona toca juega habla conoce estudia trabaja vive cumple cumpleanos cumple alergic[oa] vegan[oa]
   vegetarian[oa] celiac[oa] embarazada mudo caso nacio jubil[a-z]+ gusta gustan encanta encantan bebe come acaba
-  cambio tuvo empezo hace da corre
+  dirige lleva cambio tuvo empezo hace da corre
 `);
