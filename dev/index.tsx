@@ -1,11 +1,9 @@
 import { registerRootComponent } from 'expo';
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useState } from 'react';
-import { z } from 'zod';
 
 import { App } from '../src/App';
 import { deviceHaptics, deviceLifecycle, deviceLinks } from '../src/platform/system';
-import { defineDeviceValue } from '../src/services/deviceValues';
 import { getRuntime } from '../src/services/getRuntime';
 import { updatePreferences } from '../src/services/preferences';
 import type { Services } from '../src/services/services';
@@ -13,19 +11,19 @@ import { createFakeServices } from './fakeServices';
 import { devOptionsSchema, REGIONS, type DevOptions } from './options';
 import { seedScenario } from './sample/seedScenario';
 
-/** The options that the stored data was last prepared with. Null before the first launch of a scenario. */
-const appliedOptionsValue = defineDeviceValue('devOptions', z.nullable(devOptionsSchema), null);
+// Outside the app's own keys, so that "Delete all data" does not make the next launch seed again.
+const APPLIED_OPTIONS_KEY = 'dev:appliedOptions';
 
+/** Seeds the scenario on its first launch. Later, only a theme or language that has changed is applied. */
 async function applyOptions(services: Services, options: DevOptions): Promise<void> {
   const runtime = await getRuntime(services);
-  const { deviceValues } = runtime;
-  const appliedOptions = deviceValues.get(appliedOptionsValue);
-  if (appliedOptions === null) await seedScenario(runtime, options.scenario);
-  if (appliedOptions?.theme !== options.theme)
-    await updatePreferences(deviceValues, { theme: options.theme });
-  if (appliedOptions?.language !== options.language)
-    await updatePreferences(deviceValues, { language: options.language });
-  await deviceValues.set(appliedOptionsValue, options);
+  const [entry] = await services.keyValueStore.multiGet([APPLIED_OPTIONS_KEY]);
+  const appliedOptions = entry?.[1] ? devOptionsSchema.parse(JSON.parse(entry[1])) : null;
+  const { scenario, theme, language } = options;
+  if (appliedOptions === null) await seedScenario(runtime, scenario);
+  if (appliedOptions?.theme !== theme) await updatePreferences(runtime.deviceValues, { theme });
+  if (appliedOptions?.language !== language) await updatePreferences(runtime.deviceValues, { language });
+  await services.keyValueStore.setItem(APPLIED_OPTIONS_KEY, JSON.stringify(options));
 }
 
 async function createDevServices(): Promise<Services> {

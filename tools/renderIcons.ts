@@ -1,12 +1,14 @@
-// Draws the PNG files in assets/ from the mark below: the sun over the horizon, seen through an arched window.
+// Draws the PNG files in assets/ from the mark below: the sun over the horizon, seen through a spyglass.
 import { chromium } from '@playwright/test';
 
 import { findChromium } from './findChromium';
 
 const MARK = `
-  <path d="M-25 33 V-8 a25 25 0 0 1 50 0 V33 Z" fill="none" stroke="currentColor" stroke-width="6" stroke-linejoin="round"/>
-  <path d="M-13 14 a13 13 0 0 1 26 0 Z" fill="currentColor"/>
-  <path d="M-25 16 H25" stroke="currentColor" stroke-width="5"/>`;
+  <g fill="none" stroke="currentColor" stroke-width="6" stroke-linecap="round">
+    <circle r="34"/>
+    <path d="M-32 7 H32 M-11 19 H11"/>
+  </g>
+  <path d="M-16 5 a16 16 0 0 1 32 0 Z" fill="currentColor"/>`;
 
 /** `extent` is the width of the image in the mark's units, so a larger one leaves more margin. */
 const ICONS = [

@@ -70,3 +70,15 @@ export function requiresAttention(item: AgendaItem): boolean {
 export function compareAgendaItems(left: AgendaItem, right: AgendaItem): number {
   return compareStrings(left.date, right.date) || compareStrings(left.time ?? '', right.time ?? '');
 }
+
+function getUrgencyRank(item: AgendaItem): number {
+  if (item.isOverdue) return 0;
+  return item.completion ? 1 : 2;
+}
+
+/** "Needs you": what is overdue, then what can be checked off, then what is only good to know. */
+export function listAttentionItems(items: readonly AgendaItem[]): AgendaItem[] {
+  return items
+    .filter(requiresAttention)
+    .sort((left, right) => getUrgencyRank(left) - getUrgencyRank(right) || compareAgendaItems(left, right));
+}

@@ -18,7 +18,7 @@ import { RecordList } from '../../../components/UI/RecordList';
 import { SegmentedControl } from '../../../components/UI/SegmentedControl';
 import { Skeleton } from '../../../components/UI/Skeleton';
 import { FailedVoiceActions } from '../../../components/Voice/FailedVoiceActions';
-import { requiresAttention } from '../../../domain/agenda/agendaItem';
+import { listAttentionItems } from '../../../domain/agenda/agendaItem';
 import { buildTimeline } from '../../../domain/agenda/timeline';
 import { getHorizonRange, HORIZONS, type Horizon } from '../../../domain/dates/horizon';
 import { useAgenda } from '../../../hooks/useAgenda';
@@ -60,7 +60,7 @@ export function TodayScreen() {
       <FailedVoiceActions />
       <NeedsYou
         key={horizon}
-        items={agenda.isLoading ? undefined : agenda.items.filter(requiresAttention)}
+        items={agenda.isLoading ? undefined : listAttentionItems(agenda.items)}
         isCollapsed={!isToday}
       />
     </>
