@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { deleteWithConfirmation } from '../../../../test/deleteWithConfirmation';
 import {
   fillField,
   pressButton,
@@ -37,9 +38,7 @@ test('shows a new name on the detail screen', async () => {
 test('restores a deleted vehicle and its logs with Undo', async () => {
   await renderApp({ records, path: 'area/garage' });
   await pressButton(/^Civic/);
-  await pressButton('Delete');
-  await screen.findByText('Its fuel, service and mileage history goes with it.');
-  await pressButton('Delete');
+  await deleteWithConfirmation('Delete Civic?');
   await screen.findByText(/^Add a vehicle to track/);
   await pressButton('Undo');
   expect(await screen.findByText('50,000 km')).toBeOnTheScreen();

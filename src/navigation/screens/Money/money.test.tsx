@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { deleteWithConfirmation } from '../../../../test/deleteWithConfirmation';
 import {
   fillField,
   pickDateTime,
@@ -62,9 +63,7 @@ describe('bills', () => {
   test('restores a deleted bill and its payment with Undo', async () => {
     await renderApp({ records, path: 'area/money' });
     await pressButton(/^Rent, January 20/);
-    await pressButton('Delete');
-    await screen.findByText('Its upcoming dates and its payment history go with it.');
-    await pressButton('Delete');
+    await deleteWithConfirmation('Delete Rent?');
     await screen.findByText(/^Add a bill, and/);
     await pressButton('Undo');
     expect(await screen.findByText('Paid on Dec 19, 2026')).toBeOnTheScreen();
