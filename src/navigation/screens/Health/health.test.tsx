@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeHealth } from '../../../../dev/fakeHealth';
+import { deleteWithConfirmation } from '../../../../test/deleteWithConfirmation';
 import {
   fillField,
   pickDateTime,
@@ -83,9 +84,7 @@ describe('medications', () => {
   test('deletes a medication with its dose log', async () => {
     const log = putRecord('doseLog', 'log', { medicationId: 'vitamin', date: '2027-01-11', time: '08:00' });
     const { reader } = await renderApp({ path: 'record/medication/vitamin', records: [vitamin, log] });
-    await pressButton('Delete');
-    await screen.findByText('Its dose log is deleted with it.');
-    await pressButton('Delete');
+    await deleteWithConfirmation('Delete Vitamin D?');
     await screen.findByText('Medication deleted');
     expect(await reader.countRecords('doseLog')).toBe(0);
   });
