@@ -5,14 +5,9 @@ import type { AreaQueries } from '../areaQueryTypes';
 import type { Timer } from './commands';
 import { getRemainingSec } from './countdown';
 
-/** Running and paused timers, oldest first. */
-export function listActiveTimers({ reader }: QueryContext): Promise<Timer[]> {
-  return reader.listRecords('timer', { isActive: true });
-}
-
 /** The running timers, the one that ends first at index 0. */
 export async function listRunningTimers(context: QueryContext): Promise<Timer[]> {
-  const timers = await listActiveTimers(context);
+  const timers = await context.reader.listRecords('timer', { isActive: true });
   return timers
     .filter(({ state }) => state === 'running')
     .sort((left, right) => getRemainingSec(left, context.now) - getRemainingSec(right, context.now));
