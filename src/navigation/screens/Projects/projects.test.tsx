@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { deleteWithConfirmation } from '../../../../test/deleteWithConfirmation';
 import { fillField, pickDateTime, pressButton, pressControl, renderApp } from '../../../../test/renderApp';
 import { putRecord } from '../../../domain/records/changes';
 
@@ -33,9 +34,7 @@ test('shows an edit on the detail screen', async () => {
 test('restores a deleted project and its tasks with Undo', async () => {
   await renderApp({ records, path: 'area/projects' });
   await pressButton(/^Move flat/);
-  await pressButton('Delete');
-  await screen.findByText('Its 2 tasks go with it.');
-  await pressButton('Delete');
+  await deleteWithConfirmation('Its 2 tasks go with it.');
   await screen.findByText(/^Break something big/);
   await pressButton('Undo');
   expect(await screen.findByText('1 of 2 tasks')).toBeOnTheScreen();

@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { deleteWithConfirmation } from '../../../../test/deleteWithConfirmation';
 import {
   fillField,
   pressButton,
@@ -36,9 +37,7 @@ test('shows an edit on the detail screen', async () => {
 test('restores a deleted routine and its logs with Undo', async () => {
   await renderApp({ records, path: 'area/routines' });
   await pressButton(/^Stretch/);
-  await pressButton('Delete');
-  await screen.findByText('The 2 days that you logged go with it.');
-  await pressButton('Delete');
+  await deleteWithConfirmation('The 2 days that you logged go with it.');
   await screen.findByText(/^Add something you want to do/);
   await pressButton('Undo');
   expect(await screen.findByText('1 day in a row')).toBeOnTheScreen();
