@@ -28,3 +28,11 @@ test('captures a task, finds it under Week after a reload, checks it off and und
   await page.getByRole('button', { name: 'Undo' }).click();
   await expect(task.first()).not.toBeChecked();
 });
+
+test('saves a capture with Return in a wide window', async ({ page }) => {
+  await page.setViewportSize({ width: 1180, height: 820 });
+  await openPreview(page, { path: 'capture', scenario: 'empty', language: 'en', frame: 'full' });
+  await page.getByRole('textbox', { name: 'What’s on your mind?' }).fill('Buy stamps');
+  await page.keyboard.press('Enter');
+  await expect(page.getByText('Task saved')).toBeVisible();
+});

@@ -2,6 +2,7 @@ import { TextInput, View } from 'react-native';
 
 import { MAX_CAPTURE_LENGTH } from '../../domain/capture/analyzeCapture';
 import { useEnvironment } from '../../hooks/useEnvironment';
+import { useIsWide } from '../../hooks/useLayout';
 import { fontFamilies, space, textStyles } from '../../theme/measurements';
 import { createStyleHook, useActiveScheme, usePalette } from '../../theme/theme';
 import { MicrophoneButton } from '../Dictation/MicrophoneButton';
@@ -32,10 +33,12 @@ export interface CaptureTextInputProps {
   text: string;
   dictation: DictationControls;
   onChangeText(text: string): void;
+  /** Called on Return in a wide window, which usually has a hardware keyboard. On a phone, Return adds a line. */
+  onSubmit(): void;
 }
 
 /** It has no `maxLength`, which would silently cut a pasted text. The counter says how much to remove. */
-export function CaptureTextInput({ text, dictation, onChangeText }: CaptureTextInputProps) {
+export function CaptureTextInput({ text, dictation, onChangeText, onSubmit }: CaptureTextInputProps) {
   const { t } = useEnvironment();
   const styles = useStyles();
   return (
@@ -50,6 +53,8 @@ export function CaptureTextInput({ text, dictation, onChangeText }: CaptureTextI
           keyboardAppearance={useActiveScheme()}
           maxFontSizeMultiplier={2}
           value={text}
+          blurOnSubmit={useIsWide()}
+          onSubmitEditing={onSubmit}
           onChangeText={onChangeText}
           style={[styles.input, text.length > SHORT_TEXT_LENGTH && styles.tallInput]}
         />

@@ -35,6 +35,7 @@ function CaptureForm({ linkedText }: { linkedText: string | undefined }) {
   const { text, changeText, clearDraft } = useCaptureDraft(linkedText);
   const trimmedText = text.trim();
   const isEmpty = trimmedText === '';
+  const canSave = !isEmpty && trimmedText.length <= MAX_CAPTURE_LENGTH;
   const capture = useCaptureEntry(trimmedText);
   const { commitCapture, isSaving, errorMessage, clearError } = useSaveCapture(clearDraft);
   const [source, setSource] = useState<CaptureSource>('typed');
@@ -50,6 +51,7 @@ function CaptureForm({ linkedText }: { linkedText: string | undefined }) {
   }
 
   function submitCapture() {
+    if (!canSave) return;
     dictation.cancel();
     void commitCapture(
       async (context) => saveCapture(context, { ...(await capture.loadFinalEntry(context)), text, source }),
@@ -65,16 +67,11 @@ function CaptureForm({ linkedText }: { linkedText: string | undefined }) {
       footer={
         <>
           <FieldError message={errorMessage} />
-          <Button
-            label={t('common.save')}
-            isDisabled={isEmpty || trimmedText.length > MAX_CAPTURE_LENGTH}
-            isBusy={isSaving}
-            onPress={submitCapture}
-          />
+          <Button label={t('common.save')} isDisabled={!canSave} isBusy={isSaving} onPress={submitCapture} />
         </>
       }
     >
-      <CaptureTextInput text={text} dictation={dictation} onChangeText={typeText} />
+      <CaptureTextInput text={text} dictation={dictation} onChangeText={typeText} onSubmit={submitCapture} />
       <DictationCapsule dictation={dictation} />
       <View>
         <TargetPicker
