@@ -7,7 +7,7 @@ export const READ_TYPES = [
   'ActiveCaloriesBurned',
   'ExerciseSession',
 ] as const;
-export type ReadType = (typeof READ_TYPES)[number];
+type ReadType = (typeof READ_TYPES)[number];
 
 /** The user grants each type separately, and a query for any other type is rejected. */
 export async function listGrantedTypes(): Promise<ReadType[]> {

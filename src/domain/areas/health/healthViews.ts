@@ -32,7 +32,7 @@ export function calculateAverage(days: readonly HealthDay[], metric: HealthMetri
   return values.length > 0 ? sumBy(values, (value) => value) / values.length : null;
 }
 
-export type MedicationToday = Medication & { takenCount: number };
+type MedicationToday = Medication & { takenCount: number };
 export type CareRecord = WithPatient<MedicationToday | Appointment>;
 
 /** Medications and upcoming appointments: the owner's, and then each family member's by name. */
