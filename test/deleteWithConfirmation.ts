@@ -1,9 +1,10 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { pressButton } from './renderApp';
 
 /** Presses Delete on a detail screen, then confirms in the sheet titled `question`. */
 export async function deleteWithConfirmation(question) {
-  // `fireEvent` would await the handler, which resolves only once the question has been answered.
-  await userEvent.press(await screen.findByRole('button', { name: 'Delete' }));
+  await pressButton('Delete');
   await screen.findByText(question);
   await fireEvent.press(screen.getAllByRole('button', { name: 'Delete' }).at(-1));
 }

@@ -35,6 +35,7 @@ function NextDelivery({ delivery, otherCount }: { delivery: Delivery; otherCount
           <Button
             label={t('deliveries.arrived')}
             accessibilityLabel={t('deliveries.markNamedArrived', { label: delivery.label })}
+            icon="checkmark"
             variant="muted"
             size="small"
             onPress={() => markArrived(delivery)}

@@ -1,4 +1,3 @@
-import type { Completion } from '../../agenda/agendaItem';
 import type { CommandContext } from '../../context';
 import { CommandError } from '../../errors';
 import { patchRecord, putRecord, type RecordChange } from '../../records/changes';
@@ -18,10 +17,6 @@ export function saveDelivery(
     });
   }
   return [putRecord('delivery', id, fields)];
-}
-
-export function getDeliveryCompletion({ id }: Delivery): Completion {
-  return { area: 'deliveries', id, date: null, time: null };
 }
 
 /** A delivery that has already arrived keeps its arrival date. */

@@ -13,8 +13,6 @@ import {
 } from '../../records/fieldSchemas';
 import { annualDateSchema, formatAnnualDate } from './annualDate';
 
-export { annualDateSchema, type AnnualDate } from './annualDate';
-
 export const INTERACTION_TYPES = ['call', 'visit', 'message'] as const;
 export type InteractionType = (typeof INTERACTION_TYPES)[number];
 
