@@ -30,7 +30,7 @@ export interface CaptureAnalysis {
   areaEntry: CaptureEntry | null;
 }
 
-export interface CaptureProposal {
+interface CaptureProposal {
   target: CaptureTarget;
   /** What the user can choose from: the recognised area, if any, and the five kinds. */
   targets: CaptureTarget[];

@@ -43,6 +43,7 @@ test.each([
   ['Call Ana López', { personId: null }],
   ['Mark the essays tomorrow', { personId: null }],
   ["buy a cake for Lucía's birthday on Friday", { dueDate: '2027-01-15', personId: 'lucia' }],
+  ['take the train to Lisbon', { title: 'Take the train to Lisbon' }],
   ['pack the charger for Rome', { title: 'Pack the charger for Rome' }],
 ])('files "%s" as a task', async (text, expected) => {
   expect((await captureInApp(text)).record).toMatchObject({ collection: 'task', ...expected });
@@ -94,6 +95,7 @@ test.each([
   ['Ana is allergic to cats', 'person', { id: 'ana', notes: 'Likes jazz\nAna is allergic to cats' }],
   ['Ana Ruiz 555 0199', 'person', { id: 'ana', phone: '555 0100', notes: 'Likes jazz\n555 0199' }],
   ['Ana López 612 345 678', 'person', { name: 'Ana López', phone: '612 345 678', notes: '' }],
+  ["my sister's birthday is 3 May", 'person', { name: 'Sister', birthday: { month: 5, day: 3 } }],
   ['my new neighbour is called Olu', 'person', { name: 'Olu' }],
   ['timer 10 min pasta', 'timer', { label: 'Pasta', durationSec: 600, state: 'running' }],
   ['set a 1 h 30 min timer for the roast', 'timer', { label: 'Roast', durationSec: 5400 }],

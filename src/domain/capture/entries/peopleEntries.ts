@@ -17,12 +17,12 @@ const NAME_MARKER = new RegExp(
   `\\b(?:called|named|name is|se llama|met|introduced to|conoci a|${RELATION}(?:,|:| is| es)?) $`,
 );
 const LOWER_CASE_NAME =
-  /\b(?:add|anadir|anade|agregar?) (?:a )?([a-z]+(?: [a-z]+)?) (?:to|as|a|como) |^([a-z]+)'s |\b(?:cumple|cumpleanos) de ([a-z]+)/;
+  /\b(?:add|anadir|anade|agregar?) (?:a )?([a-z]+(?: [a-z]+)?) (?:to|as|a|como) |\b([a-z]+)'s |\b(?:cumple|cumpleanos) de (?:mi )?([a-z]+)/;
 const PHONE_NUMBER = /\+?\(?\d(?:[ ()-]{0,2}\d){6,14}/;
 const BIRTHDAY_WORD = /\b(?:birthday|bday|born|turns \d+|cumple|cumpleanos|nacio|nacid[oa])\b/;
 const OPENING_ACTION = new RegExp(`^(?:${ENGLISH_ACTION}|${SPANISH_INFINITIVE}) `);
 const BIRTHDAY_STATEMENT =
-  /^(?:\S+ ){1,3}(?:birthday|bday|born|cumple(?: anos)?|nacio)(?: is| es)?\W*$|^(?:el )?(?:cumple|cumpleanos) de(?: \S+){1,3}$/;
+  /^(?!(?:(?:it's|es) )?(?:my|mi) (?:birthday|bday|cumple))(?:\S+ ){1,3}(?:birthday|bday|born|cumple(?: anos)?|nacio)(?: is| es)?\W*$|^(?:el )?(?:cumple|cumpleanos) de(?: \S+){1,3}$/;
 const MAX_FALLBACK_NAME_WORDS = 3;
 
 /** The name that the text is about: one that it introduces, or else the first. */
