@@ -14,7 +14,15 @@ async function turnLockOn(page, t) {
 defineScreenshots('data', {
   lockOff: { path: 'settings/lock' },
   lockOn: { path: 'settings/lock', prepare: turnLockOn },
-  locked: { fail: 'lock:error', prepare: (page, t) => clickButton(page, t('common.cancel')) },
+  locked: {
+    path: 'settings/lock',
+    async prepare(page, t) {
+      await turnLockOn(page, t);
+      await page.getByText(t('lock.settings.on.title')).waitFor();
+      await page.reload();
+      await clickButton(page, t('common.cancel'));
+    },
+  },
   synced: { path: 'settings/sync' },
   syncOff: { path: 'settings/sync', scenario: 'empty' },
   syncFailed: { path: 'settings/sync', fail: 'cloud:quota' },
