@@ -62,5 +62,8 @@ test('keeps the device ID and the sync checkpoint across a restart', async () =>
   const { syncStore } = await openLocalRepository(database);
   await syncStore.updateCheckpoint({ cursor: '42' });
   const { syncStore: reopenedStore } = await openLocalRepository(database);
-  expect([reopenedStore.deviceId, reopenedStore.getCheckpoint().cursor]).toEqual([syncStore.deviceId, '42']);
+  expect([reopenedStore.getDeviceId(), reopenedStore.getCheckpoint().cursor]).toEqual([
+    syncStore.getDeviceId(),
+    '42',
+  ]);
 });

@@ -49,7 +49,7 @@ export async function openLocalRepository(database: SqlDatabase): Promise<LocalR
     saveRecords(records) {
       const versions = records.map((record) => ({
         ...record,
-        versionVector: { [syncStore.deviceId]: record.updatedAt },
+        versionVector: { [syncStore.getDeviceId()]: record.updatedAt },
       }));
       return connection.runTransaction((transaction) =>
         writeRecordRows(transaction, versions, { syncState: 'pending', unreadableRecordIds }),

@@ -25,7 +25,9 @@ export interface PendingBatch {
 
 /** The bookkeeping that sync keeps in the local database. */
 export interface SyncStore {
-  deviceId: string;
+  /** Names this device in the version vectors of its writes. */
+  getDeviceId(): string;
+  setDeviceId(deviceId: string): Promise<void>;
   getCheckpoint(): SyncCheckpoint;
   updateCheckpoint(changes: Partial<SyncCheckpoint>): Promise<void>;
   getLocalVersions(ids: readonly string[]): Promise<Map<string, LocalVersion>>;
@@ -61,6 +63,7 @@ export async function createSyncStore(
     'SELECT id, sync_checkpoint AS checkpoint FROM device',
   );
   if (!device) throw new Error('The device table has no row');
+  let deviceId = device.id;
   let checkpoint = syncCheckpointSchema.parse(JSON.parse(device.checkpoint));
 
   async function commitWithCheckpoint(
@@ -80,7 +83,12 @@ export async function createSyncStore(
   }
 
   return {
-    deviceId: device.id,
+    getDeviceId: () => deviceId,
+    async setDeviceId(nextId) {
+      if (nextId === deviceId) return;
+      await runStatement('UPDATE device SET id = ?', nextId);
+      deviceId = nextId;
+    },
     getCheckpoint: () => checkpoint,
     updateCheckpoint: (changes) => commitWithCheckpoint(changes),
 

@@ -5,6 +5,7 @@ import { Directory } from 'expo-file-system';
 import { CloudError, type CloudService } from '../../services/sync/cloudService';
 import { createDirectoryRepository } from '../../services/sync/directoryRepository';
 import { memoizeByKey } from '../../utils/memoize';
+import { getDeviceId } from './deviceId';
 import { createDocumentDirectory } from './documentDirectory';
 
 // Not a device value: "delete everywhere" clears those, and sync continues afterwards.
@@ -21,6 +22,7 @@ export function createDeviceCloud(): CloudService {
   );
   return {
     provider: 'directory',
+    getDeviceId,
 
     async openAccount() {
       const uri = await AsyncStorage.getItem(DIRECTORY_URI_KEY);

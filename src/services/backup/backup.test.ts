@@ -10,6 +10,7 @@ import {
   listAllChanges,
   syncInOrder,
 } from '../../../test/syncDevices';
+import { collections } from '../../domain/records/collections';
 import { deleteAllData } from './deleteAllData';
 import { exportData } from './exportData';
 import { previewRestore, readExportFile, restoreData } from './restoreData';
@@ -33,6 +34,9 @@ test('export, delete all and restore give equal records in every collection', as
   const device = await createDevice({ scenario: 'sample' });
   const { repository } = device.runtime;
   await repository.saveRecords([
+    ...Object.keys(collections).map((collection) =>
+      buildNoteVersion(collection, 'Any', undefined, { collection }),
+    ),
     buildNoteVersion('future', 'Soup', undefined, { collection: 'recipe' }),
     buildNoteVersion('trashed', 'Old', undefined, { deletedAt: '2027-01-11T00:00:00.000Z' }),
     ...Array.from({ length: 1500 }, (_, index) => buildNoteVersion(`n${index}`, 'Note')),
@@ -53,6 +57,12 @@ test('restores a version 1 export', async () => {
   await restoreData(device.runtime, await readText(VERSION_1_TEXT));
   expect(await device.listTitles()).toEqual(['Tortilla de Inés']);
   expect(device.runtime.repository.unreadableRecordIds.size).toBe(0);
+});
+
+test('the preview counts the records of each area, without the trash', async () => {
+  const { runtime } = await createDevice();
+  const { countsByArea } = await previewRestore(runtime, await readText(VERSION_1_TEXT));
+  expect(countsByArea).toEqual({ tasks: 1, notes: 1, journal: 1, people: 1, money: 1 });
 });
 
 test('accepts an export that an editor saved with a byte order mark and CRLF', async () => {

@@ -35,7 +35,7 @@ export function deleteAllData(runtime: Runtime, scope: DeletionScope): Promise<v
     await repository.syncStore.updateCheckpoint(
       scope === 'everywhere' ? await eraseCloud(runtime, checkpoint) : disconnectCloud(checkpoint),
     );
-    await writeLock.runExclusive(repository.deleteAll);
-    await clearDeviceData(runtime);
+    // Compacting the file can fail after the rows are gone, and the screens must not keep showing them.
+    await writeLock.runExclusive(repository.deleteAll).finally(() => clearDeviceData(runtime));
   });
 }

@@ -1,3 +1,4 @@
+import type { AreaKey } from '../../domain/areas/areaKeys';
 import {
   ExportFileError,
   MAX_EXPORT_MEGABYTES,
@@ -6,6 +7,7 @@ import {
 } from '../../domain/backup/exportFormat';
 import { planRestore, type RestoreOutcome } from '../../domain/backup/restoreRules';
 import type { Instant } from '../../domain/dates/localDate';
+import { getCollectionDefinition, isCollectionName } from '../../domain/records/collections';
 import type { StoredRecord } from '../../domain/records/storedRecord';
 import { splitIntoChunks } from '../../utils/collections';
 import { yieldToEventLoop } from '../../utils/timeout';
@@ -22,6 +24,7 @@ export interface ExportFile {
 export interface RestorePlan {
   /** Records in the file's trash are not counted. */
   counts: Record<RestoreOutcome, number>;
+  countsByArea: Partial<Record<AreaKey, number>>;
   recordsToWrite: StoredRecord[];
 }
 
@@ -38,19 +41,33 @@ export async function readExportFile(file: PickedFile): Promise<ExportFile> {
   return { exportedAt, records: [...recordsById.values()] };
 }
 
+function countRecord(
+  { counts, countsByArea }: RestorePlan,
+  { collection }: StoredRecord,
+  outcome: RestoreOutcome,
+): void {
+  counts[outcome]++;
+  const area = isCollectionName(collection) ? getCollectionDefinition(collection).area : null;
+  if (area) countsByArea[area] = (countsByArea[area] ?? 0) + 1;
+}
+
 /** What restoring `file` would do now. Writes nothing. */
 export async function previewRestore(
   { repository, services }: Runtime,
   file: ExportFile,
 ): Promise<RestorePlan> {
   const now = services.getNow();
-  const plan: RestorePlan = { counts: { added: 0, updated: 0, recovered: 0, kept: 0 }, recordsToWrite: [] };
+  const plan: RestorePlan = {
+    counts: { added: 0, updated: 0, recovered: 0, kept: 0 },
+    countsByArea: {},
+    recordsToWrite: [],
+  };
   for (const chunk of splitIntoChunks(file.records, RECORDS_PER_YIELD)) {
     await yieldToEventLoop();
     const localRecords = await repository.getStoredRecords(chunk.map(({ id }) => id));
     for (const exported of chunk) {
       const { outcome, record } = planRestore(exported, localRecords.get(exported.id), now);
-      if (exported.deletedAt === null) plan.counts[outcome]++;
+      if (exported.deletedAt === null) countRecord(plan, exported, outcome);
       if (record) plan.recordsToWrite.push(record);
     }
   }

@@ -19,6 +19,8 @@ export interface CloudService {
   provider: 'icloud' | 'directory';
   /** Null when the user is signed out or has picked no directory. */
   openAccount(): Promise<CloudAccount | null>;
+  /** Replaces the database's own device ID, which a system backup copies to a second device. */
+  getDeviceId?(): Promise<string>;
   /** Present for the `directory` provider. Resolves to false when the user cancels. */
   pickDirectory?(): Promise<boolean>;
 }

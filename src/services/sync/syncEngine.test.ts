@@ -43,6 +43,17 @@ describe('merging', () => {
     },
   );
 
+  test('keeps the losing text on a device that was set up from a system backup of the other', async () => {
+    await tablet.runtime.repository.syncStore.setDeviceId(phone.runtime.repository.syncStore.getDeviceId());
+    tablet.services.cloud.getDeviceId = async () => 'tablet';
+    await tablet.syncNow();
+    await phone.editNote('a', { title: 'Earlier' });
+    advanceClocks(HOUR_MS);
+    await tablet.editNote('a', { title: 'Later' });
+    await syncInOrder(phone, tablet, phone);
+    await expectTitlesOnBoth(['Earlier (other version)', 'Later']);
+  });
+
   test('keeps the losing text of a journal entry', async () => {
     await phone.runtime.commitChanges([putRecord('journalEntry', 'j', { date: '2027-01-12', body: 'Rain' })]);
     advanceClocks(HOUR_MS);

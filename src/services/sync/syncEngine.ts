@@ -59,6 +59,9 @@ function createSyncEngine(runtime: Runtime): SyncEngine {
   let pauseCount = 0;
 
   async function attemptPass(): Promise<SyncPhase> {
+    // An ID that cannot be read must not stop sync: the database's own stays in use.
+    const deviceId = await runtime.services.cloud.getDeviceId?.().catch(() => undefined);
+    if (deviceId) await syncStore.setDeviceId(deviceId);
     await purgeTombstones(runtime);
     const checkpoint = syncStore.getCheckpoint();
     if (!checkpoint.isEnabled) return 'disabled';

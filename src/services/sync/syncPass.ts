@@ -26,7 +26,7 @@ async function applyBatch(runtime: Runtime, batch: ChangeBatch<VersionedRecord>)
   const writtenRecords = await runtime.writeLock.runExclusive(async () => {
     const localVersions = await syncStore.getLocalVersions(remoteRecords.map(({ id }) => id));
     const { t } = runtime.createContext();
-    const merge = mergeRecords(remoteRecords, localVersions, { deviceId: syncStore.deviceId, t });
+    const merge = mergeRecords(remoteRecords, localVersions, { deviceId: syncStore.getDeviceId(), t });
     // A copy that already exists may have been edited or deleted since.
     const existingCopies = await syncStore.getLocalVersions(merge.conflictCopies.map(({ id }) => id));
     const conflictCopies = merge.conflictCopies.filter(

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Footnote } from '../../../components/UI/Footnote';
 import { Page, PageScroll } from '../../../components/UI/Page';
 import { RowGroup } from '../../../components/UI/RowGroup';
+import { Stack } from '../../../components/UI/Stack';
 import { SwitchRow } from '../../../components/UI/SwitchRow';
 import { LOCK_TIMEOUT_MINUTES, type LockSettings } from '../../../domain/lock/lockRules';
 import { showToast } from '../../../hooks/toast';
@@ -34,24 +35,28 @@ export function LockSettingsScreen() {
           title={t(`lock.settings.${state}.title`)}
           message={t(`lock.settings.${state}.message`, { minutes: LOCK_TIMEOUT_MINUTES })}
         />
-        <RowGroup>
-          <SwitchRow
-            icon="finger-print-outline"
-            title={t('lock.settings.enable')}
-            isOn={lockEnabled}
-            onChange={(isOn) => changeSettings({ lockEnabled: isOn })}
-          />
-        </RowGroup>
-        <Footnote>{t('lock.settings.enableFootnote')}</Footnote>
-        <RowGroup>
-          <SwitchRow
-            icon="medkit-outline"
-            title={t('lock.settings.includeHealth')}
-            isOn={includeHealthInVoice}
-            onChange={(isOn) => changeSettings({ includeHealthInVoice: isOn })}
-          />
-        </RowGroup>
-        <Footnote>{t('lock.settings.includeHealthFootnote')}</Footnote>
+        <Stack gap="sm">
+          <RowGroup>
+            <SwitchRow
+              icon="finger-print-outline"
+              title={t('lock.settings.enable')}
+              isOn={lockEnabled}
+              onChange={(isOn) => changeSettings({ lockEnabled: isOn })}
+            />
+          </RowGroup>
+          <Footnote>{t('lock.settings.enableFootnote')}</Footnote>
+        </Stack>
+        <Stack gap="sm">
+          <RowGroup>
+            <SwitchRow
+              icon="medkit-outline"
+              title={t('lock.settings.includeHealth')}
+              isOn={includeHealthInVoice}
+              onChange={(isOn) => changeSettings({ includeHealthInVoice: isOn })}
+            />
+          </RowGroup>
+          <Footnote>{t('lock.settings.includeHealthFootnote')}</Footnote>
+        </Stack>
       </PageScroll>
     </Page>
   );

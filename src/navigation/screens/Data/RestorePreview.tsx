@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/UI/Button';
 import { Row } from '../../../components/UI/Row';
 import { RowGroup } from '../../../components/UI/RowGroup';
+import { Section } from '../../../components/UI/Section';
+import { AREA_KEYS } from '../../../domain/areas/areaKeys';
 import { RESTORE_OUTCOMES, type RestoreOutcome } from '../../../domain/backup/restoreRules';
 import { toLocalDate, type Instant } from '../../../domain/dates/localDate';
 import { useFormatter } from '../../../hooks/useEnvironment';
@@ -29,6 +31,7 @@ export function RestorePreview({ exportedAt, plan, isRestoring, onRestore, onCan
   const { t } = useTranslation();
   const { formatDate, formatNumber } = useFormatter();
   const hasChanges = plan.recordsToWrite.length > 0;
+  const areas = AREA_KEYS.filter((area) => plan.countsByArea[area]);
   return (
     <>
       <StatusCard
@@ -57,6 +60,20 @@ export function RestorePreview({ exportedAt, plan, isRestoring, onRestore, onCan
         isDisabled={isRestoring}
         onPress={onCancel}
       />
+      {areas.length > 0 && (
+        <Section title={t('backup.preview.contents')}>
+          <RowGroup>
+            {areas.map((area) => (
+              <Row
+                key={area}
+                area={area}
+                title={t(`areas.${area}`)}
+                detail={formatNumber(plan.countsByArea[area] ?? 0)}
+              />
+            ))}
+          </RowGroup>
+        </Section>
+      )}
     </>
   );
 }
