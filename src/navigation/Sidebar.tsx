@@ -52,7 +52,10 @@ function SidebarItem({ label, icon, color, isSelected, onPress }: SidebarItemPro
 /** The area that is open in the Areas tab, when that tab is selected. */
 function getOpenArea({ state }: BottomTabBarProps): AreaKey | undefined {
   const tab = state.routes[state.index];
-  const route = tab?.name === 'AreasTab' ? tab.state?.routes[1] : undefined;
+  if (tab?.name !== 'AreasTab') return undefined;
+  // Until its stack changes, a tab keeps the state that it was opened with in its parameters.
+  const stack = tab.state ?? (tab.params as Pick<typeof tab, 'state'> | undefined)?.state;
+  const route = stack?.routes[1];
   return route?.name === 'Area' ? (route.params as RouteParams['Area']).area : undefined;
 }
 

@@ -18,9 +18,10 @@ import { travelCollections } from '../areas/travel/schema';
 import { weatherCollections } from '../areas/weather/schema';
 import { captureCollections } from '../capture/schema';
 import { insightCollections } from '../insights/schema';
+import { voiceCollections } from '../voice/schema';
 import type { CollectionDefinition, Localizer, RecordDescription, RecordMetadata } from './defineCollection';
 
-export const collections = {
+const collections = {
   ...captureCollections,
   ...contentCollections,
   ...countdownCollections,
@@ -38,6 +39,7 @@ export const collections = {
   ...taskCollections,
   ...timerCollections,
   ...travelCollections,
+  ...voiceCollections,
   ...weatherCollections,
 };
 
