@@ -5,8 +5,8 @@ import type { WeatherSnapshot } from '../areas/weather/types';
 import type { QueryContext } from '../context';
 import { getHorizonRange } from '../dates/horizon';
 import { addDays, getLaterDate, toDate } from '../dates/localDate';
-import { describeBirthday, listItemsOfKind } from './agendaItems';
-import { getAreaReference, toInsightReference, type Insight } from './insight';
+import { describeBirthday, listNextBirthdays } from './birthdays';
+import { getAreaReference, type Insight } from './insight';
 
 const BUSY_WEEK_EVENT_COUNT = 15;
 const BUSY_DAY_EVENT_COUNT = 5;
@@ -18,29 +18,28 @@ const HOUR_MS = 3_600_000;
 export async function listBusyWeekBirthdays(context: QueryContext): Promise<Insight[]> {
   const { t, formatter, sources, today } = context;
   const week = getHorizonRange('week', today);
-  const birthdays = await listItemsOfKind(context, 'people', 'birthday', week);
+  const birthdays = (await listNextBirthdays(context)).filter(({ date }) => date <= week.to);
   if (birthdays.length === 0) return [];
   const count = (await sources.calendar.listEvents(week)).length;
   if (count < BUSY_WEEK_EVENT_COUNT) return [];
 
-  return Promise.all(
-    birthdays.map(async (item) => {
-      const { name, action } = await describeBirthday(
-        context,
-        item,
-        getLaterDate(addDays(item.date, -1), today),
-      );
-      return {
-        key: `busyWeek:${item.key}`,
-        date: item.date,
-        text: t('insights.busyWeekBirthday', { name, day: formatter.formatOnDay(item.date), count }),
-        evidence: joinDetails(t('insights.eventCount', { count }), formatter.formatDateRange(week)),
-        references: [toInsightReference(item), getAreaReference(context, 'calendar')],
-        action,
-        link: { label: t('insights.links.person'), destination: item.destination },
-      };
-    }),
-  );
+  return birthdays.map((birthday) => {
+    const dueDate = getLaterDate(addDays(birthday.date, -1), today);
+    const { key, date, reference, action } = describeBirthday(context, birthday, dueDate);
+    return {
+      key: `busyWeek:${key}:${date}`,
+      date,
+      text: t('insights.busyWeekBirthday', {
+        name: reference.title,
+        day: formatter.formatOnDay(date),
+        count,
+      }),
+      evidence: joinDetails(t('insights.eventCount', { count }), formatter.formatDateRange(week)),
+      references: [reference, getAreaReference(context, 'calendar')],
+      action,
+      link: { label: t('insights.links.person'), destination: reference.destination },
+    };
+  });
 }
 
 /** Under 6 hours of sleep last night, and 5 or more events today. */

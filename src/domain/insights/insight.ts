@@ -31,8 +31,10 @@ export interface Insight {
   link?: { label: string; destination: Destination };
 }
 
-export function toInsightReference({ area, title, destination }: AgendaItem): InsightReference {
-  return { area, title, destination };
+/** The dated record that a rule has matched. */
+export interface InsightSubject extends Pick<AgendaItem, 'key' | 'date' | 'amount'> {
+  reference: InsightReference;
+  action: InsightAction;
 }
 
 export function getAreaReference({ t }: Localizer, area: AreaKey): InsightReference {

@@ -1,5 +1,6 @@
 import { joinDetails } from '../../utils/text';
 import { getRecordDestination, type AgendaItem } from '../agenda/agendaItem';
+import { listAreaAgenda } from '../agenda/listAgenda';
 import type { Trip } from '../areas/travel/commands';
 import {
   describePacking,
@@ -9,9 +10,9 @@ import {
 } from '../areas/travel/queries';
 import type { QueryContext } from '../context';
 import { getHorizonRange } from '../dates/horizon';
-import { addDays, getLaterDate, isInRange } from '../dates/localDate';
-import { describeBirthday, listItemsOfKind } from './agendaItems';
-import { toInsightReference, type Insight, type InsightAction, type InsightReference } from './insight';
+import { addDays, getLaterDate, isInRange, type LocalDate } from '../dates/localDate';
+import { describeBirthday, listNextBirthdays } from './birthdays';
+import type { Insight, InsightAction, InsightReference, InsightSubject } from './insight';
 
 const PACKING_NOTICE_DAYS = 2;
 
@@ -29,54 +30,53 @@ function getTripReference(trip: Trip): InsightReference {
   return { area: 'travel', title: trip.name, destination: getRecordDestination(trip) };
 }
 
-/** The subject of the sentence, and what to do about it. A task is due the day before leaving. */
-async function describeConflict(
-  context: QueryContext,
-  kind: ConflictKind,
-  item: AgendaItem,
-  trip: Trip,
-): Promise<{ name: string; action: InsightAction }> {
-  const { t, today } = context;
-  const { title, completion, destination } = item;
-  const dueDate = getLaterDate(addDays(trip.startDate, -1), today);
-  if (kind === 'birthday') return describeBirthday(context, item, dueDate);
+function getConflictAction({ t }: QueryContext, item: AgendaItem, dueDate: LocalDate): InsightAction {
+  const { kind, title, completion, destination } = item;
   if (kind === 'bill' && completion) {
-    return {
-      name: title,
-      action: { type: 'complete', label: t('insights.actions.markPaid'), completion, title },
-    };
+    return { type: 'complete', label: t('insights.actions.markPaid'), completion, title };
   }
   if (kind === 'delivery' || kind === 'registration') {
     const taskTitle = t(`insights.tasks.${kind}`, { title });
-    return {
-      name: title,
-      action: { type: 'addTask', label: t('insights.actions.remindMe'), title: taskTitle, dueDate },
-    };
+    return { type: 'addTask', label: t('insights.actions.remindMe'), title: taskTitle, dueDate };
   }
-  return { name: title, action: { type: 'open', label: t('insights.actions.reschedule'), destination } };
+  return { type: 'open', label: t('insights.actions.reschedule'), destination };
 }
 
-async function buildConflictInsight(
-  context: QueryContext,
+function describeItem(context: QueryContext, item: AgendaItem, dueDate: LocalDate): InsightSubject {
+  const { key, date, amount, area, title, destination } = item;
+  return {
+    key,
+    date,
+    amount,
+    reference: { area, title, destination },
+    action: getConflictAction(context, item, dueDate),
+  };
+}
+
+function buildConflictInsight(
+  { t, formatter }: QueryContext,
   kind: ConflictKind,
-  item: AgendaItem,
+  subject: InsightSubject,
   trip: Trip,
-): Promise<Insight> {
-  const { t, formatter } = context;
-  const { name, action } = await describeConflict(context, kind, item, trip);
+): Insight {
+  const { key, date, amount, reference, action } = subject;
   const absence = trip.destination
     ? t('insights.whileIn', { destination: trip.destination })
     : t('insights.duringTrip', { name: trip.name });
   const tripReference = getTripReference(trip);
   return {
-    key: `duringTrip:${item.key}:${item.date}`,
-    date: item.date,
-    text: t(`insights.conflicts.${kind}`, { name, day: formatter.formatOnDay(item.date), absence }),
+    key: `duringTrip:${key}:${date}`,
+    date,
+    text: t(`insights.conflicts.${kind}`, {
+      name: reference.title,
+      day: formatter.formatOnDay(date),
+      absence,
+    }),
     evidence: joinDetails(
-      item.amount && formatter.formatMoney(item.amount),
+      amount && formatter.formatMoney(amount),
       t('insights.awayDates', { dates: formatter.formatDateRange(getTripRange(trip)) }),
     ),
-    references: [toInsightReference(item), tripReference],
+    references: [reference, tripReference],
     action,
     link: { label: t('insights.links.trip'), destination: tripReference.destination },
   };
@@ -89,15 +89,29 @@ export async function listTripConflicts(context: QueryContext, kind: ConflictKin
   const [firstTrip] = trips;
   if (!firstTrip) return [];
   const lastDate = trips.map(({ endDate }) => endDate).reduce(getLaterDate);
-  const items = await listItemsOfKind(context, TRIP_CONFLICT_AREAS[kind], kind, {
+  const range = {
     from: getLaterDate(firstTrip.startDate, year.from),
     to: lastDate < year.to ? lastDate : year.to,
-  });
-  return Promise.all(
-    items.flatMap((item) => {
+  };
+
+  function matchTrips<Item extends { date: LocalDate }>(
+    items: Item[],
+    describe: (context: QueryContext, item: Item, dueDate: LocalDate) => InsightSubject,
+  ): Insight[] {
+    return items.flatMap((item) => {
       const trip = trips.find((candidate) => isInRange(item.date, getTripRange(candidate)));
-      return trip ? [buildConflictInsight(context, kind, item, trip)] : [];
-    }),
+      if (!trip || !isInRange(item.date, range)) return [];
+      // A task that the insight offers is due the day before leaving.
+      const dueDate = getLaterDate(addDays(trip.startDate, -1), context.today);
+      return [buildConflictInsight(context, kind, describe(context, item, dueDate), trip)];
+    });
+  }
+
+  if (kind === 'birthday') return matchTrips(await listNextBirthdays(context), describeBirthday);
+  const items = await listAreaAgenda(context, TRIP_CONFLICT_AREAS[kind], range);
+  return matchTrips(
+    items.filter((item) => item.kind === kind),
+    describeItem,
   );
 }
 
