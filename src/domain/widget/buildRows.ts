@@ -8,11 +8,10 @@ import {
 import { areaQueries } from '../areas/areaQueries';
 import { getRoutineCompletion } from '../areas/routines/commands';
 import { listDueRoutines } from '../areas/routines/queries';
-import { describeTimerState, getRemainingSec, getTimerName } from '../areas/timers/countdown';
-import { listRunningTimers } from '../areas/timers/queries';
 import { describeCondition, formatTemperature } from '../areas/weather/formatWeather';
 import type { QueryContext } from '../context';
 import { buildDestinationUrl } from './links';
+import { listLiveTimers } from './liveTimers';
 import type { WidgetArea, WidgetRow } from './snapshot';
 
 const MAX_TITLE_LENGTH = 60;
@@ -85,23 +84,28 @@ export async function listRoutineRows(context: WidgetContext): Promise<WidgetRow
 }
 
 export async function listTimerRows(context: WidgetContext): Promise<WidgetRow[]> {
-  const timers = await listRunningTimers(context);
-  return timers.flatMap((timer) =>
-    timer.endsAt !== null && getRemainingSec(timer, context.now) > 0
-      ? createRow(context, {
-          key: `timer:${timer.id}`,
-          area: 'timers',
-          title: getTimerName(context, timer),
-          detail: describeTimerState(context, timer),
-          destination: getRecordDestination(timer),
-          endsAt: timer.endsAt,
-        })
-      : [],
+  const timers = await listLiveTimers(context, { hidesLabels: false });
+  return timers.map(({ id, title, detail, endsAt }) =>
+    createRow(context, {
+      key: `timer:${id}`,
+      area: 'timers',
+      title,
+      detail,
+      endsAt,
+      destination: getRecordDestination({ collection: 'timer', id }),
+    }),
   );
 }
 
 function createAreaRow(context: WidgetContext, area: WidgetArea, title: string): WidgetRow {
-  return createRow(context, { key: `area:${area}`, area, title, destination: { type: 'area', area } });
+  const detail = context.t(`areas.${area}`);
+  return createRow(context, {
+    key: `area:${area}`,
+    area,
+    title,
+    detail,
+    destination: { type: 'area', area },
+  });
 }
 
 /** The day's forecast: current conditions would be out of date long before the next snapshot. */

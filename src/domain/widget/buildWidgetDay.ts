@@ -1,5 +1,5 @@
 import { capitalizeText } from '../../utils/text';
-import { requiresAttention, type AgendaItem } from '../agenda/agendaItem';
+import { listAttentionItems, type AgendaItem } from '../agenda/agendaItem';
 import { loadAgenda } from '../agenda/listAgenda';
 import { getEventKey } from '../areas/calendar/events';
 import { addDays, toClockTime } from '../dates/localDate';
@@ -32,7 +32,7 @@ export function listSectionKeys({ enabledAreas }: WidgetContext['settings']): Wi
 }
 
 export function getSectionTitle({ t }: Pick<WidgetContext, 't'>, key: WidgetSectionKey): string {
-  return key === 'needsYou' ? t('today.needsYou') : t(`areas.${key}`);
+  return key === 'needsYou' ? t('widget.needsYou') : t(`areas.${key}`);
 }
 
 function createSection(context: WidgetContext, key: WidgetSectionKey, rows: WidgetRow[]): WidgetSection {
@@ -92,7 +92,7 @@ export async function buildWidgetDay(
   const includedKeys = new Set([...STANDARD_SECTIONS, ...selection]);
 
   async function listRows(key: WidgetSectionKey): Promise<WidgetRow[]> {
-    if (key === 'needsYou') return buildAgendaRows(context, items.filter(requiresAttention));
+    if (key === 'needsYou') return buildAgendaRows(context, listAttentionItems(items));
     const areaItems = items.filter(({ area }) => area === key);
     return listAreaRows(context, key, areaItems).catch(() => []);
   }

@@ -1,4 +1,5 @@
-import type { RouteDefinition } from '../../routeDefinition';
+import { defineScreen, type RouteDefinition } from '../../routeDefinition';
+import { WidgetSettingsScreen } from './WidgetSettingsScreen';
 
 declare global {
   namespace ReactNavigation {
@@ -8,4 +9,6 @@ declare global {
   }
 }
 
-export const widgetRoutes: RouteDefinition[] = [];
+export const widgetRoutes: RouteDefinition[] = [
+  defineScreen('WidgetSettings', 'settings/widget', WidgetSettingsScreen),
+];

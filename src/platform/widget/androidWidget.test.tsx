@@ -1,0 +1,164 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { render, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { AppRegistry, NativeModules } from 'react-native';
+
+import { createTestRuntime } from '../../../test/createTestRuntime';
+import { putRecord } from '../../domain/records/changes';
+import { updateNotifications } from '../../services/notifications/updateNotifications';
+import { createDeviceWidgets } from './deviceWidgets.android';
+import { registerWidgets } from './registerWidgets.android';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+
+// The library's own JavaScript runs. It selects its native module at import, by Platform.OS.
+jest.mock('react-native-android-widget', () => {
+  const reactNative = jest.requireActual('react-native');
+  reactNative.NativeModules.AndroidWidget = {
+    drawWidgetById: jest.fn(),
+    getWidgetInfo: jest.fn(),
+    finishWidgetConfiguration: jest.fn(),
+  };
+  const platform = jest.replaceProperty(reactNative.Platform, 'OS', 'android');
+  const library = jest.requireActual('react-native-android-widget');
+  platform.restore();
+  return library;
+});
+
+const nativeModule = NativeModules.AndroidWidget;
+const widgetInfo = { widgetName: 'MiradorWidget', widgetId: 7, width: 320, height: 220 };
+const records = [
+  putRecord('task', 'lease', { title: 'Send the lease', dueDate: '2027-01-12', dueTime: '17:00' }),
+  putRecord('routine', 'stretch', { title: 'Stretch' }),
+];
+
+const listNodes = (node) => [node, ...node.children.flatMap(listNodes)];
+const getDrawing = () => nativeModule.drawWidgetById.mock.lastCall[0];
+const listProps = () => listNodes(getDrawing().light).map(({ props }) => props);
+const listTexts = () => listProps().flatMap(({ text }) => text || []);
+
+async function createWidgetApp(options = {}) {
+  jest.clearAllMocks();
+  await AsyncStorage.clear();
+  nativeModule.getWidgetInfo.mockResolvedValue([widgetInfo, { ...widgetInfo, widgetId: 8 }]);
+  const registerTask = jest.spyOn(AppRegistry, 'registerHeadlessTask').mockImplementation();
+  const registerComponent = jest.spyOn(AppRegistry, 'registerComponent').mockImplementation();
+  const app = await createTestRuntime({ records, services: { widgets: createDeviceWidgets() }, ...options });
+  registerWidgets(app.services);
+
+  const runTask = (widgetAction, data = {}) =>
+    registerTask.mock.lastCall[1]()({ ...widgetInfo, widgetAction, ...data });
+  await runTask('WIDGET_ADDED');
+  return {
+    ...app,
+    runTask,
+    ConfigurationScreen: registerComponent.mock.lastCall[1](),
+    /** RNWidgetProvider.java sends the click's data as a JSON string. */
+    click(label) {
+      const { clickAction, clickActionData } = listProps().find(
+        ({ accessibilityLabel }) => accessibilityLabel === label,
+      );
+      return runTask('WIDGET_CLICK', { clickAction, clickActionData: JSON.stringify(clickActionData) });
+    },
+  };
+}
+
+test('draws the day when a widget is added', async () => {
+  await createWidgetApp();
+  expect(listTexts()).toEqual([
+    'Tuesday, January 12',
+    'Today',
+    '1',
+    'Send the lease',
+    expect.stringMatching(/5:00\sPM/),
+    'Stretch',
+  ]);
+});
+
+test('acceptance 12: the Android widget is in Spanish', async () => {
+  await createWidgetApp({ language: 'es', records: [] });
+  expect(listTexts()).toEqual(['Martes, 12 de enero', 'Hoy', 'Todo al día']);
+});
+
+test('draws a light and a dark version', async () => {
+  await createWidgetApp();
+  const { light, dark } = getDrawing();
+  expect([light.props.backgroundColor, dark.props.backgroundColor]).toEqual(['#ffffff', '#141416']);
+});
+
+test('drops rows and details that do not fit after a resize', async () => {
+  const { runTask } = await createWidgetApp();
+  await runTask('WIDGET_RESIZED', { width: 150, height: 110 });
+  expect(listTexts()).toEqual(['Tue, Jan 12', 'Today', '1', 'Send the lease']);
+});
+
+test('links the heading, the capture button and each row', async () => {
+  await createWidgetApp();
+  expect(listProps().flatMap(({ clickActionData }) => clickActionData?.uri ?? [])).toEqual([
+    'mirador://',
+    'mirador://capture',
+    'mirador://record/task/lease',
+    'mirador://record/routine/stretch',
+  ]);
+});
+
+test('a click on a check control reaches the database', async () => {
+  const { click, reader } = await createWidgetApp();
+  await click('Check off: Send the lease');
+  expect((await reader.getRecord('task', 'lease')).doneAt).toBe('2027-01-12T15:00:00.000Z');
+});
+
+test('a click redraws every widget', async () => {
+  const { click } = await createWidgetApp();
+  await click('Check off: Stretch');
+  expect(nativeModule.drawWidgetById.mock.calls.slice(1).map(([, , widgetId]) => widgetId)).toEqual([7, 8]);
+});
+
+test("a click cancels the task's notification", async () => {
+  const { click, runtime, services } = await createWidgetApp({ permissions: { notifications: 'granted' } });
+  const countTaskNotifications = async () =>
+    (await services.notifications.listPending()).filter(({ kind }) => kind === 'task').length;
+  await updateNotifications(runtime);
+  const countBefore = await countTaskNotifications();
+  await click('Check off: Send the lease');
+  expect([countBefore, await countTaskNotifications()]).toEqual([1, 0]);
+});
+
+test('the periodic update after midnight reopens a checked routine', async () => {
+  const { click, clock, runTask } = await createWidgetApp({ records: records.slice(1) });
+  await click('Check off: Stretch');
+  clock.setLocalTime('2027-01-13T00:01');
+  await runTask('WIDGET_UPDATE');
+  expect(listProps().map(({ accessibilityLabel }) => accessibilityLabel)).toEqual(
+    expect.arrayContaining(['Today · Wednesday, January 13', 'Check off: Stretch']),
+  );
+});
+
+describe('configuration', () => {
+  async function configureRoutines() {
+    const app = await createWidgetApp();
+    await render(<app.ConfigurationScreen widgetInfo={widgetInfo} />);
+    await userEvent.press(await screen.findByRole('radio', { name: 'Routines' }));
+    await userEvent.press(screen.getByRole('button', { name: 'Save' }));
+    await waitFor(() => expect(nativeModule.finishWidgetConfiguration).toHaveBeenCalledWith(7, 'ok'));
+    return app;
+  }
+
+  test('draws the chosen content', async () => {
+    await configureRoutines();
+    expect(listTexts()).toEqual(['Tuesday, January 12', 'Routines', '1', 'Stretch']);
+  });
+
+  test('leaves other widgets as they were', async () => {
+    const { runTask } = await configureRoutines();
+    await runTask('WIDGET_UPDATE', { widgetId: 8 });
+    expect(listTexts()).toContain('Today');
+  });
+
+  test('is deleted with its widget', async () => {
+    const { runTask } = await configureRoutines();
+    await runTask('WIDGET_DELETED');
+    expect(await AsyncStorage.getAllKeys()).toEqual([]);
+  });
+});

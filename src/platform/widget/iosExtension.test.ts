@@ -1,0 +1,309 @@
+import { createTestRuntime } from '../../../test/createTestRuntime';
+import { createWidgetRuntime, findModifier, listNodes, listTexts } from '../../../test/widgetExtension';
+import { startNewTimer } from '../../domain/areas/timers/commands';
+import { putRecord } from '../../domain/records/changes';
+import { updateLockSettings } from '../../services/lock/lockSettings';
+import { liveTimerStateValue, updateLiveTimers } from '../../services/timers/updateLiveTimers';
+import { loadWidgetSnapshot } from '../../services/widget/loadWidgetSnapshot';
+import { updateWidgets } from '../../services/widget/updateWidgets';
+import { createDeviceLiveTimers } from '../timers/deviceLiveTimers';
+import { createDeviceWidgets } from './deviceWidgets';
+
+let mockSystem;
+
+// Stores what WidgetObject.swift and LiveActivityFactory.swift store.
+jest.mock('expo-widgets', () => ({
+  createWidget(_name, layout) {
+    mockSystem.layout = layout;
+    return {
+      getTimeline: async () => mockSystem.timeline,
+      updateTimeline: (timeline) => (mockSystem.timeline = timeline),
+    };
+  },
+  createLiveActivity(_name, layout) {
+    mockSystem.activityLayout = layout;
+    return {
+      getInstances: () => [...mockSystem.activities],
+      start(props, url, staleDate) {
+        if (mockSystem.startError) throw mockSystem.startError;
+        const activity = {
+          props: JSON.parse(JSON.stringify(props)),
+          url,
+          staleDate,
+          getId: () => `activity-${url}`,
+          end: async (policy) => policy === 'immediate' && mockSystem.activities.delete(activity),
+        };
+        mockSystem.activities.add(activity);
+        return activity;
+      },
+    };
+  },
+}));
+
+const HOME_FAMILIES = ['systemSmall', 'systemMedium', 'systemLarge', 'systemExtraLarge'];
+const LOCK_FAMILIES = ['accessoryCircular', 'accessoryRectangular', 'accessoryInline'];
+// From the cases of DynamicView.swift. Any other type draws nothing.
+const DRAWN_TYPES =
+  /^(Button|(Text|HStack|VStack|ZStack|Image|Link|Spacer|Divider|Progress|AccessoryWidgetBackground)View|ProgressView)$/;
+
+const records = [
+  putRecord('task', 'lease', { title: 'Send the lease', dueDate: '2027-01-11' }),
+  putRecord('routine', 'stretch', { title: 'Stretch' }),
+];
+
+let widgetRuntime;
+beforeAll(() => {
+  widgetRuntime = createWidgetRuntime();
+}, 300_000);
+
+async function createWidgetApp(options = {}) {
+  mockSystem = { timeline: [], activities: new Set() };
+  const services = { widgets: createDeviceWidgets(), liveTimers: createDeviceLiveTimers() };
+  const app = await createTestRuntime({ records, services, ...options });
+  await updateWidgets(app.runtime);
+
+  const getEntry = () => mockSystem.timeline.findLast(({ date }) => date <= app.clock.getNow());
+  const buildEnvironment = (widgetFamily, { content = 'selection', colorScheme = 'light' } = {}) => ({
+    widgetFamily,
+    colorScheme,
+    configuration: { content },
+    timestamp: getEntry().date.getTime(),
+  });
+  const render = (...parameters) =>
+    widgetRuntime.render(mockSystem.layout, getEntry().props, buildEnvironment(...parameters));
+  const listButtons = () => listNodes(render('systemMedium')).filter(({ type }) => type === 'Button');
+
+  return {
+    ...app,
+    render,
+    listButtonLabels: () => listButtons().map((button) => findModifier(button, 'accessibilityLabel').label),
+    /** Merges the result into the entry on screen, as AppIntent.swift does. */
+    press(label) {
+      const { target } = listButtons().find(
+        (button) => findModifier(button, 'accessibilityLabel').label === label,
+      ).props;
+      const entry = getEntry();
+      const environment = { ...buildEnvironment('systemMedium'), target };
+      entry.props = {
+        ...entry.props,
+        ...widgetRuntime.handlePress(mockSystem.layout, entry.props, environment),
+      };
+    },
+  };
+}
+
+describe('families', () => {
+  test.each([
+    ['systemSmall', ['Today', '1', 'Send the lease', 'Stretch']],
+    ['systemMedium', ['Tue, Jan 12', 'Today', '1', 'Send the lease', 'Overdue', 'Stretch']],
+    ['systemLarge', ['Tuesday, January 12', 'Today', '1', 'Send the lease', 'Overdue', 'Stretch']],
+    ['systemExtraLarge', ['Tuesday, January 12', 'Today', '1', 'Send the lease', 'Overdue', 'Stretch']],
+    ['accessoryCircular', ['1']],
+    ['accessoryRectangular', ['Needs you: 1', 'Send the lease · Overdue']],
+    ['accessoryInline', ['Send the lease · Overdue']],
+  ])('renders %s', async (family, expectedTexts) => {
+    const { render } = await createWidgetApp();
+    expect(listTexts(render(family))).toEqual(expectedTexts);
+  });
+
+  test('uses only views that the extension draws', async () => {
+    const { render } = await createWidgetApp({ scenario: 'sample' });
+    const types = [...HOME_FAMILIES, ...LOCK_FAMILIES].flatMap((family) =>
+      listNodes(render(family)).map(({ type }) => type),
+    );
+    expect(types.filter((type) => !DRAWN_TYPES.test(type))).toEqual([]);
+  });
+
+  test.each([...HOME_FAMILIES, 'accessoryRectangular', 'accessoryInline'])(
+    '%s says when nothing is open',
+    async (family) => {
+      const { render } = await createWidgetApp({ records: [] });
+      expect(listTexts(render(family))).toContain('All clear');
+    },
+  );
+
+  test("renders the system's placeholder, which has no props", async () => {
+    await createWidgetApp();
+    expect(listTexts(widgetRuntime.render(mockSystem.layout, {}, { widgetFamily: 'systemSmall' }))).toEqual([
+      'Mirador',
+    ]);
+  });
+
+  test.each([
+    ['light', '#ffffff'],
+    ['dark', '#141416'],
+  ])('has a %s background', async (colorScheme, expectedColor) => {
+    const { render } = await createWidgetApp();
+    expect(findModifier(render('systemSmall', { colorScheme }), 'containerBackground').style.color).toBe(
+      expectedColor,
+    );
+  });
+
+  test('acceptance 12: the iOS widget is in Spanish', async () => {
+    const { render } = await createWidgetApp({ language: 'es' });
+    expect(listTexts(render('systemLarge'))).toEqual([
+      'Martes, 12 de enero',
+      'Hoy',
+      '1',
+      'Send the lease',
+      'Con retraso',
+      'Stretch',
+    ]);
+  });
+
+  test('shows the content that one widget is configured for', async () => {
+    const { render } = await createWidgetApp();
+    expect(listTexts(render('systemSmall', { content: 'routines' }))).toEqual(['Routines', '1', 'Stretch']);
+  });
+
+  test('links the capture button and each row', async () => {
+    const { render } = await createWidgetApp();
+    expect(listNodes(render('systemMedium')).flatMap(({ props }) => props.destination ?? [])).toEqual([
+      'mirador://capture',
+      'mirador://record/task/lease',
+      'mirador://record/routine/stretch',
+    ]);
+  });
+
+  test.each([
+    ['accessoryCircular', ['1']],
+    ['accessoryRectangular', ['Needs you: 1', 'Routines: 1']],
+    ['accessoryInline', ['Needs you: 1']],
+  ])('with app lock on, %s shows counts and no titles', async (family, expectedTexts) => {
+    const { render, runtime, services } = await createWidgetApp();
+    await updateLockSettings(services.lock, { lockEnabled: true });
+    await updateWidgets(runtime);
+    expect(listTexts(render(family))).toEqual(expectedTexts);
+  });
+});
+
+describe('check-offs', () => {
+  test('a press reaches the database', async () => {
+    const { press, runtime, reader } = await createWidgetApp();
+    press('Check off: Send the lease');
+    await updateWidgets(runtime);
+    expect((await reader.getRecord('task', 'lease')).doneAt).toBe('2027-01-12T15:00:00.000Z');
+  });
+
+  test('a pressed row is drawn checked without the app', async () => {
+    const { press, listButtonLabels } = await createWidgetApp();
+    press('Check off: Stretch');
+    expect(listButtonLabels()).toEqual(['Check off: Send the lease']);
+  });
+
+  test('a press lowers the count on the lock screen', async () => {
+    const { press, render } = await createWidgetApp();
+    press('Check off: Send the lease');
+    expect(listTexts(render('accessoryCircular', { content: 'needsYou' }))).toEqual(['0']);
+  });
+
+  test('presses on two days are each logged on their own date', async () => {
+    const { press, clock, runtime, reader } = await createWidgetApp();
+    press('Check off: Stretch');
+    clock.setLocalTime('2027-01-13T08:00');
+    press('Check off: Stretch');
+    await updateWidgets(runtime);
+    expect(await reader.listDates('routineLog', { parentId: 'stretch' })).toEqual([
+      '2027-01-12',
+      '2027-01-13',
+    ]);
+  });
+
+  test('a press made while a snapshot is built survives its publication', async () => {
+    const { press, runtime, services, reader } = await createWidgetApp();
+    const snapshot = await loadWidgetSnapshot(runtime);
+    press('Check off: Stretch');
+    await services.widgets.publish(snapshot, []);
+    await updateWidgets(runtime);
+    expect(await reader.countRecords('routineLog')).toBe(1);
+  });
+
+  test('an applied press leaves the queue', async () => {
+    const { press, runtime, services } = await createWidgetApp();
+    press('Check off: Stretch');
+    await updateWidgets(runtime);
+    expect(await services.widgets.listCheckOffs()).toEqual([]);
+  });
+});
+
+describe('with the app closed', () => {
+  test('a routine checked on 12 January is unchecked and dated 13 January at 00:01', async () => {
+    const { press, runtime, clock, render, listButtonLabels } = await createWidgetApp({
+      records: records.slice(1),
+    });
+    press('Check off: Stretch');
+    await updateWidgets(runtime);
+    clock.setLocalTime('2027-01-13T00:01');
+    expect([listTexts(render('systemMedium'))[0], ...listButtonLabels()]).toEqual([
+      'Wed, Jan 13',
+      'Check off: Stretch',
+    ]);
+  });
+
+  test('asks for the app once the last day has passed', async () => {
+    const { clock, render } = await createWidgetApp();
+    clock.setLocalTime('2027-01-16T00:01');
+    expect(listTexts(render('systemMedium'))).toEqual(['Today', 'Open Mirador to update']);
+  });
+});
+
+describe('timers', () => {
+  const END_MS = Date.parse('2027-01-12T15:01:00Z');
+
+  async function createAppWithTimer(startError = undefined) {
+    const app = await createWidgetApp({ records: [] });
+    mockSystem.startError = startError;
+    await app.runtime.commitChanges((context) => startNewTimer(context, { label: 'Tea', durationSec: 60 }));
+    await updateLiveTimers(app.runtime);
+    return app;
+  }
+
+  function renderActivity(environment = {}) {
+    const [{ props }] = mockSystem.activities;
+    return widgetRuntime.render(mockSystem.activityLayout, props, environment);
+  }
+
+  const findCountdown = (node) =>
+    listNodes(node).find(({ type, props }) => type === 'TextView' && props.timerInterval).props.timerInterval;
+
+  test('a timer row in the widget counts down by itself', async () => {
+    const { runtime, render } = await createAppWithTimer();
+    await updateWidgets(runtime);
+    expect(findCountdown(render('systemSmall')).upper).toBe(END_MS);
+  });
+
+  test.each(['banner', 'bannerSmall', 'compactTrailing', 'expandedTrailing'])(
+    'the Live Activity counts down in %s',
+    async (region) => {
+      await createAppWithTimer();
+      expect(findCountdown(renderActivity()[region])).toEqual({ lower: END_MS - 60_000, upper: END_MS });
+    },
+  );
+
+  test('the Live Activity becomes stale when the timer ends', async () => {
+    await createAppWithTimer();
+    expect([...mockSystem.activities][0].staleDate.getTime()).toBe(END_MS);
+  });
+
+  test('a stale Live Activity reads "Finished"', async () => {
+    await createAppWithTimer();
+    expect(listTexts(renderActivity({ isStale: true }).banner)).toEqual(['Tea', 'Finished']);
+  });
+
+  test('the Live Activity is dismissed at once when its timer stops running', async () => {
+    const { runtime, clock } = await createAppWithTimer();
+    clock.advanceBy(60_000);
+    await updateLiveTimers(runtime);
+    expect(mockSystem.activities.size).toBe(0);
+  });
+
+  test.each([
+    ['ERR_LIVE_ACTIVITIES_NOT_SUPPORTED', true],
+    ['ERR_START_LIVE_ACTIVITY', false],
+  ])('after %s, isUnavailable is %s', async (code, isUnavailable) => {
+    const { runtime } = await createAppWithTimer(
+      Object.assign(new Error('Calling the start function has failed'), { code }),
+    );
+    expect(runtime.deviceValues.get(liveTimerStateValue).isUnavailable).toBe(isUnavailable);
+  });
+});
