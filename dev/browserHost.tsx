@@ -7,6 +7,7 @@ import type { SqlDatabase, SqlValue } from '../src/storage/sqlDatabase';
 import { showDevMenu } from './devMenu';
 import type { DevHost } from './host';
 import { devOptionsSchema, type DevOptions } from './options';
+import { simulateFontScale } from './simulateFontScale';
 
 const OPTIONS_KEY = 'dev:options';
 const SQLITE_URL = '/sqlite/index.mjs';
@@ -69,6 +70,7 @@ export function createHost(): DevHost {
   const options = loadOptions();
   document.documentElement.lang = options.language;
   document.documentElement.classList.toggle('phone-frame', options.frame === 'phone');
+  if (options.fontScale > 1) simulateFontScale(options.fontScale);
   showDevMenu(options);
   return {
     options,

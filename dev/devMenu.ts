@@ -10,6 +10,8 @@ const FAILURE_CHOICES = [
   'cloud:quota',
   'cloud:signedOut',
   'cloud:accountChanged',
+  'dictation:error',
+  'dictation:silence',
   'lock:error',
   'permissions:deny',
 ];

@@ -22,6 +22,8 @@ export const devOptionsSchema = z.object({
   fail: z.string().catch(''),
   /** `full` uses the whole browser window, for the tablet layout. */
   frame: z.enum(['phone', 'full']).catch('phone'),
+  /** 2 imitates a text size of 200%. */
+  fontScale: z.coerce.number().min(1).max(3).catch(1),
   /** Set by `?now=`. */
   clockOffsetMs: z.number().catch(0),
 });

@@ -20,6 +20,14 @@ const VARIANTS = [
     region: 'ES',
     viewport: { width: 320, height: 640 },
   },
+  {
+    variant: 'large-en',
+    theme: 'dark',
+    language: 'en',
+    region: 'US',
+    fontScale: '2',
+    viewport: { width: 390, height: 844 },
+  },
 ];
 const SETTLE_MS = 400;
 

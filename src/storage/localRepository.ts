@@ -1,6 +1,7 @@
 import type { RecordReader } from '../domain/records/recordReader';
 import type { StoredRecord } from '../domain/records/storedRecord';
 import type { SearchReader } from '../domain/search/searchReader';
+import { cacheRecordLists } from './cacheRecordLists';
 import { createConnection } from './connection';
 import { eraseRecords } from './eraseRecords';
 import { migrateDatabase } from './migrations';
@@ -30,10 +31,11 @@ export async function openLocalRepository(database: SqlDatabase): Promise<LocalR
   // Overwrites deleted content instead of leaving it in free pages.
   await connection.query('PRAGMA secure_delete = ON');
   const unreadableRecordIds = new Set<string>();
+  const reader = createSqlRecordReader(connection, (id) => unreadableRecordIds.add(id));
   const syncStore = await createSyncStore(connection, unreadableRecordIds);
 
   return {
-    reader: createSqlRecordReader(connection, (id) => unreadableRecordIds.add(id)),
+    reader: cacheRecordLists(reader, connection),
     search: createSearchReader(connection),
     syncStore,
     unreadableRecordIds,

@@ -1,5 +1,7 @@
 import dayjs from 'dayjs';
 
+import { memoizeByKey } from '../../utils/memoize';
+
 /** A calendar date, `YYYY-MM-DD`. Compare as strings; never pass one to `new Date(string)`, which reads UTC. */
 export type LocalDate = string;
 /** A wall-clock time, `HH:mm`, that follows the user across time zones. */
@@ -12,6 +14,8 @@ export interface DateRange {
   from: LocalDate;
   to: LocalDate;
 }
+
+export const DAY_MS = 86_400_000;
 
 export function padNumber(value: number, length = 2): string {
   return String(value).padStart(length, '0');
@@ -46,14 +50,32 @@ export function addDays(date: LocalDate, dayCount: number): LocalDate {
   return toLocalDate(new Date(year, month - 1, day + dayCount));
 }
 
+const getDayCount = memoizeByKey((monthStart: LocalDate) => dayjs(toDate(monthStart)).daysInMonth());
+
+export function countDaysInMonth(year: number, month: number): number {
+  return getDayCount(buildLocalDate(year, month, 1));
+}
+
+/** A `day` beyond the end of the month becomes its last day. */
+export function buildClampedDate(year: number, month: number, day: number): LocalDate {
+  return buildLocalDate(year, month, day <= 28 ? day : Math.min(day, countDaysInMonth(year, month)));
+}
+
 /** Clamps to the last day of a shorter month. */
 export function addMonths(date: LocalDate, monthCount: number): LocalDate {
-  return toLocalDate(dayjs(toDate(date)).add(monthCount, 'month').toDate());
+  const { year, month, day } = splitLocalDate(date);
+  const monthIndex = year * 12 + month - 1 + monthCount;
+  return buildClampedDate(Math.floor(monthIndex / 12), (monthIndex % 12) + 1, day);
+}
+
+function toDayNumber(date: LocalDate): number {
+  const { year, month, day } = splitLocalDate(date);
+  return Date.UTC(year, month - 1, day) / DAY_MS;
 }
 
 /** Negative when `to` is before `from`. */
 export function countDaysBetween(from: LocalDate, to: LocalDate): number {
-  return dayjs(toDate(to, '12:00')).diff(toDate(from, '12:00'), 'day');
+  return toDayNumber(to) - toDayNumber(from);
 }
 
 /** 0 is Sunday and 6 is Saturday. */

@@ -1,6 +1,7 @@
 import { joinDetails } from '../../utils/text';
 import type { Destination } from '../agenda/agendaItem';
 import type { DeviceEvent } from '../areas/calendar/types';
+import { SHORT_SLEEP_MINUTES } from '../areas/health/healthViews';
 import type { WeatherSnapshot } from '../areas/weather/types';
 import type { QueryContext } from '../context';
 import { getHorizonRange } from '../dates/horizon';
@@ -10,7 +11,7 @@ import { getAreaReference, type Insight } from './insight';
 
 const BUSY_WEEK_EVENT_COUNT = 15;
 const BUSY_DAY_EVENT_COUNT = 5;
-const SHORT_SLEEP_MINUTES = 6 * 60;
+
 const RAIN_CHANCE_PERCENT = 60;
 const HOUR_MS = 3_600_000;
 

@@ -1,11 +1,10 @@
 import type { QueryContext } from '../context';
+import { DAY_MS } from '../dates/localDate';
 import { deleteRecord, restoreRecord, type RecordChange } from './changes';
 import { describeRecord, type RecordReference } from './collections';
 import type { RecordDescription } from './defineCollection';
 import type { DeletedRecord, Page } from './recordReader';
 import { TOMBSTONE_RETENTION_DAYS } from './storedRecord';
-
-const DAY_MS = 86_400_000;
 
 export async function deleteWithChildren(
   { reader }: QueryContext,

@@ -1,4 +1,4 @@
-import { compareStrings } from '../../../utils/collections';
+import { compareStrings, groupBy } from '../../../utils/collections';
 import type { Completion } from '../../agenda/agendaItem';
 import type { QueryContext } from '../../context';
 import { addDays, getMonthStart, type DateRange, type LocalDate } from '../../dates/localDate';
@@ -40,10 +40,22 @@ export async function loadBillSchedule({ reader }: QueryContext, bill: Bill): Pr
   return { bill, paidMonths: new Set(paidDates.map(getMonthStart)) };
 }
 
-/** Every bill but the one-time bills that are paid. */
+/** Every bill but the one-time bills that are paid. One query serves all that owe nothing from an earlier month. */
 export async function listBillSchedules(context: QueryContext): Promise<BillSchedule[]> {
-  const bills = await context.reader.listRecords('bill', { isActive: true });
-  return Promise.all(bills.map((bill) => loadBillSchedule(context, bill)));
+  const from = getMonthStart(context.today);
+  const [bills, payments] = await Promise.all([
+    context.reader.listRecords('bill', { isActive: true }),
+    context.reader.listRecords('billPayment', { from }),
+  ]);
+  const paymentsByBillId = groupBy(payments, (payment) => payment.billId);
+  return Promise.all(
+    bills.map((bill) => {
+      const firstDate = findOccurrence(bill.dueDate, bill.repeat, getFirstOpenDate(bill));
+      if (firstDate !== null && firstDate < from) return loadBillSchedule(context, bill);
+      const paidMonths = (paymentsByBillId.get(bill.id) ?? []).map(({ dueDate }) => getMonthStart(dueDate));
+      return { bill, paidMonths: new Set(paidMonths) };
+    }),
+  );
 }
 
 /** The first unpaid occurrence on or after `from`. Null when there is none. */

@@ -1,7 +1,9 @@
 import { z } from 'zod';
 
 import {
+  buildClampedDate,
   buildLocalDate,
+  countDaysInMonth,
   isInRange,
   splitLocalDate,
   type DateRange,
@@ -15,21 +17,15 @@ const LEAP_YEAR = 2000;
 const MIN_YEAR = 1800;
 const MAX_YEAR = 2200;
 
-function countDaysInMonth(year: number, month: number): number {
-  return new Date(Date.UTC(year, month, 0)).getUTCDate();
-}
-
 /** A date that recurs each year. `year` is null when the first year is unknown. */
 export const annualDateSchema = z
   .object({
     month: z.int().min(1).max(12),
     day: z.int().min(1).max(31),
     year: makeOptional(
-      z
-        .int()
-        .refine((year) => year >= MIN_YEAR && year <= MAX_YEAR, {
-          params: { messageKey: 'people.errors.year' },
-        }),
+      z.int().refine((year) => year >= MIN_YEAR && year <= MAX_YEAR, {
+        params: { messageKey: 'people.errors.year' },
+      }),
     ),
   })
   .refine(
@@ -40,7 +36,7 @@ export type AnnualDate = z.output<typeof annualDateSchema>;
 
 /** 29 February falls on 28 February in a common year. */
 function getDateInYear({ month, day }: AnnualDate, year: number): LocalDate {
-  return buildLocalDate(year, month, Math.min(day, countDaysInMonth(year, month)));
+  return buildClampedDate(year, month, day);
 }
 
 /** The first occurrence on or after `from`. There is none before `annualDate.year`. */

@@ -1,0 +1,38 @@
+import { Dimensions } from 'react-native';
+
+interface Fiber {
+  return: Fiber | null;
+  memoizedProps: { allowFontScaling?: boolean; maxFontSizeMultiplier?: number } | null;
+}
+
+// react-native-web drops these props, so they are read from the components just above the element.
+const ANCESTOR_COUNT = 4;
+
+function getMaximumScale(element: HTMLElement): number {
+  let fiber = Object.entries(element).find(([key]) => key.startsWith('__reactFiber'))?.[1] as
+    Fiber | null | undefined;
+  for (let depth = 0; fiber && depth < ANCESTOR_COUNT; depth++, fiber = fiber.return) {
+    const { allowFontScaling, maxFontSizeMultiplier } = fiber.memoizedProps ?? {};
+    if (allowFontScaling === false) return 1;
+    if (maxFontSizeMultiplier) return maxFontSizeMultiplier;
+  }
+  return Infinity;
+}
+
+/** Imitates the phone's text-size setting, which a browser does not have. */
+export function simulateFontScale(fontScale: number): void {
+  Dimensions.get('window').fontScale = fontScale;
+  const scaledElements = new WeakSet<HTMLElement>();
+
+  function scaleNewText() {
+    for (const element of document.querySelectorAll<HTMLElement>('body [dir=auto]')) {
+      if (scaledElements.has(element)) continue;
+      scaledElements.add(element);
+      const scale = Math.min(fontScale, getMaximumScale(element));
+      const { fontSize, lineHeight } = getComputedStyle(element);
+      element.style.fontSize = `${parseFloat(fontSize) * scale}px`;
+      if (lineHeight !== 'normal') element.style.lineHeight = `${parseFloat(lineHeight) * scale}px`;
+    }
+  }
+  new MutationObserver(scaleNewText).observe(document.body, { childList: true, subtree: true });
+}
