@@ -25,7 +25,7 @@ function createRefusedEntry({ getNow, language }: DevEnvironment): QueueEntry {
   return { id: action.id, json: JSON.stringify(action) };
 }
 
-/** Failure modes: `unsupported` is a device without Siri, and `refused` queues an action that fails. */
+/** The failure mode `refused` starts with a queued action that fails. */
 export function createFakeVoice(environment: DevEnvironment): FakeVoice {
   const queueChanges = createEmitter();
   const continuations = createEmitter<string>();
@@ -36,9 +36,7 @@ export function createFakeVoice(environment: DevEnvironment): FakeVoice {
   }
 
   const voice: FakeVoice = {
-    get isSupported() {
-      return environment.failureModes.voice !== 'unsupported';
-    },
+    isSupported: environment.scenario !== 'unsupported',
     catalog: null,
     searchIndex: new Map(),
     queue: environment.failureModes.voice === 'refused' ? [createRefusedEntry(environment)] : [],

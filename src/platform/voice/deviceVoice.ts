@@ -1,4 +1,4 @@
-import { requireOptionalNativeModule, type EventSubscription } from 'expo-modules-core';
+import { requireOptionalNativeModule } from 'expo';
 
 import { Unsupported } from '../../domain/errors';
 import type { VoiceService } from '../../services/voice/voiceService';
@@ -15,7 +15,7 @@ interface VoiceModule extends Pick<
   publishActivity(type: string, id: string, title: string, url: string): Promise<void>;
   withdrawActivity(): Promise<void>;
   takeContinuationUrl(): Promise<string | null>;
-  addListener(event: NativeEvent, listener: () => void): EventSubscription;
+  addListener(event: NativeEvent, listener: () => void): { remove(): void };
 }
 
 /** The module exists only on iOS. */

@@ -1,0 +1,69 @@
+import { Mutex } from 'async-mutex';
+import { z } from 'zod';
+
+import { CommandError } from '../../domain/errors';
+import { parseVoiceAction, type VoiceAction } from '../../domain/voice/actions';
+import { compareStrings } from '../../utils/collections';
+import { memoizeByObject } from '../../utils/memoizeByObject';
+import { defineDeviceValue } from '../deviceValues';
+import type { Runtime } from '../runtime';
+import { applyVoiceAction } from './applyVoiceAction';
+import type { QueueEntry } from './voiceService';
+
+const failedEntrySchema = z.object({ id: z.string(), json: z.string(), reason: z.string() });
+export type FailedEntry = z.output<typeof failedEntrySchema>;
+
+/** An entry stays here until the user dismisses it or a retry succeeds. */
+export const failedEntriesValue = defineDeviceValue('failedVoiceActions', z.array(failedEntrySchema), []);
+
+const getQueueLock = memoizeByObject((_runtime: Runtime) => new Mutex());
+
+/** Resolves to null on success, and otherwise to the reason in the user's words. */
+async function attemptAction(runtime: Runtime, action: VoiceAction | null): Promise<string | null> {
+  const { t } = runtime.createContext();
+  if (!action) return t('voice.failures.unreadable');
+  try {
+    await applyVoiceAction(runtime, action);
+    return null;
+  } catch (error) {
+    if (error instanceof CommandError) return error.userMessage;
+    return t(error instanceof z.ZodError ? 'voice.failures.outOfRange' : 'common.saveFailed');
+  }
+}
+
+/** Adds or replaces the failure of `entry`. A null `reason` removes it. */
+export function storeOutcome({ deviceValues }: Runtime, { id, json }: QueueEntry, reason: string | null) {
+  const otherEntries = deviceValues.get(failedEntriesValue).filter((entry) => entry.id !== id);
+  return deviceValues.set(
+    failedEntriesValue,
+    reason === null ? otherEntries : [...otherEntries, { id, json, reason }],
+  );
+}
+
+/** Applies the queued actions, oldest first. An entry leaves the queue only after its outcome is stored. */
+export function drainActionQueue(runtime: Runtime): Promise<void> {
+  const { voice } = runtime.services;
+  return getQueueLock(runtime).runExclusive(async () => {
+    const entries = (await voice.readQueue())
+      .map((entry) => ({ ...entry, action: parseVoiceAction(entry.json) }))
+      .sort((left, right) => compareStrings(left.action?.spokenAt ?? '', right.action?.spokenAt ?? ''));
+    for (const entry of entries) {
+      // The user may already have corrected a failure by hand, so only the user retries it.
+      const failedEntry = runtime.deviceValues.get(failedEntriesValue).find(({ id }) => id === entry.id);
+      const reason = failedEntry?.reason ?? (await attemptAction(runtime, entry.action));
+      if (reason !== null) await storeOutcome(runtime, entry, reason);
+      await voice.acknowledgeEntry(entry.id);
+    }
+  });
+}
+
+/** Resolves to null on success, and otherwise to the reason. */
+export async function retryFailedEntry(runtime: Runtime, entry: FailedEntry): Promise<string | null> {
+  const reason = await attemptAction(runtime, parseVoiceAction(entry.json));
+  await storeOutcome(runtime, entry, reason);
+  return reason;
+}
+
+export function clearActionQueue(runtime: Runtime): Promise<void> {
+  return getQueueLock(runtime).runExclusive(() => runtime.services.voice.clearQueue());
+}
