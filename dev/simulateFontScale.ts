@@ -1,17 +1,16 @@
 import { Dimensions } from 'react-native';
 
 interface Fiber {
+  type: unknown;
   return: Fiber | null;
   memoizedProps: { allowFontScaling?: boolean; maxFontSizeMultiplier?: number } | null;
 }
 
-// react-native-web drops these props, so they are read from the components just above the element.
-const ANCESTOR_COUNT = 4;
-
+/** react-native-web drops these props, so they are read from the components between the element and its parent. */
 function getMaximumScale(element: HTMLElement): number {
-  let fiber = Object.entries(element).find(([key]) => key.startsWith('__reactFiber'))?.[1] as
-    Fiber | null | undefined;
-  for (let depth = 0; fiber && depth < ANCESTOR_COUNT; depth++, fiber = fiber.return) {
+  const elementFiber = Object.entries(element).find(([key]) => key.startsWith('__reactFiber'))?.[1] as
+    Fiber | undefined;
+  for (let fiber = elementFiber?.return; fiber && typeof fiber.type !== 'string'; fiber = fiber.return) {
     const { allowFontScaling, maxFontSizeMultiplier } = fiber.memoizedProps ?? {};
     if (allowFontScaling === false) return 1;
     if (maxFontSizeMultiplier) return maxFontSizeMultiplier;

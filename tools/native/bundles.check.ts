@@ -7,7 +7,8 @@ import { bundleDirectory } from './outputPaths';
 
 const OTHER_PLATFORM_LIBRARIES = {
   ios: /node_modules\/react-native-(health-connect|android-widget|notify-kit)\//,
-  android: /node_modules\/(@kingstinct|@react-native-ai|react-native-watch-connectivity)\//,
+  android:
+    /node_modules\/(@kingstinct|@expo\/ui|expo-widgets|@react-native-ai|react-native-watch-connectivity)\//,
 };
 
 function listBundledSources(platform) {

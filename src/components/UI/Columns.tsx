@@ -1,13 +1,12 @@
 import { Children, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { space } from '../../theme/measurements';
-
-const MAX_SIDE_BY_SIDE_FONT_SCALE = 1.4;
 
 /** Children side by side in equal widths and heights. With large text they stack instead. */
 export function Columns({ children }: { children: ReactNode }) {
-  const isStacked = useWindowDimensions().fontScale > MAX_SIDE_BY_SIDE_FONT_SCALE;
+  const isStacked = useIsLargeText();
   return (
     <View style={[styles.columns, !isStacked && styles.sideBySide]}>
       {Children.map(children, (child) => child && <View style={!isStacked && styles.column}>{child}</View>)}

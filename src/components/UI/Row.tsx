@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { AreaKey } from '../../domain/areas/areaKeys';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { IconName } from '../../theme/icons';
 import { MIN_ROW_HEIGHT, space } from '../../theme/measurements';
 import { usePalette } from '../../theme/theme';
@@ -47,6 +48,22 @@ export function Row({
   onPress,
 }: RowProps) {
   const palette = usePalette();
+  const isStacked = useIsLargeText();
+  const endText = (
+    <>
+      {' '}
+      {detail ? (
+        <Typography variant="caption" tone="secondaryText" isTabular style={!isStacked && styles.end}>
+          {detail}
+        </Typography>
+      ) : null}
+      {value ? (
+        <Typography weight="semibold" isTabular style={!isStacked && styles.end}>
+          {value}
+        </Typography>
+      ) : null}
+    </>
+  );
   const content = (
     <>
       {image}
@@ -56,25 +73,17 @@ export function Row({
         icon && <Icon name={icon} size={22} color={titleTone && palette[titleTone]} />
       )}
       <View style={styles.text}>
-        <Typography tone={titleTone} numberOfLines={3}>
+        <Typography tone={titleTone} numberOfLines={isStacked ? 6 : 3}>
           {title}
         </Typography>
         {subtitle ? (
-          <Typography variant="caption" tone={subtitleTone} numberOfLines={3}>
+          <Typography variant="caption" tone={subtitleTone} numberOfLines={isStacked ? 6 : 3}>
             {subtitle}
           </Typography>
         ) : null}
+        {isStacked && endText}
       </View>
-      {detail ? (
-        <Typography variant="caption" tone="secondaryText" isTabular style={styles.end}>
-          {detail}
-        </Typography>
-      ) : null}
-      {value ? (
-        <Typography weight="semibold" isTabular style={styles.end}>
-          {value}
-        </Typography>
-      ) : null}
+      {!isStacked && endText}
       {hasChevron && <Icon name="chevron-forward" size={16} color={palette.control} />}
     </>
   );

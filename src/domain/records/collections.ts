@@ -21,7 +21,7 @@ import { insightCollections } from '../insights/schema';
 import { voiceCollections } from '../voice/schema';
 import type { CollectionDefinition, Localizer, RecordDescription, RecordMetadata } from './defineCollection';
 
-const collections = {
+export const collections = {
   ...captureCollections,
   ...contentCollections,
   ...countdownCollections,
