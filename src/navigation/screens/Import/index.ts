@@ -1,4 +1,5 @@
-import type { RouteDefinition } from '../../routeDefinition';
+import { defineScreen, type RouteDefinition } from '../../routeDefinition';
+import { ImportScreen } from './ImportScreen';
 
 declare global {
   namespace ReactNavigation {
@@ -8,4 +9,4 @@ declare global {
   }
 }
 
-export const importRoutes: RouteDefinition[] = [];
+export const importRoutes: RouteDefinition[] = [defineScreen('Import', 'settings/import', ImportScreen)];

@@ -1,4 +1,5 @@
-import type { RouteDefinition } from '../../routeDefinition';
+import { defineScreen, type RouteDefinition } from '../../routeDefinition';
+import { PrivacyScreen } from './PrivacyScreen';
 
 declare global {
   namespace ReactNavigation {
@@ -8,4 +9,4 @@ declare global {
   }
 }
 
-export const privacyRoutes: RouteDefinition[] = [];
+export const privacyRoutes: RouteDefinition[] = [defineScreen('Privacy', 'settings/privacy', PrivacyScreen)];

@@ -1,0 +1,90 @@
+import { toMinorUnits } from '../../numbers/money';
+import type { FieldsOf } from '../../records/collections';
+import { currencySchema } from '../../records/fieldSchemas';
+import { RowError } from '../importErrors';
+import type { ImportBatch, Numbered, ParseContext } from '../importTypes';
+import { createPastDateReader } from '../table/dateCells';
+import { createNumberReader } from '../table/numberCells';
+import {
+  assertAlignedCells,
+  createCellError,
+  findColumn,
+  readCell,
+  requireCell,
+  requireColumn,
+  type Table,
+  type TableFormat,
+} from '../table/table';
+import { visitRows } from '../visitRows';
+
+/** The product types of updates (7), re-downloads (3) and restored purchases (IA3), which are not new units. */
+const REPEAT_DOWNLOAD_TYPE = /^(?:F?[37][FT]?|IA3(?:-M)?)$/i;
+const PRODUCT_TYPE = /^[A-Z\d-]+$/i;
+
+async function readSales(table: Table, context: ParseContext): Promise<ImportBatch> {
+  const { header, rows } = table;
+  const columns = {
+    productType: requireColumn(header, 'Product Type Identifier'),
+    units: requireColumn(header, 'Units'),
+    unitProceeds: requireColumn(header, 'Developer Proceeds'),
+    beginDate: requireColumn(header, 'Begin Date'),
+    endDate: requireColumn(header, 'End Date'),
+    currency: requireColumn(header, 'Currency of Proceeds'),
+    customerPrice: findColumn(header, 'Customer Price'),
+  };
+  const readNumber = createNumberReader(
+    rows,
+    [columns.unitProceeds, columns.customerPrice],
+    context.notation,
+  );
+  // Apple writes MM/DD/YYYY in every region. Any other separator means that the dates were rewritten.
+  const hasOriginalDates = rows.some((row) => readCell(row, columns.beginDate).includes('/'));
+  const readDate = createPastDateReader(
+    { rows, columns: [columns.beginDate], declaredOrder: hasOriginalDates ? 'monthFirst' : null },
+    context,
+  );
+
+  const days = new Map<
+    string,
+    Numbered<Omit<FieldsOf<'salesDay'>, 'proceedsMinor'>> & { proceeds: number }
+  >();
+  const skippedRows = await visitRows(rows, context.onProgress, (row) => {
+    assertAlignedCells(table, row);
+    if (requireCell(row, columns.beginDate) !== requireCell(row, columns.endDate)) {
+      throw new RowError('notDailyReport');
+    }
+    const date = readDate(row, columns.beginDate);
+    const units = readNumber(row, columns.units);
+    if (!Number.isInteger(units)) throw createCellError('invalidNumber', row, columns.units);
+    const unitProceeds = readNumber(row, columns.unitProceeds);
+    const currency = requireCell(row, columns.currency).toUpperCase();
+    if (!currencySchema.safeParse(currency).success)
+      throw createCellError('invalidValue', row, columns.currency);
+    const productType = requireCell(row, columns.productType);
+    if (!PRODUCT_TYPE.test(productType)) throw createCellError('invalidValue', row, columns.productType);
+
+    const day = days.get(date + currency) ?? {
+      rowNumber: row.rowNumber,
+      date,
+      currency,
+      units: 0,
+      proceeds: 0,
+    };
+    if (!REPEAT_DOWNLOAD_TYPE.test(productType)) day.units += units;
+    day.proceeds += units * unitProceeds;
+    days.set(date + currency, day);
+  });
+
+  const entries = [...days.values()].map(({ proceeds, ...day }) => ({
+    ...day,
+    proceedsMinor: toMinorUnits(proceeds, day.currency),
+  }));
+  return { kind: 'sales', entries, skippedRows };
+}
+
+/** App Store Connect's daily Summary Sales report, totalled by date and currency. */
+export const appStoreSalesFormat: TableFormat = {
+  signature: ['Developer Proceeds', 'Currency of Proceeds', 'Product Type Identifier'],
+  isUnquoted: true,
+  read: readSales,
+};

@@ -1,0 +1,3 @@
+// The one module that the app loads on demand.
+export { parseImportFile } from './parseImportFile';
+export { planImport } from './plan/planImport';

@@ -1,0 +1,87 @@
+import { useTranslation } from 'react-i18next';
+
+import { ImportPlanList } from '../../../components/Import/ImportPlanList';
+import { ImportSourceList } from '../../../components/Import/ImportSourceList';
+import { Button } from '../../../components/UI/Button';
+import { Page, PageScroll } from '../../../components/UI/Page';
+import { ProgressBar } from '../../../components/UI/ProgressBar';
+import { usePalette } from '../../../theme/theme';
+import { StatusCard } from '../Data/StatusCard';
+import { ImportFailure } from './ImportFailure';
+import { PreviewSummary, ResultSummary } from './ImportSummaries';
+import { useImportFlow } from './useImportFlow';
+
+function ProgressCard({ name, progress }: { name: 'reading' | 'saving'; progress: number }) {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const title = t(`imports.progress.${name}`);
+  return (
+    <StatusCard icon="hourglass-outline" title={title} message={t(`imports.progress.${name}Detail`)}>
+      <ProgressBar progress={progress} color={palette.text} accessibilityLabel={title} />
+    </StatusCard>
+  );
+}
+
+function ImportContent() {
+  const { t } = useTranslation();
+  const flow = useImportFlow();
+  const { step } = flow;
+  switch (step.name) {
+    case 'sources':
+      return (
+        <PageScroll key={step.name}>
+          <ImportSourceList
+            onSelectContacts={() => void flow.readSource({ type: 'contacts' })}
+            onSelectFile={() => void flow.pickFile()}
+          />
+        </PageScroll>
+      );
+    case 'reading':
+    case 'saving':
+      return (
+        <PageScroll>
+          <ProgressCard {...step} />
+        </PageScroll>
+      );
+    case 'failed':
+      return (
+        <PageScroll>
+          <ImportFailure flow={flow} source={step.source} error={step.error} />
+          <Button label={t('common.cancel')} variant="plain" onPress={flow.reset} />
+        </PageScroll>
+      );
+    case 'preview':
+      return (
+        <ImportPlanList
+          kind={step.batch.kind}
+          plan={step.plan}
+          isImported={false}
+          header={
+            <PreviewSummary
+              preview={step}
+              onConfirm={() => void flow.confirmImport(step)}
+              onClose={flow.reset}
+            />
+          }
+        />
+      );
+    case 'imported':
+      return (
+        <ImportPlanList
+          kind={step.batch.kind}
+          plan={step.plan}
+          isImported
+          header={<ResultSummary result={step} onUndo={() => flow.undoImport(step)} />}
+        />
+      );
+  }
+}
+
+export function ImportScreen() {
+  const { t } = useTranslation();
+  return (
+    <Page title={t('imports.title')}>
+      <ImportContent />
+    </Page>
+  );
+}
