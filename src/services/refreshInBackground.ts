@@ -2,14 +2,15 @@ import { updateNotifications } from './notifications/updateNotifications';
 import type { Runtime } from './runtime';
 import { getSyncEngine } from './sync/syncEngine';
 import { updateLiveTimers } from './timers/updateLiveTimers';
+import { updateVoice } from './voice/startVoice';
 import { refreshWeather } from './weather/refreshWeather';
 import { receiveCheckOffs, updateWidgets } from './widget/updateWidgets';
 
 /** What the system's background task runs. Every step runs even when an earlier one fails. */
 export async function refreshInBackground(runtime: Runtime): Promise<void> {
   const results = [
-    // Before sync, so that the check-offs are uploaded in the same run.
-    ...(await Promise.allSettled([receiveCheckOffs(runtime)])),
+    // Before sync, so that queued check-offs and voice actions are uploaded in the same run.
+    ...(await Promise.allSettled([receiveCheckOffs(runtime), updateVoice(runtime)])),
     ...(await Promise.allSettled([getSyncEngine(runtime).syncNow(), refreshWeather(runtime, 'background')])),
     ...(await Promise.allSettled([
       updateNotifications(runtime),

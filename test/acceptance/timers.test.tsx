@@ -21,11 +21,11 @@ async function startAndPauseAfter40Seconds() {
       }).toEqual({ countdown: expectedEnds, notification: expectedEnds });
     });
 
-  await pressButton('Start');
+  await pressButton('Start: Tea');
   await waitUntilEndsAre(['2027-01-12T15:01:00.000Z']);
   app.clock.advanceBy(40_000);
-  await pressButton('Pause');
-  await screen.findByRole('button', { name: 'Resume' });
+  await pressButton('Pause: Tea');
+  await screen.findByRole('button', { name: 'Resume: Tea' });
   return { ...app, waitUntilEndsAre };
 }
 
@@ -46,6 +46,6 @@ test('acceptance 7: pause ends the lock-screen countdown and cancels the end not
 test('acceptance 7: resume restarts the countdown and the end notification', async () => {
   const { clock, waitUntilEndsAre } = await startAndPauseAfter40Seconds();
   clock.advanceBy(60_000);
-  await pressButton('Resume');
+  await pressButton('Resume: Tea');
   await waitUntilEndsAre(['2027-01-12T15:02:00.000Z']);
 });

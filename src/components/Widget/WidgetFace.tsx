@@ -24,7 +24,7 @@ function FaceRow({ row, size }: { row: ArrangedRow; size: PreviewSize }) {
     <View style={[styles.row, size === 'large' && row.hasDivider && styles.divider]}>
       <View style={styles.marker}>
         {row.isDone && <Icon name="checkmark-circle" size={24} />}
-        {row.checkOff && <View style={styles.ring} />}
+        {row.checkOff && <View style={[styles.ring, row.isOverdue && styles.overdueRing]} />}
         {!row.isDone && !row.checkOff && (
           <Icon name={areaIcons[row.area]} size={17} color={palette.areas[row.area]} />
         )}
@@ -79,9 +79,12 @@ export function WidgetFace({
       </View>
       <View style={[styles.rows, !rows && styles.empty]}>
         {rows?.map((row) => <FaceRow key={row.key} row={row} size={size} />) ?? (
-          <Text {...LINE_PROPS} style={styles.detail}>
-            {snapshot.labels.empty}
-          </Text>
+          <>
+            <Icon name="checkmark-circle-outline" size={28} color={palette.control} />
+            <Text {...LINE_PROPS} style={styles.detail}>
+              {snapshot.labels.empty}
+            </Text>
+          </>
         )}
       </View>
     </View>
@@ -101,7 +104,7 @@ const useStyles = createStyleHook((palette) => ({
   medium: { width: 338, height: 158, flexDirection: 'row', gap: space.md },
   large: { width: 338, height: 354 },
   header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
-  sidePanel: { width: '28%', justifyContent: 'space-between' },
+  sidePanel: { minWidth: 72, justifyContent: 'space-between' },
   titles: { flexShrink: 1 },
   title: {
     fontFamily: fontFamilies.bold,
@@ -122,7 +125,7 @@ const useStyles = createStyleHook((palette) => ({
   },
   smallCapture: { width: 24, height: 24 },
   rows: { flex: 1 },
-  empty: { alignItems: 'center', justifyContent: 'center' },
+  empty: { gap: space.xs, alignItems: 'center', justifyContent: 'center' },
   row: { height: 31, flexDirection: 'row', alignItems: 'center', gap: 6 },
   divider: { borderTopWidth: 1, borderTopColor: palette.outline },
   marker: { width: 22, alignItems: 'center' },
@@ -133,6 +136,7 @@ const useStyles = createStyleHook((palette) => ({
     borderRadius: cornerRadius.full,
     borderColor: palette.control,
   },
+  overdueRing: { borderColor: palette.danger },
   rowTitle: {
     flex: 1,
     fontFamily: fontFamilies.regular,

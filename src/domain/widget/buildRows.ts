@@ -1,4 +1,4 @@
-import { capitalizeText, joinDetails, truncateText } from '../../utils/text';
+import { capitalizeText, truncateText } from '../../utils/text';
 import {
   getRecordDestination,
   type AgendaItem,
@@ -28,7 +28,7 @@ interface RowFields
 }
 
 function createRow(
-  { snapshotId }: WidgetContext,
+  { snapshotId, today }: WidgetContext,
   { destination, completion, ...fields }: RowFields,
 ): WidgetRow {
   return {
@@ -38,7 +38,7 @@ function createRow(
     ...fields,
     title: truncateText(fields.title, MAX_TITLE_LENGTH),
     url: buildDestinationUrl(destination),
-    ...(completion && { checkOff: { id: `${snapshotId}:${fields.key}`, completion } }),
+    ...(completion && { checkOff: { id: `${snapshotId}:${fields.key}`, completion, shownOn: today } }),
   };
 }
 
@@ -97,8 +97,7 @@ export async function listTimerRows(context: WidgetContext): Promise<WidgetRow[]
   );
 }
 
-function createAreaRow(context: WidgetContext, area: WidgetArea, title: string): WidgetRow {
-  const detail = context.t(`areas.${area}`);
+function createAreaRow(context: WidgetContext, area: WidgetArea, title: string, detail: string): WidgetRow {
   return createRow(context, {
     key: `area:${area}`,
     area,
@@ -114,11 +113,18 @@ export async function listWeatherRows(context: WidgetContext): Promise<WidgetRow
   const day = forecast?.daily.find(({ date }) => date === context.today);
   if (!day) return [];
   const range = `${formatTemperature(context, day.tempHigh)} / ${formatTemperature(context, day.tempLow)}`;
-  return [createAreaRow(context, 'weather', joinDetails(describeCondition(context, day.weatherCode), range))];
+  return [
+    createAreaRow(
+      context,
+      'weather',
+      describeCondition(context, day.weatherCode) || context.t('areas.weather'),
+      range,
+    ),
+  ];
 }
 
 /** The area's line from the Areas tab, such as "9 open". */
 export async function listSummaryRows(context: WidgetContext, area: WidgetArea): Promise<WidgetRow[]> {
   const summary = await areaQueries[area].getSummary(context);
-  return summary ? [createAreaRow(context, area, summary)] : [];
+  return summary ? [createAreaRow(context, area, summary, context.t(`areas.${area}`))] : [];
 }

@@ -25,6 +25,8 @@ export type WidgetContent = (typeof WIDGET_CONTENTS)[number];
 export interface CheckOff {
   id: string;
   completion: Completion;
+  /** The day that the row was shown on, which can be days before the check-off is applied. */
+  shownOn?: LocalDate;
 }
 
 export const checkOffSchema: z.ZodType<CheckOff> = z.object({
@@ -35,6 +37,7 @@ export const checkOffSchema: z.ZodType<CheckOff> = z.object({
     date: localDateSchema.nullable(),
     time: clockTimeSchema.nullable(),
   }),
+  shownOn: localDateSchema.optional(),
 });
 
 export interface WidgetRow {

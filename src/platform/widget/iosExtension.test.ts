@@ -44,7 +44,7 @@ const HOME_FAMILIES = ['systemSmall', 'systemMedium', 'systemLarge', 'systemExtr
 const LOCK_FAMILIES = ['accessoryCircular', 'accessoryRectangular', 'accessoryInline'];
 // From the cases of DynamicView.swift. Any other type draws nothing.
 const DRAWN_TYPES =
-  /^(Button|(Text|HStack|VStack|ZStack|Image|Link|Spacer|Divider|Progress|AccessoryWidgetBackground)View|ProgressView)$/;
+  /^(Button|(Text|HStack|VStack|ZStack|Image|Link|Spacer|Divider|AccessoryWidgetBackground)View)$/;
 
 const records = [
   putRecord('task', 'lease', { title: 'Send the lease', dueDate: '2027-01-11' }),
@@ -146,7 +146,7 @@ describe('families', () => {
       'Hoy',
       '1',
       'Send the lease',
-      'Con retraso',
+      'Vencido',
       'Stretch',
     ]);
   });
@@ -207,6 +207,15 @@ describe('check-offs', () => {
       '2027-01-12',
       '2027-01-13',
     ]);
+  });
+
+  test('a daily task pressed on one day and applied on the next is due on that next day', async () => {
+    const dailyTask = putRecord('task', 'water', { title: 'Water', dueDate: '2027-01-12', repeat: 'daily' });
+    const { press, clock, runtime, reader } = await createWidgetApp({ records: [dailyTask] });
+    press('Check off: Water');
+    clock.setLocalTime('2027-01-13T08:00');
+    await updateWidgets(runtime);
+    expect((await reader.getRecord('task', 'water')).dueDate).toBe('2027-01-13');
   });
 
   test('a press made while a snapshot is built survives its publication', async () => {

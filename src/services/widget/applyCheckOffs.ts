@@ -1,5 +1,6 @@
 import { Mutex } from 'async-mutex';
 
+import type { LocalDate } from '../../domain/dates/localDate';
 import type { CheckOff } from '../../domain/widget/snapshot';
 import { memoizeByObject } from '../../utils/memoizeByObject';
 import { applyCompletion } from '../applyCompletion';
@@ -10,11 +11,23 @@ const MAX_RECEIVED_ID_COUNT = 500;
 
 const getLogLock = memoizeByObject((_runtime: Runtime) => new Mutex());
 
+/** Commands take `shownOn` as today. Otherwise a daily task that is applied a day late would skip a day. */
+function backdateCommands(runtime: Runtime, shownOn: LocalDate | undefined): Runtime {
+  if (!shownOn || shownOn >= runtime.createContext().today) return runtime;
+  return {
+    ...runtime,
+    commitChanges: (command) =>
+      runtime.commitChanges((context) =>
+        typeof command === 'function' ? command({ ...context, today: shownOn }) : [...command],
+      ),
+  };
+}
+
 /** A check-off leaves `pending` only after it is applied. One that fails stays for `retryCheckOffs`. */
 async function applyPending(runtime: Runtime, checkOffs: readonly CheckOff[]): Promise<void> {
   const { deviceValues } = runtime;
-  for (const { id, completion } of checkOffs) {
-    const isApplied = await applyCompletion(runtime, completion).then(
+  for (const { id, completion, shownOn } of checkOffs) {
+    const isApplied = await applyCompletion(backdateCommands(runtime, shownOn), completion).then(
       () => true,
       () => false,
     );
@@ -35,8 +48,10 @@ export function applyCheckOffs(runtime: Runtime, checkOffs: readonly CheckOff[])
   return getLogLock(runtime).runExclusive(async () => {
     if (checkOffs.length === 0) return;
     const { receivedIds, pending } = runtime.deviceValues.get(checkOffLogValue);
-    const checkOffsById = new Map(checkOffs.map((checkOff) => [checkOff.id, checkOff]));
-    const newCheckOffs = [...checkOffsById.values()].filter(({ id }) => !receivedIds.includes(id));
+    const newCheckOffs = checkOffs.filter(
+      ({ id }, index) =>
+        !receivedIds.includes(id) && checkOffs.findIndex((other) => other.id === id) === index,
+    );
     // Written even when nothing is new: an earlier write may have reached memory and not storage.
     await runtime.deviceValues.set(checkOffLogValue, {
       receivedIds: [...receivedIds, ...newCheckOffs.map(({ id }) => id)].slice(-MAX_RECEIVED_ID_COUNT),

@@ -6,6 +6,7 @@ import { putRecord } from '../../../domain/records/changes';
 import { buildDestinationUrl } from '../../../domain/widget/links';
 
 const path = 'settings/widget';
+const timer = putRecord('timer', 'tea', { label: 'Tea', durationSec: 60, remainingSec: 60 });
 const records = [putRecord('routine', 'stretch', { title: 'Stretch' })];
 
 test('switching an area off removes it from the preview', async () => {
@@ -19,6 +20,13 @@ test('switching an area on publishes it', async () => {
   const { services } = await renderApp({ path });
   await pressControl('switch', 'Money');
   await waitFor(() => expect(services.widgets.snapshot?.selection).toContain('money'));
+});
+
+test('the Timers screen says when the lock-screen countdown is unavailable', async () => {
+  const { environment } = await renderApp({ records: [timer], path: 'area/timers' });
+  environment.failureModes.liveTimers = 'unsupported';
+  await pressControl('button', 'Start: Tea');
+  expect(await screen.findByText('No countdown on the lock screen')).toBeOnTheScreen();
 });
 
 test('does not offer Health', async () => {
@@ -36,5 +44,5 @@ test("a row's link opens a reminder whose ID holds a slash", async () => {
     permissions: { reminders: 'granted' },
     services: { calendar },
   });
-  expect(await screen.findByRole('heading', { name: 'Post the parcel' })).toBeOnTheScreen();
+  expect(await screen.findByText('Post the parcel')).toBeOnTheScreen();
 });

@@ -76,7 +76,7 @@ function Marker({ row, labels, palette }: WidgetLayoutProps & { row: ArrangedRow
         clickActionData={{ checkOffJson: JSON.stringify(row.checkOff) }}
         accessibilityLabel={`${labels.checkOff}: ${row.title}`}
       >
-        <Glyph name="ellipse-outline" size={24} color={palette.control} />
+        <Glyph name="ellipse-outline" size={24} color={row.isOverdue ? palette.danger : palette.control} />
       </FlexWidget>
     );
   }
@@ -168,6 +168,7 @@ export function WidgetLayout(props: WidgetLayoutProps) {
           style={{ ...bodyStyle, alignItems: 'center', justifyContent: 'center' }}
           {...buildLinkProps(arrangement.url, labels.empty)}
         >
+          <Glyph name="checkmark-circle-outline" size={28} color={palette.control} />
           <Line text={labels.empty} size={13} color={palette.secondaryText} />
         </FlexWidget>
       ) : (

@@ -150,7 +150,7 @@ export function WidgetLayout(props: WidgetProps, environment: WidgetEnvironment<
         <Image
           systemName="circle"
           size={20}
-          color={palette.control}
+          color={row.isOverdue ? palette.danger : palette.control}
           modifiers={[bounds, contentShape(shapes.rectangle())]}
         />
       </Button>
@@ -203,7 +203,13 @@ export function WidgetLayout(props: WidgetProps, environment: WidgetEnvironment<
         multilineTextAlignment('center'),
       ];
       return (
-        <VStack modifiers={[fill('center')]}>
+        <VStack spacing={4} modifiers={[fill('center')]}>
+          <Image
+            systemName={day.sections.length > 0 ? 'checkmark.circle' : 'arrow.clockwise'}
+            size={24}
+            color={palette.control}
+            modifiers={[accessibilityHidden()]}
+          />
           <Text modifiers={modifiers}>{entry.emptyText}</Text>
         </VStack>
       );
@@ -248,9 +254,14 @@ export function WidgetLayout(props: WidgetProps, environment: WidgetEnvironment<
   const arrangement = content[family];
   const rootModifiers = [containerBackground(palette.card, 'widget'), widgetURL(arrangement.url)];
   if (family === 'systemMedium') {
+    const panelWidth = arrangement.title === labels.today ? 80 : 104;
     return (
       <HStack alignment="top" spacing={12} modifiers={rootModifiers}>
-        <VStack alignment="leading" spacing={0} modifiers={[frame({ width: 88, alignment: 'leading' })]}>
+        <VStack
+          alignment="leading"
+          spacing={0}
+          modifiers={[frame({ width: panelWidth, alignment: 'leading' })]}
+        >
           {renderHeading(arrangement, 22, day.shortDate)}
           <Spacer />
           {renderCaptureButton(34)}
