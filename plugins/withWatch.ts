@@ -1,5 +1,6 @@
-import type { ConfigPlugin } from 'expo/config-plugins';
+import { withPlugins, type ConfigPlugin } from 'expo/config-plugins';
 
-const withWatch: ConfigPlugin = (config) => config;
+/** Adds each directory of targets/ that has an expo-target.config.js: the watch app and its complication. */
+const withWatch: ConfigPlugin = (config) => withPlugins(config, ['@bacons/apple-targets']);
 
 export default withWatch;
