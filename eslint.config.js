@@ -89,7 +89,7 @@ const ambientClock = [
 ].map((selector) => ({ selector, message: 'Read the time from context.now or services.getNow().' }));
 
 module.exports = defineConfig([
-  globalIgnores(['**/dist', '**/.expo', '**/.build', 'dev/public', 'ios', 'android', 'tv/node_modules']),
+  globalIgnores(['**/dist', '**/.expo', '**/.build', 'dev/public', 'ios', 'android', 'tv/ios']),
   expoConfig,
   {
     rules: {

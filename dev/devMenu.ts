@@ -38,7 +38,7 @@ export function showDevMenu(options: DevOptions): void {
     createSelect('language', LANGUAGES, options.language),
     createSelect('theme', THEME_PREFERENCES, options.theme),
     createSelect('fail', FAILURE_CHOICES, options.fail),
-    createSelect('frame', ['phone', 'full'], options.frame),
+    createSelect('frame', ['phone', 'full', 'tv'], options.frame),
   );
   document.documentElement.append(menu);
 }

@@ -1,15 +1,17 @@
 import { registerRootComponent } from 'expo';
 import { randomUUID } from 'expo-crypto';
-import { useEffect, useState } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 
 import { App } from '../src/App';
-import { deviceHaptics, deviceLifecycle, deviceLinks } from '../src/platform/system';
+import { deviceLifecycle } from '../src/platform/lifecycle';
+import { deviceHaptics, deviceLinks } from '../src/platform/system';
 import { getRuntime } from '../src/services/getRuntime';
 import { updatePreferences } from '../src/services/preferences';
 import type { Services } from '../src/services/services';
 import { createFakeServices } from './fakeServices';
 import { devOptionsSchema, REGIONS, type DevOptions } from './options';
 import { seedScenario } from './sample/seedScenario';
+import { createTvPreview } from './tvPreview';
 
 // Outside the app's own keys, so that "Delete all data" does not make the next launch seed again.
 const APPLIED_OPTIONS_KEY = 'dev:appliedOptions';
@@ -26,15 +28,16 @@ async function applyOptions(services: Services, options: DevOptions): Promise<vo
   await services.keyValueStore.setItem(APPLIED_OPTIONS_KEY, JSON.stringify(options));
 }
 
-async function createDevServices(): Promise<Services> {
+async function createDevApp(): Promise<ReactElement> {
   const { createHost } =
     typeof document === 'undefined' ? await import('./phoneHost') : await import('./browserHost');
   const { options, ...hostServices } = createHost();
   const { scenario, language, region = language === 'es' ? 'ES' : 'US' } = options;
   const failureModes = Object.fromEntries(options.fail.split(',').map((entry) => entry.split(':')));
   const getNow = () => new Date(Date.now() + options.clockOffsetMs);
+  const environment = { scenario, language, getNow, failureModes };
   const services: Services = {
-    ...createFakeServices({ scenario, language, getNow, failureModes }),
+    ...createFakeServices(environment),
     ...hostServices,
     getRegion: () => ({ ...REGIONS[region], language }),
     createId: randomUUID,
@@ -43,15 +46,15 @@ async function createDevServices(): Promise<Services> {
     haptics: deviceHaptics,
   };
   await applyOptions(services, options);
-  return services;
+  return options.frame === 'tv' ? createTvPreview(services, environment) : <App services={services} />;
 }
 
-const servicesPromise = createDevServices();
+const appPromise = createDevApp();
 
 function DevApp() {
-  const [services, setServices] = useState<Services | null>(null);
-  useEffect(() => void servicesPromise.then(setServices), []);
-  return services && <App services={services} />;
+  const [app, setApp] = useState<ReactElement | null>(null);
+  useEffect(() => void appPromise.then(setApp), []);
+  return app;
 }
 
 registerRootComponent(DevApp);

@@ -20,8 +20,8 @@ export const devOptionsSchema = z.object({
   region: z.enum(['US', 'IE', 'ES']).optional().catch(undefined),
   /** Failure modes of the fakes, as in `weather:error,calendar:hang`. */
   fail: z.string().catch(''),
-  /** `full` uses the whole browser window, for the tablet layout. */
-  frame: z.enum(['phone', 'full']).catch('phone'),
+  /** `full` uses the whole browser window, for the tablet layout. `tv` opens the TV app. */
+  frame: z.enum(['phone', 'full', 'tv']).catch('phone'),
   /** 2 imitates a text size of 200%. */
   fontScale: z.coerce.number().min(1).max(3).catch(1),
   /** Set by `?now=`. */

@@ -16,6 +16,7 @@ import { useStartup } from './hooks/useStartup';
 import { RootNavigator } from './navigation/RootNavigator';
 import { OnboardingScreen } from './navigation/screens/Onboarding/OnboardingScreen';
 import type { Services } from './services/services';
+import { startBackgroundWork } from './services/startBackgroundWork';
 import { fontAssets } from './theme/fonts';
 
 function AppContent() {
@@ -43,7 +44,7 @@ export function App({ services }: { services: Services }) {
       <SafeAreaProvider>
         <KeyboardProvider>
           {startup.status === 'open' ? (
-            <RuntimeProvider runtime={startup.runtime}>
+            <RuntimeProvider runtime={startup.runtime} startWork={startBackgroundWork}>
               <LayoutProvider>
                 <AppContent />
               </LayoutProvider>

@@ -18,13 +18,36 @@ const ICONS = [
   { name: 'notification-icon', size: 96, extent: 82, color: 'white', background: 'transparent' },
 ];
 
+/** The brand images that tvOS requires, as name, width and height. */
+const TV_IMAGES = [
+  ['icon', 1280, 768],
+  ['iconSmall', 400, 240],
+  ['iconSmall2x', 800, 480],
+  ['topShelf', 1920, 720],
+  ['topShelf2x', 3840, 1440],
+  ['topShelfWide', 2320, 720],
+  ['topShelfWide2x', 4640, 1440],
+] as const;
+
+const IMAGES = [
+  ...ICONS.map(({ size, ...icon }) => ({ ...icon, width: size, height: size })),
+  ...TV_IMAGES.map(([name, width, height]) => ({
+    name: `tv/${name}`,
+    width,
+    height,
+    extent: 128,
+    color: 'white',
+    background: 'black',
+  })),
+];
+
 async function renderIcons() {
   const browser = await chromium.launch({ executablePath: findChromium() });
-  for (const { name, size, extent, color, background } of ICONS) {
-    const page = await browser.newPage({ viewport: { width: size, height: size } });
+  for (const { name, width, height, extent, color, background } of IMAGES) {
+    const page = await browser.newPage({ viewport: { width, height } });
     const viewBox = [-extent / 2, -extent / 2, extent, extent].join(' ');
     await page.setContent(
-      `<body style="margin:0;color:${color};background:${background}"><svg display="block" viewBox="${viewBox}">${MARK}</svg>`,
+      `<body style="margin:0;color:${color};background:${background}"><svg display="block" width="${width}" height="${height}" viewBox="${viewBox}">${MARK}</svg>`,
     );
     await page.screenshot({ path: `assets/${name}.png`, omitBackground: true });
   }

@@ -1,17 +1,7 @@
 import { NotificationFeedbackType, notificationAsync, selectionAsync } from 'expo-haptics';
 import { addEventListener, getInitialURL, openURL } from 'expo-linking';
-import { AppState } from 'react-native';
 
-import type { AppLifecycle, Haptics, Links } from '../services/device';
-
-export const deviceLifecycle: AppLifecycle = {
-  subscribe(listener) {
-    const subscription = AppState.addEventListener('change', (state) =>
-      listener(state === 'active' || state === 'background' ? state : 'inactive'),
-    );
-    return () => subscription.remove();
-  },
-};
+import type { Haptics, Links } from '../services/device';
 
 export const deviceLinks: Links = {
   getInitialUrl: getInitialURL,

@@ -2,6 +2,7 @@ import type { Unsubscribe } from '../utils/emitter';
 import { recoverJournalDrafts } from './journal/journalDrafts';
 import { startNotificationScheduling } from './notifications/startNotificationScheduling';
 import type { Runtime } from './runtime';
+import { startForegroundRefresh } from './startForegroundRefresh';
 import { startSync } from './sync/startSync';
 import { startLiveTimers } from './timers/startLiveTimers';
 import { startTimerTracking } from './timers/startTimerTracking';
@@ -9,13 +10,6 @@ import { startVoice } from './voice/startVoice';
 import { startWatchLink } from './watch/startWatchLink';
 import { startWeatherRefresh } from './weather/startWeatherRefresh';
 import { startWidgetPublishing } from './widget/startWidgetPublishing';
-
-/** Permissions, calendars and health data can change while the app is away, and send no event. */
-function startForegroundRefresh({ services, dataChanges }: Runtime): Unsubscribe {
-  return services.lifecycle.subscribe((state) => {
-    if (state === 'active') dataChanges.emit({ origin: 'source', topics: 'all' });
-  });
-}
 
 /** Starts the work that follows data changes while the app is open. The result stops it. */
 export function startBackgroundWork(runtime: Runtime): Unsubscribe {

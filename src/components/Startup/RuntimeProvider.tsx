@@ -14,8 +14,8 @@ import { RuntimeContext, useServices } from '../../hooks/useRuntime';
 import { createLocalizer, getTranslator } from '../../services/localization';
 import { preferencesValue } from '../../services/preferences';
 import type { Runtime } from '../../services/runtime';
-import { startBackgroundWork } from '../../services/startBackgroundWork';
 import { ColorSchemeContext } from '../../theme/theme';
+import type { Unsubscribe } from '../../utils/emitter';
 
 function createQueryClient(): QueryClient {
   // Queries read local data and reload when it changes, so they need no network, expiry or retry.
@@ -57,19 +57,26 @@ function EnvironmentProvider({ children }: { children: ReactNode }) {
   );
 }
 
+interface RuntimeProviderProps {
+  runtime: Runtime;
+  /** Starts the work that runs while the app is open. The phone and the TV each have their own. */
+  startWork(runtime: Runtime): Unsubscribe;
+  children: ReactNode;
+}
+
 /** Provides the runtime, the query cache, the settings, the language and the theme. */
-export function RuntimeProvider({ runtime, children }: { runtime: Runtime; children: ReactNode }) {
+export function RuntimeProvider({ runtime, startWork, children }: RuntimeProviderProps) {
   const [queryClient] = useState(createQueryClient);
 
   useEffect(() => {
     const stopReloading = runtime.dataChanges.subscribe((change) => void reloadQueries(queryClient, change));
-    const stopBackgroundWork = startBackgroundWork(runtime);
+    const stopBackgroundWork = startWork(runtime);
     return () => {
       stopBackgroundWork();
       stopReloading();
       queryClient.clear();
     };
-  }, [queryClient, runtime]);
+  }, [queryClient, runtime, startWork]);
 
   return (
     <RuntimeContext value={runtime}>

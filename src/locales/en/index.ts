@@ -28,6 +28,7 @@ import sync from './sync.json';
 import tasks from './tasks.json';
 import timers from './timers.json';
 import travel from './travel.json';
+import tv from './tv.json';
 import voice from './voice.json';
 import weather from './weather.json';
 import widget from './widget.json';
@@ -63,6 +64,7 @@ export const en = {
   tasks,
   timers,
   travel,
+  tv,
   voice,
   weather,
   widget,
