@@ -35,6 +35,10 @@ test.each([
   ['una web para intercambiar semillas', 'idea'],
   ['Well begun is half done. - Aristotle', 'quote'],
   ['«Caminante, no hay camino»', 'quote'],
+  ['Hay que reír para soportar la vida.', 'quote'],
+  ['Ran 5k in 28 minutes', 'note'],
+  ['The car rattles when it is cold.', 'note'],
+  ['Book the plumber, but not before the part is in.', 'task'],
   ['Hana loves old lighthouses', 'person'],
   ['mi vecino se llama Bruno', 'person'],
 ])('proposes for "%s" the kind %s', (text, target) => {

@@ -1,10 +1,11 @@
 import { addMonths, splitLocalDate } from '../../dates/localDate';
 import { defineParser } from './defineParser';
-import { isPhraseEnd, MONTH, MONTHS, ORDINAL_SUFFIX, WEEKDAY } from './vocabulary';
+import { hasDateMarker, isPhraseEnd, MONTH, MONTHS, ORDINAL_SUFFIX, WEEKDAY } from './vocabulary';
 
 const DAY = '(?<day>[12]\\d|3[01]|0?[1-9])';
 const YEAR = '(?<year>(?:19|20)\\d\\d)';
 const MONTH_NAME = `(?<month>${MONTH})`;
+const MAX_SHORT_YEAR_DISTANCE = 5;
 
 const SPANISH_VERB_NEXT =
   /^ (?:[a-z]+[aei]r(?:me|se|l[aeo]s?)?|tengo|tenemos|hay|toca|vence|llega|viene|voy|vamos)\b/;
@@ -69,6 +70,23 @@ const dashedNumericParser = defineParser(
   },
 );
 
+/** "15 Mar 27": the first number is the day, so the second can only be the year. */
+const shortYearParser = defineParser(
+  `${DAY}${ORDINAL_SUFFIX}? ${MONTH_NAME} '?(?<shortYear>\\d\\d)`,
+  ({ day, month = '', shortYear }, { after, today }) => {
+    const year = 2000 + Number(shortYear);
+    const isNearYear = Math.abs(year - splitLocalDate(today).year) <= MAX_SHORT_YEAR_DISTANCE;
+    return isNearYear && isPhraseEnd(after) ? { day: Number(day), month: MONTHS.get(month), year } : null;
+  },
+);
+
+/** "On 20270415". Without "on" or "el", eight digits are a reference number. */
+const compactDateParser = defineParser(
+  `${YEAR}(?<month>0[1-9]|1[0-2])(?<day>[0-2]\\d|3[01])`,
+  ({ year, month, day }, { before }) =>
+    hasDateMarker(before) ? { year: Number(year), month: Number(month), day: Number(day) } : null,
+);
+
 /** Calendar dates that chrono's own parsers do not read. */
 export const calendarParsers = [
   dayOfMonthParser,
@@ -76,4 +94,6 @@ export const calendarParsers = [
   ...monthNameParsers,
   spanishNumericParser,
   dashedNumericParser,
+  shortYearParser,
+  compactDateParser,
 ];

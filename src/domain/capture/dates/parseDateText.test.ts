@@ -19,6 +19,7 @@ test.each([
   'Correr por la mañana',
   'Upgrade to 1.2.30',
   'Do it at once',
+  'Chase order 20270415',
   "Read Monday's minutes",
 ])('finds no date in "%s"', (text) => {
   expect(parseText(text)).toBeNull();
@@ -46,6 +47,9 @@ test.each([
   ['workshop tomorrow 11-1pm', '2027-01-13', '11:00'],
   ['March 3 10am', '2027-03-03', '10:00'],
   ['the first Friday of July', '2027-07-02', null],
+  ['anoche a las 10', '2027-01-11', '22:00'],
+  ['renew the visa 15 Mar 28', '2028-03-15', null],
+  ['renew the visa by 20270415', '2027-04-15', null],
   ['facturas a fin de mes', '2027-01-31', null],
 ])('reads "%s" as %s %s', (text, date, time) => {
   expect(parseText(text)).toMatchObject({ date, time });

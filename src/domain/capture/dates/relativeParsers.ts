@@ -35,7 +35,7 @@ const namedDayParsers = [
     1,
   ),
   defineDayParser('(?:the )?day after (?:tomorrow|tmrw?)|pasado manana', 2),
-  defineDayParser('yesterday|last night|ayer|anoche', -1),
+  defineDayParser('yesterday|ayer', -1),
   defineDayParser('(?:the )?day before yesterday|anteayer|antier|antes de ayer', -2),
 ];
 

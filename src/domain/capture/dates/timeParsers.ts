@@ -1,3 +1,4 @@
+import { addDays } from '../../dates/localDate';
 import { defineParser, toParts, type DateParts, type Surroundings } from './defineParser';
 import { isPhraseEnd, MONTH, WEEKDAY } from './vocabulary';
 
@@ -120,6 +121,11 @@ const todayPeriodParser = defineParser(
   ({ period = '' }, { today }) => ({ ...toParts(today), meridiem: getPeriodMeridiem(period) }),
 );
 
+const lastNightParser = defineParser('last night|anoche', (_, { today }) => ({
+  ...toParts(addDays(today, -1)),
+  meridiem: MERIDIEM.night,
+}));
+
 export const timeParsers = [
   clockParser,
   spokenClockParser,
@@ -128,4 +134,5 @@ export const timeParsers = [
   ...namedTimeParsers,
   dayPeriodParser,
   todayPeriodParser,
+  lastNightParser,
 ];

@@ -1,6 +1,11 @@
 import { sumBy } from '../../../utils/collections';
 import { CAPTURE_KINDS, type CaptureKind } from '../schema';
-import { KIND_CUES } from './kindCues';
+import type { Cue } from './cue';
+import { ideaCues } from './ideaCues';
+import { noteCues } from './noteCues';
+import { personCues } from './personCues';
+import { quoteCues } from './quoteCues';
+import { taskCues } from './taskCues';
 import { extractFeatures } from './textFeatures';
 
 export interface Classification {
@@ -8,6 +13,14 @@ export interface Classification {
   /** 0 to 1. */
   confidence: number;
 }
+
+const KIND_CUES: Record<CaptureKind, readonly Cue[]> = {
+  task: taskCues,
+  note: noteCues,
+  idea: ideaCues,
+  quote: quoteCues,
+  person: personCues,
+};
 
 const MIN_CONFIDENCE = 0.5;
 /** The score that the best kind must beat when no other kind has any evidence. */

@@ -72,6 +72,26 @@ export const ABSTRACT_NOUN = buildWordPattern(`
   ciencia historia politica guerra fortuna conciencia pasion silencio mujeres tiempo dinero poder pueblo
 `);
 
+/** What errands and household notes are about, and aphorisms are not. */
+export const EVERYDAY_NOUN = buildWordPattern(`
+  car bike bus train flight tyres? tires? bank mortgage rent bills? invoice insurance tax(?:es)? receipts? refund order
+  parcel package delivery post mail email phone laptop printer wifi charger battery boiler fridge oven dishwasher
+  washer dryer sink tap toilet shower kitchen bathroom bedroom garage fence roof plumber mechanic landlord dentist doctor
+  vet pharmacy prescription pills? sore headache gym office meeting library shop store supermarket restaurant hotel
+  pizza coffee lunch dinner milk groceries laundry bins? trash tickets? passport weekend kids mum mom dad
+  coche bici autobus tren vuelo ruedas? banco hipoteca alquiler facturas? recibos? pedido paquete correo movil
+  portatil impresora cargador bateria caldera nevera horno lavadora lavavajillas grifo ducha cocina bano garaje
+  fontanero mecanico taller dentista veterinario farmacia pastillas? gimnasio oficina reunion tienda super
+  supermercado restaurante cafe cena leche basura billetes? pasaporte finde cole mama
+`);
+
+/** The words of programming exercises and product pitches. */
+export const SOFTWARE_TERM = buildWordPattern(`
+  strings? integers? arrays? digits? binary decimal database url html css json csv regex api gui algorithms? parser
+  subclass(?:es)? methods? functions? variables? pixels? nth sequence input output validates? generates? calculates?
+  converts? simulates? computes? displays? given random(?:ly)?
+`);
+
 /** Things that people think of making. */
 export const INVENTION = buildWordPattern(`
   apps? application program tool website site platform service game bot slackbot extension plugin widget podcast blog

@@ -3,6 +3,7 @@ import { GIVEN_NAMES } from './givenNames';
 import {
   ABSTRACT_NOUN,
   ENGLISH_ACTION,
+  EVERYDAY_NOUN,
   INVENTION,
   RELATION,
   SENTENCE_OPENER,
@@ -20,8 +21,9 @@ const OPENING_FUNCTION_WORD = new RegExp(`^[¿¡]?${SENTENCE_OPENER}\\b`);
 const STATEMENT_VERB =
   /\b(?:is|are|was|were|has|had|isn't|wasn't|es|son|era|fue|fueron|estan?|estaba|tienen?|hay|queda(?:n|ron)?)\b/;
 const PAST_VERB =
-  /[a-z]{2}(?:ó|é|í|aron|ieron)(?![a-zñ])|\b(?:[a-z]{2,}[^e\s]ed|went|came|did|got|paid|left|took|felt|saw|said|told|found|slept|spent|bought|dijo|hizo|dio|tuve|fui)\b/i;
+  /[a-z]{2}(?:ó|é|í|aron|ieron)(?![a-zñ])|\b(?:[a-z]{2,}[^e\s]ed|went|came|did|got|paid|left|took|felt|saw|said|told|found|slept|spent|bought|ran|ate|drank|swam|drove|flew|made|gave|lost|won|broke|forgot|heard|sold|woke|dijo|hizo|dio|tuve|fui)\b/i;
 const ABSTRACT_WORD = new RegExp(`\\b${ABSTRACT_NOUN}\\b`);
+const EVERYDAY_WORD = new RegExp(`\\b${EVERYDAY_NOUN}\\b`);
 const INVENTION_WORD = new RegExp(`\\b${INVENTION}\\b`);
 const RELATION_WORD = new RegExp(`\\b${RELATION}s?\\b`);
 const WORD_AFTER_COPULA = /\b(?:is|are|es|son) ([a-z]+)(?:$|[,.]| and | y | [a-z]+$)/;
@@ -71,6 +73,7 @@ export function extractFeatures(text: string, hasDate: boolean) {
     /** A whole, punctuated sentence with no figures. */
     isProse: opensWithCapital && /[.!?]$/.test(original) && !hasDigit && wordCount >= 4,
     hasAbstractNoun: ABSTRACT_WORD.test(plain),
+    hasEverydayNoun: EVERYDAY_WORD.test(plain),
     hasInvention: INVENTION_WORD.test(plain),
     hasRelation: RELATION_WORD.test(plain),
   };

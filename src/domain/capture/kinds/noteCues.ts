@@ -1,0 +1,28 @@
+import { matchLabel, matchOpening, matchWords, type Cue } from './cue';
+
+export const noteCues: Cue[] = [
+  [8, matchLabel('note|nota|fyi|apunte')],
+  [3, matchOpening('turns out|apparently|til|fyi|resulta que|ojo|al parecer|parece que')],
+  [2.25, matchWords('[a-z]+days|weekends|los (?:lunes|martes|miercoles|jueves|viernes|sabados|domingos)')],
+  [
+    2.25,
+    matchWords(
+      'opens|closes|closed|ends|lasts|acaba a|dura|costs|takes about|happens|measures|abre|cierra|cuesta|mide|tarda|pasa|incluye',
+    ),
+    (text) => !text.hasAbstractNoun,
+  ],
+  [
+    2,
+    matchWords(
+      'password|code|pin|serial|confirmation|warranty|size|wifi|contrasena|clave|codigo|talla|garantia|receta|matricula',
+    ),
+  ],
+  [1.5, (text) => text.hasDigit && !text.hasDate],
+  [1, (text) => text.isProse && text.hasEverydayNoun && !text.opensWithAction],
+  [1.25, (text) => text.hasStatementVerb],
+  [1.25, (text) => text.hasPastVerb],
+  [1.75, (text) => text.isProse && text.opensInPast && !text.hasAbstractNoun],
+  [1.25, matchOpening('the|our|my|el|la|los|las|mi|mis|me|nuestr[oa]')],
+  [1, matchWords('today|yesterday|last (?:night|week|year)|this (?:morning|year)|hoy|ayer|anoche|este ano')],
+];
+

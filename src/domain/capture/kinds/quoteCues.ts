@@ -1,0 +1,35 @@
+import { isGeneralProse, matchLabel, matchOpening, matchOriginal, matchWords, type Cue } from './cue';
+
+const ATTRIBUTION =
+  /\S+ \S+ \S+ ?(?: -{1,2}|[–—~]) ?[A-ZÁÉÍÓÚ][^\s\d]*(?: (?:[A-ZÁÉÍÓÚ][^\s\d]*|de|la|del|von|van|da|y|the|of|proverb|chino|popular)){0,5}$/;
+
+export const quoteCues: Cue[] = [
+  // Advice has the grammar of an errand, but names nothing to act on.
+  [
+    1,
+    (text) =>
+      text.isProse && text.opensWithAction && !text.hasDate && !text.hasLaterName && text.hasStatementVerb,
+  ],
+  // A saying often sets one clause against another.
+  [1, matchWords('but|yet|than|not|never|pero|sino|nunca'), isGeneralProse, (text) => !text.hasInvention && text.wordCount >= 8],
+  [8, matchLabel('quote|frase|refran|proverb|proverbio|dicho|saying')],
+  [8, matchOriginal(/^["“«‘'].{6,}["”»’']\.?(?: ?[–—(-].{2,60})?$/)],
+  [7, matchOriginal(ATTRIBUTION), (text) => /[.!?"”»] ?[–—~-]/.test(text.original) || !text.opensWithAction],
+  [5, matchOriginal(/["“«]\S+(?: \S+){3,}["”»]/)],
+  [4, matchWords('(?:this|that) line|(?<!the |a )quote|overheard|(?:always|once) (?:said|says)|used to say')],
+  [4, matchWords('como (?:dice|decia|dijo)|siempre (?:dice|decia)|refran|frase')],
+  [2, matchWords('said|wrote|dijo|decia|escribio'), (text) => text.hasLaterName && !text.hasDigit],
+  [
+    3,
+    matchOpening('he who|those who|whoever|quien|el que|no hay (?:mal|peor|mejor)|no por|mas vale|dime con'),
+  ],
+  [2.75, (text) => text.isProse && (text.hasAbstractNoun || !text.hasEverydayNoun)],
+  [2, matchOriginal(/^[A-Z][a-z]+ (?:is|es) [a-zñ]+\.$/), (text) => !text.opensWithGivenName && !text.hasEverydayNoun],
+  [2, (text) => text.hasAbstractNoun && !text.hasInvention && !text.hasDigit && text.wordCount >= 5],
+  [
+    1,
+    matchWords('you|your|we|who|never|always|nothing|cannot|quien|nunca|siempre|nada|nadie|sino|no|not'),
+    (text) => text.isProse && !text.opensInPast,
+  ],
+];
+
