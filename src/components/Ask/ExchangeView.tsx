@@ -37,7 +37,7 @@ export function ExchangeView({ exchange, hasDateHeading, isPending, onRetry }: E
     return (
       <InlineNotice
         message={t(`ask.outcomes.${outcome}`)}
-        action={{ label: t('common.retry'), onPress: onRetry }}
+        action={{ label: t(outcome === 'redacted' ? 'ask.askAgain' : 'common.retry'), onPress: onRetry }}
       />
     );
   }

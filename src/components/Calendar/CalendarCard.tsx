@@ -12,6 +12,7 @@ import { getEventDestination, getEventKey, getStartTimeOnDate } from '../../doma
 import { getLaterDate } from '../../domain/dates/localDate';
 import { useDataQuery } from '../../hooks/useDataQuery';
 import { useEnvironment } from '../../hooks/useEnvironment';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useNow } from '../../hooks/useNow';
 import { useOpenDestination } from '../../hooks/useOpenDestination';
 import { useServices } from '../../hooks/useRuntime';
@@ -33,31 +34,50 @@ function EventLine({ event, tag }: { event: ShownEvent; tag?: TagProps }) {
   const { uses24HourClock } = useServices().getRegion();
   const { fontScale } = useWindowDimensions();
   const openDestination = useOpenDestination();
+  const isStacked = useIsLargeText();
   const time = getStartTimeOnDate(event, getLaterDate(event.startDate, today));
   const timeText = time ? formatter.formatTime(time) : t('calendar.allDay');
   const title = event.title || t('calendar.untitled');
+  const tagView = tag && (
+    <View>
+      <Tag {...tag} />
+    </View>
+  );
   return (
     <Touchable
       aria-label={[title, timeText, tag?.label].filter(Boolean).join(', ')}
       onPress={() => openDestination(getEventDestination(event))}
       style={styles.line}
     >
-      <Typography
-        variant={time ? 'caption' : 'micro'}
-        tone="secondaryText"
-        isTabular
-        style={{ width: (uses24HourClock ? 40 : 62) * fontScale }}
-      >
-        {timeText}
-      </Typography>
-      <CalendarMark calendar={event.calendar} variant="line" />
-      <Typography numberOfLines={2} style={styles.title}>
-        {title}
-      </Typography>
-      {tag && (
-        <View>
-          <Tag {...tag} />
-        </View>
+      {isStacked ? (
+        <>
+          <CalendarMark calendar={event.calendar} variant="line" />
+          <View style={styles.stack}>
+            <Typography numberOfLines={4}>{title}</Typography>
+            <View style={styles.stackDetails}>
+              <Typography variant="caption" tone="secondaryText" isTabular>
+                {timeText}
+              </Typography>
+              {tagView}
+            </View>
+          </View>
+        </>
+      ) : (
+        <>
+          <Typography
+            variant={time ? 'caption' : 'micro'}
+            tone="secondaryText"
+            isTabular
+            style={{ width: (uses24HourClock ? 40 : 62) * fontScale }}
+          >
+            {timeText}
+          </Typography>
+          <CalendarMark calendar={event.calendar} variant="line" />
+          <Typography numberOfLines={2} style={styles.title}>
+            {title}
+          </Typography>
+          {tagView}
+        </>
       )}
     </Touchable>
   );
@@ -126,4 +146,6 @@ const styles = StyleSheet.create({
   lines: { marginTop: -space.xs, marginBottom: -space.xs },
   line: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: space.sm + 2 },
   title: { flex: 1 },
+  stack: { flex: 1, paddingVertical: space.xs },
+  stackDetails: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
 });

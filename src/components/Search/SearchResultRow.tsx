@@ -1,10 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 
+import { getRecordDestination } from '../../domain/agenda/agendaItem';
 import { describeRecord } from '../../domain/records/collections';
+import type { Localizer } from '../../domain/records/defineCollection';
 import { createExcerpt, hasMatch } from '../../domain/search/highlight';
+import { describeCalendarEntry, type CalendarEntry } from '../../domain/search/searchCalendar';
 import type { SearchHit } from '../../domain/search/searchHit';
 import { useEnvironment } from '../../hooks/useEnvironment';
-import { useOpenRecord } from '../../hooks/useOpenDestination';
+import { useOpenDestination } from '../../hooks/useOpenDestination';
 import { MIN_ROW_HEIGHT, space } from '../../theme/measurements';
 import { usePalette } from '../../theme/theme';
 import { Icon } from '../UI/Icon';
@@ -14,26 +17,46 @@ import { HighlightedText } from './HighlightedText';
 
 const EXCERPT_LENGTH = 80;
 
-export function SearchResultRow({ hit, terms }: { hit: SearchHit; terms: readonly string[] }) {
+export type SearchResult = SearchHit | CalendarEntry;
+
+function describeResult(localizer: Localizer, result: SearchResult) {
+  if (!('record' in result)) {
+    const subtitle = describeCalendarEntry(localizer, result);
+    return {
+      area: 'calendar' as const,
+      destination: result.destination,
+      title: result.title,
+      subtitle,
+      body: '',
+    };
+  }
+  const { area, record, document } = result;
+  const description = describeRecord(record, localizer);
+  return (
+    description && { ...description, area, destination: getRecordDestination(record), body: document.body }
+  );
+}
+
+export function SearchResultRow({ result, terms }: { result: SearchResult; terms: readonly string[] }) {
   const palette = usePalette();
-  const openRecord = useOpenRecord();
-  const description = describeRecord(hit.record, useEnvironment());
+  const openDestination = useOpenDestination();
+  const description = describeResult(useEnvironment(), result);
   if (!description) return null;
 
   const title = createExcerpt(description.title, terms, EXCERPT_LENGTH);
   // The second line shows why the record matched when its title does not.
   const bodyTerms = terms.filter((term) => !hasMatch(title, [term]));
-  const subtitle = hasMatch(hit.document.body, bodyTerms)
-    ? createExcerpt(hit.document.body, bodyTerms, EXCERPT_LENGTH)
+  const subtitle = hasMatch(description.body, bodyTerms)
+    ? createExcerpt(description.body, bodyTerms, EXCERPT_LENGTH)
     : description.subtitle;
 
   return (
     <Touchable
       aria-label={[title, subtitle].filter(Boolean).join(', ')}
-      onPress={() => openRecord(hit.record)}
+      onPress={() => openDestination(description.destination)}
       style={styles.row}
     >
-      <IconTile area={hit.area} />
+      <IconTile area={description.area} />
       <View style={styles.text}>
         <HighlightedText text={title} terms={terms} numberOfLines={2} />
         {subtitle ? (

@@ -7,6 +7,7 @@ import {
 } from '../../domain/areas/weather/formatWeather';
 import type { WeatherSnapshot } from '../../domain/areas/weather/types';
 import { useEnvironment } from '../../hooks/useEnvironment';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { space } from '../../theme/measurements';
 import { usePalette } from '../../theme/theme';
 import { joinDetails } from '../../utils/text';
@@ -38,6 +39,8 @@ function useHourCount(): number {
 export function WeatherPanel({ snapshot, now, isOffline }: WeatherPanelProps) {
   const environment = useEnvironment();
   const { onAccent } = usePalette();
+  const isStacked = useIsLargeText();
+  const outlookStyle = !isStacked && styles.outlook;
   const hours = listHourLabels(environment, snapshot).slice(0, useHourCount());
   const age = environment.formatter.formatAge(new Date(snapshot.fetchedAt), now);
 
@@ -50,15 +53,15 @@ export function WeatherPanel({ snapshot, now, isOffline }: WeatherPanelProps) {
           </Typography>
           {isOffline && <Icon name="cloud-offline-outline" size={15} color={onAccent} />}
         </View>
-        <View style={styles.summary}>
+        <View style={!isStacked && styles.summary}>
           <Typography variant="hero" weight="light" tone="onAccent">
             {formatTemperature(environment, snapshot.current.temperature)}
           </Typography>
           <View style={styles.shrink}>
-            <Typography variant="caption" weight="semibold" tone="onAccent" style={styles.outlook}>
+            <Typography variant="caption" weight="semibold" tone="onAccent" style={outlookStyle}>
               {describeOutlook(environment, snapshot)}
             </Typography>
-            <Typography variant="caption" tone="onAccent" style={styles.outlook}>
+            <Typography variant="caption" tone="onAccent" style={outlookStyle}>
               {describeTemperatureRange(environment, snapshot)}
             </Typography>
           </View>

@@ -1,4 +1,5 @@
 import { normalizeText } from '../../utils/text';
+import { WORD_PATTERN } from './words';
 
 interface TextSegment {
   text: string;
@@ -14,7 +15,7 @@ const EXCERPT_LEAD_FRACTION = 0.25;
 
 /** The start of each word of `text` that begins with one of the normalized `terms`. */
 function* findMatches(text: string, terms: readonly string[]): Generator<TextRange, undefined> {
-  for (const { 0: word, index } of text.matchAll(/[\p{L}\p{N}]+/gu)) {
+  for (const { 0: word, index } of text.matchAll(WORD_PATTERN)) {
     const normalizedWord = normalizeText(word);
     const lengths = terms.filter((term) => normalizedWord.startsWith(term)).map((term) => term.length);
     if (lengths.length > 0) yield { start: index, end: index + Math.min(word.length, Math.max(...lengths)) };

@@ -6,6 +6,7 @@ import { searchRecords } from './searchRecords';
 const records = [
   putRecord('person', 'ines', { name: 'Inés Muñoz' }),
   putRecord('person', 'andrei', { name: 'Андрей' }),
+  putRecord('note', 'tokyo', { title: '東京 ラーメン 🍜' }),
   putRecord('task', 'dentist', { title: 'Book the dentist' }),
   putRecord('note', 'wifi', { title: 'Router', body: 'The password is 4821, under the sofa' }),
 ];
@@ -24,6 +25,7 @@ test.each([
   ['MUÑ', ['ines']],
   ['munoz inés', ['ines']],
   ['андрей', ['andrei']],
+  ['東京 🍜', ['tokyo']],
   ['sofa', ['wifi']],
   ['dentsit', ['dentist']],
   ['dentust', ['dentist']],
@@ -31,6 +33,8 @@ test.each([
   ['denntist', ['dentist']],
   ['sentist', ['dentist']],
   ['edntist', ['dentist']],
+  ['entist', ['dentist']],
+  ['dentisr', ['dentist']],
   ['book dentsi', ['dentist']],
   ['4822', []],
   ['giraffe', []],

@@ -11,11 +11,11 @@ import { splitWords } from './words';
 export const SEARCH_PAGE_SIZE = 25;
 const MAX_TERM_COUNT = 12;
 
-interface SearchResults {
+export interface SearchResults {
   /** The area of the best match comes first. */
   groups: { area: AreaKey; hits: SearchHit[] }[];
-  /** The words to highlight, corrections included. */
-  terms: string[];
+  /** Each word of the query, followed by its corrections. */
+  termGroups: TermGroup[];
   /** True when the results are for a corrected spelling of the query. */
   isCorrected: boolean;
   hasMore: boolean;
@@ -56,11 +56,10 @@ export async function searchRecords(
   const termGroups = await Promise.all(queryTerms.map((term) => correctTerm(search, term)));
   const hits = await loadSearchHits(reader, await search.findCandidateIds(termGroups, limit + 1));
   const hitsByArea = groupBy(rankHits(hits, termGroups).slice(0, limit), ({ area }) => area);
-  const terms = termGroups.flat();
   return {
     groups: [...hitsByArea].map(([area, areaHits]) => ({ area, hits: areaHits })),
-    terms,
-    isCorrected: terms.some((term) => !queryTerms.includes(term)),
+    termGroups: queryTerms.map((term, index) => [...new Set([term, ...(termGroups[index] ?? [])])]),
+    isCorrected: termGroups.flat().some((term) => !queryTerms.includes(term)),
     hasMore: hits.length > limit,
   };
 }

@@ -1,5 +1,5 @@
 import * as Notifications from 'expo-notifications';
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 import { createDeviceNotifications } from './deviceNotifications';
 
@@ -83,4 +83,41 @@ test('clears a reported tap, so that a later subscriber does not repeat it', () 
   createDeviceNotifications().subscribeToTaps(() => undefined);
   Notifications.addNotificationResponseReceivedListener.mock.calls[0][0](response);
   expect(Notifications.clearLastNotificationResponse).toHaveBeenCalledTimes(1);
+});
+
+describe('exact alarms', () => {
+  function createOnAndroid(apiLevel) {
+    const platform = jest.replaceProperty(Platform, 'OS', 'android');
+    const version = jest.spyOn(Platform, 'Version', 'get').mockReturnValue(apiLevel);
+    const notifications = createDeviceNotifications();
+    platform.restore();
+    version.mockRestore();
+    return notifications;
+  }
+
+  beforeEach(() => Notifications.getAllScheduledNotificationsAsync.mockResolvedValue([request]));
+
+  test('offers no setting before Android 12', () => {
+    expect(createOnAndroid(30).openExactAlarmSettings).toBeUndefined();
+  });
+
+  test('opens the Alarms & reminders setting', async () => {
+    await createOnAndroid(34).openExactAlarmSettings();
+    expect(Linking.sendIntent).toHaveBeenCalledWith('android.settings.REQUEST_SCHEDULE_EXACT_ALARM');
+  });
+
+  test('sets the stored alarms again once after a launch', async () => {
+    const notifications = createOnAndroid(34);
+    await notifications.listPending();
+    await notifications.listPending();
+    expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledTimes(1);
+  });
+
+  test('sets the stored alarms again after a visit to the setting', async () => {
+    const notifications = createOnAndroid(34);
+    await notifications.listPending();
+    await notifications.openExactAlarmSettings();
+    await notifications.listPending();
+    expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledTimes(2);
+  });
 });

@@ -13,10 +13,11 @@ import {
   type NotificationResponse,
   type NotificationTriggerInput,
 } from 'expo-notifications';
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { z } from 'zod';
 
 import {
+  isDue,
   NOTIFICATION_KINDS,
   type LocalNotification,
   type NotificationKind,
@@ -26,6 +27,7 @@ import type { NotificationService } from '../../services/notifications/notificat
 
 // iOS truncates a date trigger to whole seconds, and throws unless that is still in the future.
 const MIN_DELAY_MS = 1500;
+const EXACT_ALARM_API_LEVEL = 31;
 const URGENT_KINDS: NotificationKind[] = ['timer', 'dose', 'task', 'appointment'];
 
 // `fireAt` travels in the data, because iOS reports a date trigger back as a relative interval.
@@ -48,6 +50,15 @@ function buildTrigger({ kind, fireAt }: LocalNotification): NotificationTriggerI
   return { type: SchedulableTriggerInputTypes.DATE, date, channelId: kind };
 }
 
+async function scheduleNotification(notification: LocalNotification): Promise<void> {
+  const { id, title, body, ...data } = notification;
+  await scheduleNotificationAsync({
+    identifier: id,
+    content: { title, body, data, sound: true },
+    trigger: buildTrigger(notification),
+  });
+}
+
 export function createDeviceNotifications(): NotificationService {
   // Without a handler, nothing is shown while the app is open.
   setNotificationHandler({
@@ -59,23 +70,36 @@ export function createDeviceNotifications(): NotificationService {
     }),
   });
 
+  // The library's list outlives Android's alarms: a force stop or a revoked exact-alarm permission cancels
+  // them, and a grant leaves them inexact. They are set again after each launch and visit to that setting.
+  let areAlarmsStale = Platform.OS === 'android';
+  const hasExactAlarmSetting = Platform.OS === 'android' && Platform.Version >= EXACT_ALARM_API_LEVEL;
+
+  async function openExactAlarmSettings() {
+    await Linking.sendIntent('android.settings.REQUEST_SCHEDULE_EXACT_ALARM');
+    areAlarmsStale = true;
+  }
+
   return {
+    ...(hasExactAlarmSetting && { openExactAlarmSettings }),
     async listPending() {
-      return (await getAllScheduledNotificationsAsync()).flatMap((request) => parseRequest(request) ?? []);
+      const requests = await getAllScheduledNotificationsAsync();
+      const pending = requests.flatMap((request) => parseRequest(request) ?? []);
+      if (areAlarmsStale) {
+        areAlarmsStale = false;
+        await Promise.all(
+          pending.filter(({ fireAt }) => !isDue(fireAt, new Date())).map(scheduleNotification),
+        );
+      }
+      return pending;
     },
     async schedule(notification, kindName) {
-      const { id, title, body, ...data } = notification;
+      const { kind } = notification;
       if (Platform.OS === 'android') {
-        const importance = URGENT_KINDS.includes(data.kind)
-          ? AndroidImportance.HIGH
-          : AndroidImportance.DEFAULT;
-        await setNotificationChannelAsync(data.kind, { name: kindName, importance });
+        const importance = URGENT_KINDS.includes(kind) ? AndroidImportance.HIGH : AndroidImportance.DEFAULT;
+        await setNotificationChannelAsync(kind, { name: kindName, importance });
       }
-      await scheduleNotificationAsync({
-        identifier: id,
-        content: { title, body, data, sound: true },
-        trigger: buildTrigger(notification),
-      });
+      await scheduleNotification(notification);
     },
     cancel: cancelScheduledNotificationAsync,
     subscribeToTaps(listener) {

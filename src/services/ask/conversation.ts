@@ -12,7 +12,7 @@ const exchangeSchema = z.object({
   /** The day that words such as "today" in the answer refer to. */
   date: localDateSchema,
   /** The answer, or why there is none. A question is stored as `cancelled` until it settles. */
-  outcome: z.union([answerSchema, z.enum(['cancelled', 'timeout', 'failed'])]),
+  outcome: z.union([answerSchema, z.enum(['cancelled', 'timeout', 'failed', 'redacted'])]),
 });
 export type Exchange = z.output<typeof exchangeSchema>;
 

@@ -19,11 +19,11 @@ export const matchOpening = (source: string) => matchPlain(`^[¿¡]?(?:${source}
 export const matchLabel = (source: string) => matchPlain(`^(?:${source})(?: [a-z]+){0,3} ?[:–—-] `);
 
 /** A whole sentence that names no person, place or household thing. Dictation punctuates errands too. */
-export const isGeneralProse: Predicate = (text) => text.isProse && !text.hasLaterName && !text.hasEverydayNoun;
+export const isGeneralProse: Predicate = (text) =>
+  text.isProse && !text.hasLaterName && !text.hasEverydayNoun;
 export const isMaxim: Predicate = (text) =>
   isGeneralProse(text) && !text.hasDate && (text.hasAbstractNoun || text.wordCount >= 10);
 
 /** A product name and what it does: "Recipe Scaler - Resize any recipe". */
 export const isPitch: Predicate = (text) =>
   /^(?:[A-Z0-9][\w-]* ){1,4}- [A-Z]\w* \w/.test(text.original) && !text.opensWithGivenName;
-

@@ -37,7 +37,11 @@ export const ideaCues: Cue[] = [
     matchPlain(`^(?:an? |una? )?(?:[a-z-]+ ){0,3}${INVENTION}\\b`),
     (text) => text.wordCount >= 4 && !text.hasDigit,
   ],
-  [2, matchWords('that|which|where|for|about|(?<!tengo |tenemos |hay |de )que|para|donde|sobre'), (text) => text.hasInvention],
+  [
+    2,
+    matchWords('that|which|where|for|about|(?<!tengo |tenemos |hay |de )que|para|donde|sobre'),
+    (text) => text.hasInvention,
+  ],
   [2.5, opensWithMakingVerb, (text) => text.hasInvention],
   [3, opensWithMakingVerb, matchPlain('^\\S+ (?:an?|your own) (?:\\S+ ){6}')],
   [4, matchWords('(?:the|this|a|your) (?:program|app|application|tool) (?:will|should|can|must|shall)')],
@@ -56,7 +60,16 @@ export const ideaCues: Cue[] = [
     (text) => !text.opensWithFunctionWord && !text.opensWithAction && !text.opensInPast,
   ],
   [4, isPitch],
-  [4, matchWords(SOFTWARE_TERM), (text) => text.wordCount >= 7 && !text.hasDate && !text.hasEverydayNoun && !text.hasAbstractNoun && !text.hasPastVerb],
+  [
+    4,
+    matchWords(SOFTWARE_TERM),
+    (text) =>
+      text.wordCount >= 7 &&
+      !text.hasDate &&
+      !text.hasEverydayNoun &&
+      !text.hasAbstractNoun &&
+      !text.hasPastVerb,
+  ],
   // A noun phrase with a purpose describes something that does not exist yet.
   [
     2,
@@ -64,4 +77,3 @@ export const ideaCues: Cue[] = [
     (text) => text.isFragment && text.wordCount >= 5 && !text.hasDate && !text.hasLaterName,
   ],
 ];
-

@@ -25,4 +25,3 @@ export const noteCues: Cue[] = [
   [1.25, matchOpening('the|our|my|el|la|los|las|mi|mis|me|nuestr[oa]')],
   [1, matchWords('today|yesterday|last (?:night|week|year)|this (?:morning|year)|hoy|ayer|anoche|este ano')],
 ];
-

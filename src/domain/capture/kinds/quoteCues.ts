@@ -11,7 +11,12 @@ export const quoteCues: Cue[] = [
       text.isProse && text.opensWithAction && !text.hasDate && !text.hasLaterName && text.hasStatementVerb,
   ],
   // A saying often sets one clause against another.
-  [1, matchWords('but|yet|than|not|never|pero|sino|nunca'), isGeneralProse, (text) => !text.hasInvention && text.wordCount >= 8],
+  [
+    1,
+    matchWords('but|yet|than|not|never|pero|sino|nunca'),
+    isGeneralProse,
+    (text) => !text.hasInvention && text.wordCount >= 8,
+  ],
   [8, matchLabel('quote|frase|refran|proverb|proverbio|dicho|saying')],
   [8, matchOriginal(/^["“«‘'].{6,}["”»’']\.?(?: ?[–—(-].{2,60})?$/)],
   [7, matchOriginal(ATTRIBUTION), (text) => /[.!?"”»] ?[–—~-]/.test(text.original) || !text.opensWithAction],
@@ -24,7 +29,11 @@ export const quoteCues: Cue[] = [
     matchOpening('he who|those who|whoever|quien|el que|no hay (?:mal|peor|mejor)|no por|mas vale|dime con'),
   ],
   [2.75, (text) => text.isProse && (text.hasAbstractNoun || !text.hasEverydayNoun)],
-  [2, matchOriginal(/^[A-Z][a-z]+ (?:is|es) [a-zñ]+\.$/), (text) => !text.opensWithGivenName && !text.hasEverydayNoun],
+  [
+    2,
+    matchOriginal(/^[A-Z][a-z]+ (?:is|es) [a-zñ]+\.$/),
+    (text) => !text.opensWithGivenName && !text.hasEverydayNoun,
+  ],
   [2, (text) => text.hasAbstractNoun && !text.hasInvention && !text.hasDigit && text.wordCount >= 5],
   [
     1,
@@ -32,4 +41,3 @@ export const quoteCues: Cue[] = [
     (text) => text.isProse && !text.opensInPast,
   ],
 ];
-

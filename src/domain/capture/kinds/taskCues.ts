@@ -1,15 +1,32 @@
-import { isMaxim, isPitch, matchLabel, matchOpening, matchOriginal, matchPlain, matchWords, type Cue } from './cue';
+import {
+  isMaxim,
+  isPitch,
+  matchLabel,
+  matchOpening,
+  matchOriginal,
+  matchPlain,
+  matchWords,
+  type Cue,
+} from './cue';
 import { ENGLISH_ACTION, SPANISH_INFINITIVE } from './lexicon';
 
 export const taskCues: Cue[] = [
-  [8, matchLabel('todo|to do|to-do|task|tarea|pendiente|reminder|recordatorio'), (text) => !(isPitch(text) && text.hasInvention)],
+  [
+    8,
+    matchLabel('todo|to do|to-do|task|tarea|pendiente|reminder|recordatorio'),
+    (text) => !(isPitch(text) && text.hasInvention),
+  ],
   [
     6,
     matchWords(
       'remind(?:er|ed)?s?|to ?-?do list|(?:list of )?things to do|(?:chores?|task) list|my chores|(?:tell|alert|notify|nudge) me (?:later )?to|(?:make|leave) (?:me )?a note to',
     ),
   ],
-  [6, matchWords('recuerdame|recordarme|acordarme|no (?:te )?olvid[a-z]+|que no se me'), (text) => !isMaxim(text)],
+  [
+    6,
+    matchWords('recuerdame|recordarme|acordarme|no (?:te )?olvid[a-z]+|que no se me'),
+    (text) => !isMaxim(text),
+  ],
   [4, matchWords('remember to|forget (?:to|the)'), (text) => !text.isProse || text.wordCount < 9],
   [
     3,
@@ -38,4 +55,3 @@ export const taskCues: Cue[] = [
   [1.5, matchPlain('[a-z]{3}'), (text) => text.isFragment && text.wordCount <= 4],
   [1.5, matchOriginal(/^[a-zñ]+(?: \S+)?, [a-zñ].*(?:,| and| y) [a-zñ]/), (text) => text.isFragment],
 ];
-

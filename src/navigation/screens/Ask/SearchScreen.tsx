@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SearchResultRow } from '../../../components/Search/SearchResultRow';
+import { SearchResultRow, type SearchResult } from '../../../components/Search/SearchResultRow';
 import { Button } from '../../../components/UI/Button';
 import { InlineNotice } from '../../../components/UI/InlineNotice';
 import { Notice } from '../../../components/UI/Notice';
@@ -9,7 +9,8 @@ import { Page } from '../../../components/UI/Page';
 import { QueryContent } from '../../../components/UI/QueryContent';
 import { RecordList } from '../../../components/UI/RecordList';
 import { SearchField } from '../../../components/UI/SearchField';
-import { SEARCH_PAGE_SIZE, searchRecords } from '../../../domain/search/searchRecords';
+import { filterCalendarEntries, loadCalendarEntries } from '../../../domain/search/searchCalendar';
+import { SEARCH_PAGE_SIZE, searchRecords, type SearchResults } from '../../../domain/search/searchRecords';
 import { useDataQuery } from '../../../hooks/useDataQuery';
 
 const SHOW_MORE_COUNT = 100;
@@ -22,6 +23,8 @@ export function SearchScreen() {
     ...(await searchRecords(context, text, limit)),
     searchedText: text.trim(),
   }));
+  // A separate query, so that a keystroke never waits for the device's calendar.
+  const { data: calendarEntries = [] } = useDataQuery(['searchCalendar'], loadCalendarEntries);
 
   function renderEmpty(searchedText: string) {
     return searchedText === '' ? (
@@ -31,6 +34,40 @@ export function SearchScreen() {
         icon="search-outline"
         title={t('search.noResultsTitle')}
         message={t('search.noResultsMessage', { query: searchedText })}
+      />
+    );
+  }
+
+  function renderResults(results: SearchResults & { searchedText: string }) {
+    const { groups, termGroups, isCorrected, hasMore, searchedText } = results;
+    const calendarMatches = filterCalendarEntries(calendarEntries, termGroups);
+    const calendarGroup = { area: 'calendar' as const, hits: calendarMatches.slice(0, limit) };
+    // Corrections come from the records, so the calendar may be the only match for the word as typed.
+    const orderedGroups = isCorrected ? [calendarGroup, ...groups] : [...groups, calendarGroup];
+    return (
+      <RecordList<SearchResult>
+        key={searchedText}
+        sections={orderedGroups.map(({ area, hits }) => ({
+          key: area,
+          title: t(`areas.${area}`),
+          items: hits,
+        }))}
+        getKey={(result) => ('record' in result ? result.record.id : result.key)}
+        renderItem={(result) => <SearchResultRow result={result} terms={termGroups.flat()} />}
+        header={
+          isCorrected &&
+          groups.length > 0 && <InlineNotice message={t('search.corrected', { query: searchedText })} />
+        }
+        footer={
+          (hasMore || calendarMatches.length > limit) && (
+            <Button
+              variant="outlined"
+              label={t('search.showMore')}
+              onPress={() => setRequest({ text, limit: limit + SHOW_MORE_COUNT })}
+            />
+          )
+        }
+        empty={renderEmpty(searchedText)}
       />
     );
   }
@@ -47,30 +84,7 @@ export function SearchScreen() {
         />
       }
     >
-      <QueryContent query={query}>
-        {({ groups, terms, isCorrected, hasMore, searchedText }) => (
-          <RecordList
-            key={searchedText}
-            sections={groups.map(({ area, hits }) => ({ key: area, title: t(`areas.${area}`), items: hits }))}
-            getKey={(hit) => hit.record.id}
-            renderItem={(hit) => <SearchResultRow hit={hit} terms={terms} />}
-            header={
-              isCorrected &&
-              groups.length > 0 && <InlineNotice message={t('search.corrected', { query: searchedText })} />
-            }
-            footer={
-              hasMore && (
-                <Button
-                  variant="outlined"
-                  label={t('search.showMore')}
-                  onPress={() => setRequest({ text, limit: limit + SHOW_MORE_COUNT })}
-                />
-              )
-            }
-            empty={renderEmpty(searchedText)}
-          />
-        )}
-      </QueryContent>
+      <QueryContent query={query}>{renderResults}</QueryContent>
     </Page>
   );
 }

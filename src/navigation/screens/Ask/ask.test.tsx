@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { createFakeCalendar } from '../../../../dev/fakeCalendar';
 import { fillField, pressButton, renderApp, waitUntilTextIsGone } from '../../../../test/renderApp';
 import { putRecord } from '../../../domain/records/changes';
 import { conversationValue } from '../../../services/ask/conversation';
@@ -92,4 +93,13 @@ test('says when a search has no results', async () => {
   await renderApp({ records, path: 'search' });
   await fillField('Search everything', '"a" OR (');
   expect(await screen.findByText('No results')).toBeOnTheScreen();
+});
+
+test('opens an upcoming event from the search results', async () => {
+  const calendar = createFakeCalendar({ scenario: 'empty', language: 'en', failureModes: {} });
+  calendar.addEvent({ title: 'School concert', startDate: '2027-03-04', notes: 'Bring a cushion' });
+  await renderApp({ path: 'search', permissions: { calendar: 'granted' }, services: { calendar } });
+  await fillField('Search everything', 'conc');
+  await pressButton(/^School concert/);
+  expect(await screen.findByText('Bring a cushion')).toBeOnTheScreen();
 });

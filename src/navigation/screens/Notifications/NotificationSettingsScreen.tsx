@@ -6,6 +6,7 @@ import { Button } from '../../../components/UI/Button';
 import { Card } from '../../../components/UI/Card';
 import { Footnote } from '../../../components/UI/Footnote';
 import { Page, PageScroll } from '../../../components/UI/Page';
+import { Row } from '../../../components/UI/Row';
 import { RowGroup } from '../../../components/UI/RowGroup';
 import { Section } from '../../../components/UI/Section';
 import { Inline } from '../../../components/UI/Stack';
@@ -16,9 +17,11 @@ import {
   NOTIFICATION_AREAS,
   type NotificationKind,
 } from '../../../domain/notifications/notification';
+import { showToast } from '../../../hooks/toast';
 import { useDeviceValue } from '../../../hooks/useDeviceValue';
 import { useEnvironment } from '../../../hooks/useEnvironment';
 import { usePermission } from '../../../hooks/usePermission';
+import { useServices } from '../../../hooks/useRuntime';
 import { notificationPreferencesValue } from '../../../services/notifications/notificationValues';
 import { agendaIcons, areaIcons, type IconName } from '../../../theme/icons';
 
@@ -50,6 +53,26 @@ function PermissionNotice() {
         )}
       </Inline>
     </Card>
+  );
+}
+
+function ExactAlarmRow() {
+  const { t } = useTranslation();
+  const { openExactAlarmSettings } = useServices().notifications;
+  if (!openExactAlarmSettings) return null;
+  return (
+    <RowGroup>
+      <Row
+        area="timers"
+        icon="alarm-outline"
+        title={t('notifications.exactAlarms.title')}
+        subtitle={t('notifications.exactAlarms.message')}
+        hasChevron
+        onPress={() =>
+          void openExactAlarmSettings().catch(() => showToast(t('permissionStates.requestFailed')))
+        }
+      />
+    </RowGroup>
   );
 }
 
@@ -101,6 +124,7 @@ export function NotificationSettingsScreen() {
     <Page title={t('notifications.title')}>
       <PageScroll>
         <PermissionNotice />
+        <ExactAlarmRow />
         <Section title={t('notifications.sections.reminders')}>
           <RowGroup>
             <KindSwitch kind="timer" />

@@ -82,3 +82,14 @@ test('opens the record of a tap on the locked app after the unlock', async () =>
   await pressButton(/^Unlock/);
   expect(await screen.findByText('Bring a pen')).toBeOnTheScreen();
 });
+
+test('opens the exact-alarm setting on a system that has one', async () => {
+  const openExactAlarmSettings = jest.fn(async () => undefined);
+  const notifications = createFakeNotifications({ failureModes: {}, getNow: () => new Date(0) });
+  await renderApp({
+    path: 'settings/notifications',
+    services: { notifications: { ...notifications, openExactAlarmSettings } },
+  });
+  await pressButton(/^Alarms & reminders/);
+  expect(openExactAlarmSettings).toHaveBeenCalledTimes(1);
+});
