@@ -4,7 +4,7 @@ import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from '
 import { palettes } from '../theme/palettes';
 import { ColorSchemeContext, useActiveScheme } from '../theme/theme';
 
-export interface FocusableProps extends Omit<PressableProps, 'children' | 'style' | 'onFocus' | 'onBlur'> {
+interface FocusableProps extends Omit<PressableProps, 'children' | 'style' | 'onFocus' | 'onBlur'> {
   style?: StyleProp<ViewStyle>;
   onBlur?(): void;
   children: ReactNode | ((isFocused: boolean) => ReactNode);

@@ -26,12 +26,12 @@ test('reads no health, money, journal or note collection', async () => {
   expect([...readCollections].sort()).toEqual([
     'countdown',
     'delivery',
-    'packingItem',
     'person',
     'routine',
     'routineLog',
     'task',
     'trip',
+    'tripItem',
   ]);
 });
 
