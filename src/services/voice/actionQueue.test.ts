@@ -118,7 +118,9 @@ describe('failures', () => {
       records: [deleteRecord({ collection, id: fixtureActions[type].target.id })],
     });
     await speakActions(fixtureActions[type]);
-    expect(listFailureReasons()).toHaveLength(1);
+    expect(listFailureReasons()).toEqual([
+      `“${fixtureActions[type].target.title}” is no longer in Mirador. Look for it in Settings › Trash.`,
+    ]);
   });
 
   test.each([

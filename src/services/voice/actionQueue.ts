@@ -20,14 +20,18 @@ const getQueueLock = memoizeByObject((_runtime: Runtime) => new Mutex());
 
 /** Resolves to null on success, and otherwise to the reason in the user's words. */
 async function attemptAction(runtime: Runtime, action: VoiceAction | null): Promise<string | null> {
-  const { t } = runtime.createContext();
+  const { t, reader } = runtime.createContext();
   if (!action) return t('voice.failures.unreadable');
   try {
     await applyVoiceAction(runtime, action);
     return null;
   } catch (error) {
-    if (error instanceof CommandError) return error.userMessage;
-    return t(error instanceof z.ZodError ? 'voice.failures.outOfRange' : 'common.saveFailed');
+    if (error instanceof z.ZodError) return t('voice.failures.outOfRange');
+    if (!(error instanceof CommandError)) return t('common.saveFailed');
+    const isTargetMissing = 'target' in action && (await reader.getRecords([action.target.id])).length === 0;
+    return isTargetMissing
+      ? t('voice.failures.targetMissing', { title: action.target.title })
+      : error.userMessage;
   }
 }
 

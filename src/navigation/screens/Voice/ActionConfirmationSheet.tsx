@@ -72,7 +72,11 @@ export function ActionConfirmationSheet({ route }: RouteProps<'ActionConfirmatio
     />
   );
   return (
-    <SheetPanel title={t('voice.confirmation.title')} onClose={closeSheet} footer={footer}>
+    <SheetPanel
+      title={t(linkedAction === null ? 'voice.confirmation.link' : 'voice.confirmation.title')}
+      onClose={closeSheet}
+      footer={footer}
+    >
       <QueryContent query={query} variant="inline">
         {(action) =>
           action ? (
