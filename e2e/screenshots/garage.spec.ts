@@ -16,4 +16,7 @@ defineScreenshots('garage', {
     prepare: (page, t) => clickButton(page, t('common.save')),
   },
   fuelFormWithoutVehicle: { path: 'form/fuelLog', scenario: 'empty' },
+  vehicleFormError: { path: 'form/vehicle', prepare: (page, t) => clickButton(page, t('common.save')) },
+  fuelForm: { path: 'form/fuelLog?volume=42&cost=78.4&currency=CHF' },
+  mileageForm: { path: `form/mileageLog?vehicleId=${vehicleId}` },
 });

@@ -10,4 +10,5 @@ defineScreenshots('library', {
   form: { path: `form/libraryItem?id=${recordId}` },
   formError: { path: 'form/libraryItem', prepare: (page, t) => clickButton(page, t('common.save')) },
   finished: { path: 'area/library?section=finished' },
+  finishedEmpty: { path: 'area/library?section=finished', scenario: 'empty' },
 });

@@ -35,4 +35,5 @@ defineScreenshots('money', {
       await submitForm(page, t);
     },
   },
+  watchItemFormError: { path: 'form/watchItem', prepare: submitForm },
 });

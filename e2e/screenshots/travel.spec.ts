@@ -18,4 +18,9 @@ defineScreenshots('travel', {
     path: 'form/trip?destination=Oporto&startDate=2027-07-10&endDate=2027-07-08',
     prepare: (page, t) => clickButton(page, t('common.save')),
   },
+  todos: {
+    path: `record/trip/${tripId}`,
+    prepare: (page, t) => page.getByRole('tab', { name: t('travel.sections.todo') }).click(),
+  },
+  itemForm: { path: `form/tripItem?tripId=${tripId}` },
 });

@@ -6,7 +6,7 @@ import { useDeleteRecord } from '../../hooks/useDeleteRecord';
 import { useEnvironment } from '../../hooks/useEnvironment';
 import { useOpenRecord } from '../../hooks/useOpenDestination';
 import { joinDetails } from '../../utils/text';
-import { Button } from '../UI/Button';
+import { RowAction } from '../Records/RowAction';
 import { Row } from '../UI/Row';
 import { SwipeActions } from '../UI/SwipeActions';
 import { contentIcons } from './contentIcons';
@@ -31,11 +31,11 @@ export const ContentRow = memo(function ContentRow({ item }: { item: ContentItem
         subtitleTone={isContentLate(item, today) ? 'danger' : undefined}
         trailingControl={
           advanceAction && (
-            <Button
+            <RowAction
               label={advanceAction.shortLabel}
               accessibilityLabel={`${advanceAction.shortLabel}: ${item.title}`}
-              variant="muted"
-              size="small"
+              icon="arrow-forward"
+
               onPress={advanceAction.onPress}
             />
           )

@@ -4,6 +4,7 @@ import { countContentByStatus } from '../../domain/areas/content/queries';
 import { CONTENT_STATUSES, type ContentStatus } from '../../domain/areas/content/schema';
 import { useDataQuery } from '../../hooks/useDataQuery';
 import { useEnvironment } from '../../hooks/useEnvironment';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { cornerRadius, space } from '../../theme/measurements';
 import { tintColor } from '../../theme/palettes';
 import { usePalette } from '../../theme/theme';
@@ -22,8 +23,9 @@ interface StageProps {
 function Stage({ label, opacity, count, isCurrent }: StageProps) {
   const { formatter } = useEnvironment();
   const backgroundColor = tintColor(usePalette().areas.content, opacity);
+  const isLargeText = useIsLargeText();
   return (
-    <View accessible style={styles.stage}>
+    <View accessible style={[styles.stage, isLargeText && styles.halfWidth]}>
       {count !== undefined && (
         <Typography variant="title" isTabular numberOfLines={1} adjustsFontSizeToFit>
           {formatter.formatNumber(count)}
@@ -94,8 +96,9 @@ export function PipelinePosition({ currentStatus }: { currentStatus: ContentStat
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: space.md },
-  stages: { flexDirection: 'row', gap: 3 },
-  stage: { flex: 1, gap: 6 },
+  stages: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 3, rowGap: space.md },
+  stage: { flexGrow: 1, flexBasis: 0, minWidth: 0, gap: 6 },
+  halfWidth: { flexBasis: '40%' },
   label: { letterSpacing: -0.3 },
   bar: { height: 5, borderRadius: cornerRadius.full },
 });

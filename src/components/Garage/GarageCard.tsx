@@ -4,12 +4,12 @@ import { formatDistance, formatEconomy } from '../../domain/areas/garage/format'
 import { loadGarageCard, type VehicleOverview } from '../../domain/areas/garage/queries';
 import { useDataQuery } from '../../hooks/useDataQuery';
 import { useEnvironment } from '../../hooks/useEnvironment';
-import { joinDetails } from '../../utils/text';
 import { AreaCard, NothingYet } from '../Areas/AreaCard';
 import { CardHeadline } from '../Areas/CardHeadline';
 import { Button } from '../UI/Button';
 import { QueryContent } from '../UI/QueryContent';
 import { Inline } from '../UI/Stack';
+import { Typography } from '../UI/Typography';
 
 function MainVehicle({ overview: { vehicle, mileage, economy } }: { overview: VehicleOverview }) {
   const environment = useEnvironment();
@@ -18,13 +18,15 @@ function MainVehicle({ overview: { vehicle, mileage, economy } }: { overview: Ve
     <>
       <CardHeadline
         title={vehicle.name}
-        caption={joinDetails(
-          mileage === null
-            ? environment.t('garage.noMileage')
-            : formatDistance(environment, mileage, vehicle),
-          economy !== null && formatEconomy(environment, economy, vehicle),
-        )}
+        caption={
+          mileage === null ? environment.t('garage.noMileage') : formatDistance(environment, mileage, vehicle)
+        }
       />
+      {economy !== null && (
+        <Typography variant="caption" tone="secondaryText">
+          {formatEconomy(environment, economy, vehicle)}
+        </Typography>
+      )}
       <Inline>
         <Button
           label={environment.t('garage.fuelLog.addShort')}

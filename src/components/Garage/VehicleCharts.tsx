@@ -1,7 +1,10 @@
+import { StyleSheet } from 'react-native';
+
 import { calculateEconomy } from '../../domain/areas/garage/economy';
 import { formatEconomy } from '../../domain/areas/garage/format';
 import type { MonthlyCosts, VehicleOverview } from '../../domain/areas/garage/queries';
 import { useEnvironment } from '../../hooks/useEnvironment';
+import { space } from '../../theme/measurements';
 import { usePalette } from '../../theme/theme';
 import { sumBy } from '../../utils/collections';
 import { BarChart } from '../UI/BarChart';
@@ -30,7 +33,7 @@ export function EconomyChart({ overview: { vehicle, economy, intervals } }: { ov
   const hasTrend = values.length > 1;
   const endIntervals = intervals.filter((_, index) => index === 0 || index === intervals.length - 1);
   return (
-    <Card>
+    <Card style={styles.card}>
       <Figure
         label={t('garage.economy.title')}
         value={formatValue(economy)}
@@ -60,7 +63,7 @@ export function CostChart({ costs: { currency, months } }: { costs: MonthlyCosts
   const values = months.map(({ amountMinor }) => amountMinor);
   const hasTrend = values.length > 1;
   return (
-    <Card>
+    <Card style={styles.card}>
       <Figure
         label={t('garage.costs.title')}
         value={formatAmount(sumBy(values, (value) => value) / values.length)}
@@ -82,3 +85,7 @@ export function CostChart({ costs: { currency, months } }: { costs: MonthlyCosts
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { gap: space.md },
+});

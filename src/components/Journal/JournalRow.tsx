@@ -17,7 +17,7 @@ export function EntryPreview({ entry: { title, body } }: { entry: JournalEntry }
   return (
     <>
       {title ? (
-        <Typography weight="semibold" numberOfLines={1}>
+        <Typography weight="semibold" numberOfLines={2}>
           {title}
         </Typography>
       ) : null}

@@ -5,7 +5,7 @@ import { useDeleteRecord } from '../../hooks/useDeleteRecord';
 import { useEnvironment } from '../../hooks/useEnvironment';
 import { useOpenRecord } from '../../hooks/useOpenDestination';
 import { joinDetails } from '../../utils/text';
-import { Button } from '../UI/Button';
+import { RowAction } from '../Records/RowAction';
 import { Row } from '../UI/Row';
 import { SwipeActions } from '../UI/SwipeActions';
 import { LibraryCover } from './LibraryCover';
@@ -28,11 +28,10 @@ export const LibraryRow = memo(function LibraryRow({ item }: { item: LibraryItem
         detail={item.finishedOn ? formatter.formatDate(item.finishedOn, 'short') : undefined}
         trailingControl={
           advanceAction && (
-            <Button
+            <RowAction
               {...advanceAction}
               accessibilityLabel={`${advanceAction.label}: ${item.title}`}
-              variant="muted"
-              size="small"
+              icon={item.status === 'queued' ? 'play' : 'checkmark'}
             />
           )
         }

@@ -5,6 +5,7 @@ import type { Person } from '../../domain/areas/people/commands';
 import { describeLastContact, getContactStatus } from '../../domain/areas/people/contact';
 import { INTERACTION_TYPES, type InteractionType } from '../../domain/areas/people/schema';
 import { useDataQuery } from '../../hooks/useDataQuery';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { useEnvironment } from '../../hooks/useEnvironment';
 import { useServices } from '../../hooks/useRuntime';
 import { space } from '../../theme/measurements';
@@ -40,9 +41,9 @@ function LogButton({ person, type }: { person: Person; type: InteractionType }) 
   const logContact = useLogInteraction();
   const label = t(`people.log.${type}`);
 
-  async function logAndConfirm() {
+  const logAndConfirm = useDoubleTapGuard(async () => {
     if (await logContact(person, type)) haptics.playSuccess();
-  }
+  });
 
   return (
     <Touchable aria-label={label} onPress={logAndConfirm} style={styles.fill}>

@@ -5,7 +5,7 @@ import { useEnvironment } from '../../hooks/useEnvironment';
 import { useOpenRecord } from '../../hooks/useOpenDestination';
 import { agendaIcons } from '../../theme/icons';
 import { joinDetails } from '../../utils/text';
-import { Button } from '../UI/Button';
+import { RowAction } from '../Records/RowAction';
 import { IconTile } from '../UI/IconTile';
 import { Row } from '../UI/Row';
 import { SwipeActions } from '../UI/SwipeActions';
@@ -48,11 +48,11 @@ export function ReconnectRow({ status }: { status: ContactStatus }) {
       subtitle={describeLastContact(environment, status)}
       onPress={() => openRecord(person)}
       trailingControl={
-        <Button
+        <RowAction
           label={t('people.logCallShort')}
           accessibilityLabel={t('people.logCallWith', { name: person.name })}
-          variant="muted"
-          size="small"
+          icon="checkmark"
+
           onPress={() => logContact(person, 'call')}
         />
       }

@@ -12,8 +12,8 @@ import { useEnvironment } from '../../hooks/useEnvironment';
 import { buildPhoneUrl, useOpenUrl } from '../../hooks/useOpenUrl';
 import { agendaIcons } from '../../theme/icons';
 import { joinDetails } from '../../utils/text';
+import { RowAction } from '../Records/RowAction';
 import { OpenTaskRow } from '../Tasks/TaskRow';
-import { Button } from '../UI/Button';
 import { QueryContent } from '../UI/QueryContent';
 import { Row } from '../UI/Row';
 import { RowGroup } from '../UI/RowGroup';
@@ -85,10 +85,10 @@ export function PersonContactDetails({ person: { phone, reconnectEveryDays } }: 
           icon="call-outline"
           title={phone}
           trailingControl={
-            <Button
+            <RowAction
               label={t('agenda.call')}
-              variant="muted"
-              size="small"
+              icon="call"
+              accessibilityLabel={t('agenda.call')}
               onPress={() => openUrl(buildPhoneUrl(phone))}
             />
           }

@@ -1,4 +1,5 @@
 import type { QueryContext } from '../../context';
+import { assertNotFuture } from '../../dates/assertNotFuture';
 import { CommandError } from '../../errors';
 import { putRecord, type RecordChange } from '../../records/changes';
 import type { InputOf, RecordOf } from '../../records/collections';
@@ -20,12 +21,10 @@ export function saveContentItem(
       field: 'publishDate',
     });
   }
-  if (isPublished && publishDate !== null && publishDate > today) {
-    throw new CommandError(`publishDate (${publishDate}) of a published item is after today (${today})`, {
-      userMessage: t('content.errors.futureDate'),
-      field: 'publishDate',
-    });
-  }
+  assertNotFuture(isPublished ? publishDate : null, today, {
+    field: 'publishDate',
+    userMessage: t('content.errors.futureDate'),
+  });
   return [putRecord('contentItem', id, { ...fields, publishDate })];
 }
 

@@ -1,5 +1,5 @@
 import type { CommandContext } from '../../context';
-import { CommandError } from '../../errors';
+import { assertNotFuture } from '../../dates/assertNotFuture';
 import { patchRecord, putRecord, type RecordChange } from '../../records/changes';
 import type { InputOf, RecordOf } from '../../records/collections';
 
@@ -10,12 +10,10 @@ export function saveDelivery(
   id: string,
   fields: InputOf<'delivery'>,
 ): RecordChange[] {
-  if (fields.arrivedOn && fields.arrivedOn > today) {
-    throw new CommandError(`arrivedOn (${fields.arrivedOn}) must not be after today (${today})`, {
-      userMessage: t('deliveries.errors.futureArrival'),
-      field: 'arrivedOn',
-    });
-  }
+  assertNotFuture(fields.arrivedOn, today, {
+    field: 'arrivedOn',
+    userMessage: t('deliveries.errors.futureArrival'),
+  });
   return [putRecord('delivery', id, fields)];
 }
 

@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 
 import type { CommandContext } from '../../context';
+import { assertNotFuture } from '../../dates/assertNotFuture';
 import { addDays, addMonths } from '../../dates/localDate';
 import { CommandError } from '../../errors';
 import { deriveRecordId, patchRecord, putRecord, type RecordChange } from '../../records/changes';
@@ -69,12 +70,7 @@ async function assertValidReading(
   }
   const previous = await reader.getRecord(collection, id);
   if (previous?.date === reading.date && previous.odometer === reading.odometer) return;
-  if (reading.date > today) {
-    throw new CommandError(`date (${reading.date}) is after today (${today})`, {
-      field: 'date',
-      userMessage: t('garage.errors.futureDate'),
-    });
-  }
+  assertNotFuture(reading.date, today, { field: 'date', userMessage: t('garage.errors.futureDate') });
   const conflict = findOdometerConflict(reading, await listAdjacentLogs(context, id, reading), {
     isCurrent: previous === null && reading.date === today,
   });

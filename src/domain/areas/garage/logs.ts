@@ -1,5 +1,4 @@
 import { compareStrings } from '../../../utils/collections';
-import { normalizeText } from '../../../utils/text';
 import type { QueryContext } from '../../context';
 import type { DateRange } from '../../dates/localDate';
 import { sumByCurrency, type Money } from '../../numbers/money';
@@ -59,17 +58,4 @@ export function getLogCost({ costMinor, currency }: FuelLog | ServiceLog): Money
 export async function loadFuelSpend({ reader }: QueryContext, range: DateRange, vehicleId?: string) {
   const logs = await reader.listRecords('fuelLog', { ...range, parentId: vehicleId });
   return { logs, totals: sumByCurrency(logs.map(getLogCost)) };
-}
-
-/** The newest service whose description contains one of `words`, ignoring case and accents; without words, the newest. */
-export async function findLastService(
-  { reader }: QueryContext,
-  words: readonly string[],
-  vehicleId?: string,
-): Promise<ServiceLog | null> {
-  const logs = await reader.listRecords('serviceLog', { parentId: vehicleId, order: 'desc' });
-  const terms = words.map(normalizeText);
-  const isMatch = ({ description }: ServiceLog) =>
-    terms.length === 0 || terms.some((term) => normalizeText(description).includes(term));
-  return logs.find(isMatch) ?? null;
 }

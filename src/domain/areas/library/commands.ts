@@ -1,5 +1,5 @@
 import type { QueryContext } from '../../context';
-import { CommandError } from '../../errors';
+import { assertNotFuture } from '../../dates/assertNotFuture';
 import { putRecord, type RecordChange } from '../../records/changes';
 import type { InputOf, RecordOf } from '../../records/collections';
 
@@ -12,12 +12,7 @@ export function saveLibraryItem(
   fields: InputOf<'libraryItem'>,
 ): RecordChange[] {
   const finishedOn = fields.status === 'finished' ? (fields.finishedOn ?? today) : null;
-  if (finishedOn !== null && finishedOn > today) {
-    throw new CommandError(`finishedOn (${finishedOn}) must not be after today (${today})`, {
-      userMessage: t('library.errors.futureDate'),
-      field: 'finishedOn',
-    });
-  }
+  assertNotFuture(finishedOn, today, { field: 'finishedOn', userMessage: t('library.errors.futureDate') });
   return [putRecord('libraryItem', id, { ...fields, finishedOn })];
 }
 

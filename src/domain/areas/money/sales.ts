@@ -1,5 +1,6 @@
 import { sumBy } from '../../../utils/collections';
 import type { CommandContext, QueryContext } from '../../context';
+import { assertNotFuture } from '../../dates/assertNotFuture';
 import { addDays, isInRange, listDates, type DateRange, type LocalDate } from '../../dates/localDate';
 import { CommandError } from '../../errors';
 import type { Money } from '../../numbers/money';
@@ -41,12 +42,7 @@ export async function saveSalesDay(
   previousId: string | undefined,
   fields: FieldsOf<'salesDay'>,
 ): Promise<RecordChange[]> {
-  if (fields.date > today) {
-    throw new CommandError(`date (${fields.date}) is after today (${today})`, {
-      field: 'date',
-      userMessage: t('money.sales.errors.futureDate'),
-    });
-  }
+  assertNotFuture(fields.date, today, { field: 'date', userMessage: t('money.sales.errors.futureDate') });
   const change = putSalesDay(fields);
   if (change.id === previousId) return [change];
   if (await reader.getRecord('salesDay', change.id)) {

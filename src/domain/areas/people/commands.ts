@@ -1,6 +1,6 @@
 import type { CommandContext } from '../../context';
+import { assertNotFuture } from '../../dates/assertNotFuture';
 import { buildLocalDate, toLocalDate, type Instant } from '../../dates/localDate';
-import { CommandError } from '../../errors';
 import { putRecord, type RecordChange } from '../../records/changes';
 import type { InputOf, RecordOf } from '../../records/collections';
 import { requireRecord } from '../../records/requireRecord';
@@ -14,12 +14,8 @@ export function savePerson(
   fields: InputOf<'person'>,
 ): RecordChange[] {
   const { birthday } = fields;
-  if (birthday?.year && buildLocalDate(birthday.year, birthday.month, birthday.day) > today) {
-    throw new CommandError(`birthday (year ${birthday.year}) must not be after today (${today})`, {
-      userMessage: t('people.errors.futureBirthday'),
-      field: 'birthday',
-    });
-  }
+  const birthDate = birthday?.year ? buildLocalDate(birthday.year, birthday.month, birthday.day) : null;
+  assertNotFuture(birthDate, today, { field: 'birthday', userMessage: t('people.errors.futureBirthday') });
   return [putRecord('person', id, fields)];
 }
 
@@ -30,11 +26,9 @@ export async function logInteraction(
   { at = context.now.toISOString(), ...fields }: Omit<InputOf<'interaction'>, 'at'> & { at?: Instant },
 ): Promise<RecordChange[]> {
   await requireRecord(context, 'person', fields.personId);
-  if (toLocalDate(new Date(at)) > context.today) {
-    throw new CommandError(`at (${at}) must not be after today (${context.today})`, {
-      userMessage: context.t('people.errors.futureContact'),
-      field: 'date',
-    });
-  }
+  assertNotFuture(toLocalDate(new Date(at)), context.today, {
+    field: 'date',
+    userMessage: context.t('people.errors.futureContact'),
+  });
   return [putRecord('interaction', id, { ...fields, at })];
 }

@@ -1,7 +1,7 @@
 import type { Completion } from '../../agenda/agendaItem';
 import type { QueryContext } from '../../context';
+import { assertNotFuture } from '../../dates/assertNotFuture';
 import type { LocalDate } from '../../dates/localDate';
-import { CommandError } from '../../errors';
 import { deleteRecord, deriveRecordId, putRecord, type RecordChange } from '../../records/changes';
 import type { RecordOf } from '../../records/collections';
 
@@ -21,11 +21,7 @@ export async function logRoutine(
   routineId: string,
   date: LocalDate,
 ): Promise<RecordChange[]> {
-  if (date > today) {
-    throw new CommandError(`date (${date}) must not be after today (${today})`, {
-      userMessage: t('routines.errors.futureDate'),
-    });
-  }
+  assertNotFuture(date, today, { field: 'date', userMessage: t('routines.errors.futureDate') });
   const routine = await reader.getRecord('routine', routineId);
   const log = await reader.getRecord('routineLog', getLogId(routineId, date));
   return routine && !log ? [putRoutineLog(routineId, date)] : [];

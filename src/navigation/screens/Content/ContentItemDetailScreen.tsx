@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 
 import { PipelinePosition } from '../../../components/Content/Pipeline';
 import { useAdvanceContent } from '../../../components/Content/useAdvanceContent';
+import { AdvanceButton } from '../../../components/Records/AdvanceButton';
 import { DeleteButton } from '../../../components/Records/DeleteButton';
 import { EditButton } from '../../../components/Records/HeaderButtons';
 import { NotesCard } from '../../../components/Records/NotesCard';
-import { Button } from '../../../components/UI/Button';
 import { Page, PageScroll } from '../../../components/UI/Page';
 import { Inline } from '../../../components/UI/Stack';
 import { Tag } from '../../../components/UI/Tag';
@@ -40,7 +40,7 @@ export function ContentItemDetailScreen({ record: item }: DetailProps<'contentIt
         </Inline>
         <PipelinePosition currentStatus={item.status} />
         <NotesCard text={item.body} />
-        {advanceAction && <Button label={advanceAction.label} onPress={advanceAction.onPress} />}
+        {advanceAction && <AdvanceButton label={advanceAction.label} onPress={advanceAction.onPress} />}
         <DeleteButton record={item} message={t('record.deleted')} />
       </PageScroll>
     </Page>

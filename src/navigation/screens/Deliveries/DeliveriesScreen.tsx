@@ -1,15 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { DeliveryRow } from '../../../components/Deliveries/DeliveryRow';
-import { AddButton } from '../../../components/Records/HeaderButtons';
+import { AreaListPage } from '../../../components/Records/AreaListPage';
 import { groupIntoSections } from '../../../components/Records/groupIntoSections';
 import { Card } from '../../../components/UI/Card';
 import { Columns } from '../../../components/UI/Columns';
 import { Figure } from '../../../components/UI/Figure';
-import { Notice } from '../../../components/UI/Notice';
-import { Page, PageScroll } from '../../../components/UI/Page';
-import { QueryContent } from '../../../components/UI/QueryContent';
-import { RecordList } from '../../../components/UI/RecordList';
 import type { Delivery } from '../../../domain/areas/deliveries/commands';
 import { getDeliveryStatus, listDeliveries } from '../../../domain/areas/deliveries/queries';
 import { usePagedQuery } from '../../../hooks/useDataQuery';
@@ -35,28 +31,20 @@ export function DeliveriesScreen() {
   const { t, today } = useEnvironment();
   const navigation = useNavigation();
   const query = usePagedQuery(['deliveries', 'list'], listDeliveries);
-  const addAction = { label: t('deliveries.add'), onPress: () => navigation.navigate('DeliveryForm') };
   return (
-    <Page title={t('areas.deliveries')} actions={<AddButton {...addAction} />}>
-      <QueryContent query={query}>
-        {(deliveries) =>
-          deliveries.length === 0 ? (
-            <PageScroll>
-              <Notice area="deliveries" message={t('deliveries.empty')} action={addAction} />
-            </PageScroll>
-          ) : (
-            <RecordList
-              header={<DeliveryFigures deliveries={deliveries} />}
-              sections={groupIntoSections(deliveries, (delivery) =>
-                t(`deliveries.groups.${getDeliveryStatus(delivery, today)}`),
-              )}
-              getKey={(delivery) => delivery.id}
-              renderItem={(delivery) => <DeliveryRow delivery={delivery} />}
-              onEndReached={query.loadMore}
-            />
-          )
-        }
-      </QueryContent>
-    </Page>
+    <AreaListPage
+      area="deliveries"
+      query={query}
+      addAction={{ label: t('deliveries.add'), onPress: () => navigation.navigate('DeliveryForm') }}
+      emptyMessage={t('deliveries.empty')}
+      renderHeader={(deliveries) => deliveries.length > 0 && <DeliveryFigures deliveries={deliveries} />}
+      getSections={(deliveries) =>
+        groupIntoSections(deliveries, (delivery) =>
+          t(`deliveries.groups.${getDeliveryStatus(delivery, today)}`),
+        )
+      }
+      getKey={(delivery) => delivery.id}
+      renderItem={(delivery) => <DeliveryRow delivery={delivery} />}
+    />
   );
 }

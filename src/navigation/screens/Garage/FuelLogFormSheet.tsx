@@ -1,8 +1,8 @@
 import { SwitchField } from '../../../components/Form/ChoiceFields';
 import { DateField } from '../../../components/Form/DateTimeFields';
 import { FormSheet } from '../../../components/Form/FormSheet';
-import { MoneyField, NumberField } from '../../../components/Form/NumberField';
-import { Columns } from '../../../components/UI/Columns';
+import { NumberField } from '../../../components/Form/NumberField';
+import { PriceFields } from '../../../components/Form/PriceFields';
 import { fuelLogSchema } from '../../../domain/areas/garage/schema';
 import { useEnvironment } from '../../../hooks/useEnvironment';
 import { useRecordForm } from '../../../hooks/useRecordForm';
@@ -39,16 +39,14 @@ function FuelLogForm({
     <FormSheet {...sheetProps} form={form}>
       <VehicleField control={control} name="vehicleId" vehicles={vehicles} />
       <DateField control={control} name="date" label={t('fields.date')} />
-      <Columns>
-        <NumberField
-          control={control}
-          name="volume"
-          label={t('garage.fuelLog.volume')}
-          suffix={vehicle.volumeUnit}
-          autoFocus={!log}
-        />
-        <MoneyField control={control} name="costMinor" label={t('garage.cost')} currency={currency} />
-      </Columns>
+      <NumberField
+        control={control}
+        name="volume"
+        label={t('garage.fuelLog.volume')}
+        suffix={vehicle.volumeUnit}
+        autoFocus={!log}
+      />
+      <PriceFields control={control} name="costMinor" currencyName="currency" label={t('garage.cost')} />
       <OdometerField control={control} name="odometer" vehicle={vehicle} />
       <SwitchField control={control} name="isFullTank" label={t('garage.fuelLog.isFullTank')} />
     </FormSheet>

@@ -1,6 +1,6 @@
 import { DateField } from '../../../components/Form/DateTimeFields';
 import { FormSheet } from '../../../components/Form/FormSheet';
-import { MoneyField } from '../../../components/Form/NumberField';
+import { PriceFields } from '../../../components/Form/PriceFields';
 import { TextField } from '../../../components/Form/TextField';
 import { serviceLogSchema } from '../../../domain/areas/garage/schema';
 import { useEnvironment } from '../../../hooks/useEnvironment';
@@ -43,7 +43,7 @@ function ServiceLogForm({
         autoFocus={!log}
       />
       <DateField control={control} name="date" label={t('fields.date')} />
-      <MoneyField control={control} name="costMinor" label={t('garage.cost')} currency={currency} />
+      <PriceFields control={control} name="costMinor" currencyName="currency" label={t('garage.cost')} />
       <OdometerField control={control} name="odometer" vehicle={vehicle} />
     </FormSheet>
   );

@@ -6,6 +6,7 @@ import { CostChart, EconomyChart } from '../../../components/Garage/VehicleChart
 import { VehicleLogRow } from '../../../components/Garage/VehicleLogRow';
 import { DeleteButton } from '../../../components/Records/DeleteButton';
 import { EditButton } from '../../../components/Records/HeaderButtons';
+import { RowAction } from '../../../components/Records/RowAction';
 import { Button } from '../../../components/UI/Button';
 import { Card } from '../../../components/UI/Card';
 import { Columns } from '../../../components/UI/Columns';
@@ -81,10 +82,10 @@ function RegistrationRow({ vehicle, dueDate }: { vehicle: Vehicle; dueDate: Loca
         subtitle={joinDetails(formatter.formatCalendarDate(dueDate), formatter.formatDayDistance(dueDate))}
         subtitleTone={isOverdue ? 'danger' : undefined}
         trailingControl={
-          <Button
+          <RowAction
             label={t('garage.registration.renew')}
-            variant="muted"
-            size="small"
+            icon="refresh"
+            accessibilityLabel={t('garage.registration.renew')}
             onPress={() => commit(renewRegistration(vehicle), t('garage.registration.renewed'))}
           />
         }

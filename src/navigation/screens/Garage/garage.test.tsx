@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { deleteWithConfirmation } from '../../../../test/deleteWithConfirmation';
 import {
   fillField,
+  pickOption,
   pressButton,
   pressControl,
   renderApp,
@@ -54,6 +55,18 @@ test('logs fuel typed with decimal commas in the English app', async () => {
   expect(await reader.listRecords('fuelLog')).toMatchObject([
     { volume: 38.5, costMinor: 4235, odometer: 50_420 },
   ]);
+});
+
+test.each([
+  ['fuelLog', 'volume=30'],
+  ['serviceLog', 'description=Tyre'],
+])('saves a %s in the chosen currency', async (collection, parameter) => {
+  const { reader } = await renderApp({ records, path: `form/${collection}?${parameter}&odometer=50400` });
+  await fillField('Cost', '4500');
+  await pickOption('Currency', 'JPY');
+  await pressButton('Save');
+  await waitUntilTextIsGone('Currency');
+  expect(await reader.listRecords(collection)).toMatchObject([{ costMinor: 4500, currency: 'JPY' }]);
 });
 
 test('logs a service from a link for the chosen vehicle', async () => {

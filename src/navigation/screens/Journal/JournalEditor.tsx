@@ -18,6 +18,7 @@ import type { JournalFields } from '../../../domain/areas/journal/schema';
 import { useEnvironment } from '../../../hooks/useEnvironment';
 import { useRecordId } from '../../../hooks/useRecordForm';
 import { useRuntime } from '../../../hooks/useRuntime';
+import { useLeaveScreen } from '../../../hooks/useSplitView';
 import { getJournalDraft } from '../../../services/journal/journalDrafts';
 import { space } from '../../../theme/measurements';
 import { createStyleHook } from '../../../theme/theme';
@@ -34,6 +35,7 @@ function EntryEditor({
   const { t } = useEnvironment();
   const styles = useStyles();
   const navigation = useNavigation();
+  const leaveScreen = useLeaveScreen();
   const insets = useSafeAreaInsets();
   const id = useRecordId(entryId);
   const { hasDraft, errorMessage, storeDraft, commitDraft } = useJournalAutosave(id);
@@ -49,7 +51,7 @@ function EntryEditor({
 
   async function saveAndClose() {
     if (isUnconfirmed) updateFields(fields);
-    if ((await commitDraft()) && navigation.isFocused()) navigation.goBack();
+    if ((await commitDraft()) && navigation.isFocused()) leaveScreen();
   }
 
   return (

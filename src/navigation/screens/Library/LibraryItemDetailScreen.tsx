@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { LibraryCover } from '../../../components/Library/LibraryCover';
 import { useAdvanceLibraryItem } from '../../../components/Library/useAdvanceLibraryItem';
+import { AdvanceButton } from '../../../components/Records/AdvanceButton';
 import { DeleteButton } from '../../../components/Records/DeleteButton';
 import { EditButton } from '../../../components/Records/HeaderButtons';
 import { NotesCard } from '../../../components/Records/NotesCard';
@@ -42,7 +43,7 @@ export function LibraryItemDetailScreen({ record: item }: DetailProps<'libraryIt
           </Stack>
         </View>
         <NotesCard text={item.body} />
-        {advanceAction && <Button {...advanceAction} />}
+        {advanceAction && <AdvanceButton {...advanceAction} />}
         {item.body.trim() === '' && (
           <Button label={t('library.addNotes')} variant="outlined" onPress={openForm} />
         )}

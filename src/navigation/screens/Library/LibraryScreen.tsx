@@ -4,12 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { FinishedThisYear } from '../../../components/Library/FinishedThisYear';
 import { LibraryRow } from '../../../components/Library/LibraryRow';
+import { AreaListPage } from '../../../components/Records/AreaListPage';
 import { groupIntoSections } from '../../../components/Records/groupIntoSections';
-import { AddButton } from '../../../components/Records/HeaderButtons';
-import { Notice } from '../../../components/UI/Notice';
-import { Page } from '../../../components/UI/Page';
-import { QueryContent } from '../../../components/UI/QueryContent';
-import { RecordList } from '../../../components/UI/RecordList';
 import { SegmentedControl } from '../../../components/UI/SegmentedControl';
 import type { LibraryItem } from '../../../domain/areas/library/commands';
 import { listFinishedItems, listUnfinishedItems } from '../../../domain/areas/library/queries';
@@ -28,14 +24,15 @@ export function LibraryScreen({ section }: AreaScreenProps) {
     ['library', filter],
     filter === 'finished' ? listFinishedItems : listUnfinishedItems,
   );
-  const addAction = { label: t('library.add'), onPress: () => navigation.navigate('LibraryItemForm') };
   const getSectionTitle = ({ finishedOn, status }: LibraryItem) =>
     finishedOn ? String(splitLocalDate(finishedOn).year) : t(`library.statuses.${status}`);
 
   return (
-    <Page
-      title={t('areas.library')}
-      actions={<AddButton {...addAction} />}
+    <AreaListPage
+      area="library"
+      query={query}
+      addAction={{ label: t('library.add'), onPress: () => navigation.navigate('LibraryItemForm') }}
+      emptyMessage={t(`library.empty.${filter}`)}
       toolbar={
         <SegmentedControl
           accessibilityLabel={t('areas.library')}
@@ -45,20 +42,11 @@ export function LibraryScreen({ section }: AreaScreenProps) {
           onChange={setFilter}
         />
       }
-    >
-      <QueryContent query={query}>
-        {(items) => (
-          <RecordList
-            key={filter}
-            header={items.length > 0 && <FinishedThisYear />}
-            sections={groupIntoSections(items, getSectionTitle)}
-            getKey={(item) => item.id}
-            renderItem={(item) => <LibraryRow item={item} />}
-            empty={<Notice area="library" message={t(`library.empty.${filter}`)} action={addAction} />}
-            onEndReached={query.loadMore}
-          />
-        )}
-      </QueryContent>
-    </Page>
+      listKey={filter}
+      renderHeader={(items) => items.length > 0 && <FinishedThisYear />}
+      getSections={(items) => groupIntoSections(items, getSectionTitle)}
+      getKey={(item) => item.id}
+      renderItem={(item) => <LibraryRow item={item} />}
+    />
   );
 }

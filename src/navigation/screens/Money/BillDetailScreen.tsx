@@ -7,10 +7,10 @@ import {
   PaymentRow,
 } from '../../../components/Money/BillRows';
 import { PaymentChart } from '../../../components/Money/PaymentChart';
+import { AdvanceButton } from '../../../components/Records/AdvanceButton';
 import { DeleteButton } from '../../../components/Records/DeleteButton';
 import { EditButton } from '../../../components/Records/HeaderButtons';
 import { NotesCard } from '../../../components/Records/NotesCard';
-import { Button } from '../../../components/UI/Button';
 import { Card } from '../../../components/UI/Card';
 import { Figure } from '../../../components/UI/Figure';
 import { Page } from '../../../components/UI/Page';
@@ -61,7 +61,7 @@ function BillSummary({ bill, occurrences }: { bill: Bill; occurrences: BillOccur
         </Inline>
       </Card>
       {oldest && occurrences.length === 1 && (
-        <Button
+        <AdvanceButton
           label={t('money.bills.markPaid')}
           icon="checkmark"
           onPress={() => checkOff(getBillCompletion(oldest), bill.name)}

@@ -1,14 +1,13 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { ChoiceField, CurrencyField } from '../../../components/Form/ChoiceFields';
+import { ChoiceField } from '../../../components/Form/ChoiceFields';
 import { DateField } from '../../../components/Form/DateTimeFields';
 import { EditedRecord } from '../../../components/Form/EditedRecord';
 import { FormSheet } from '../../../components/Form/FormSheet';
 import { InitialFormData } from '../../../components/Form/InitialFormData';
-import { MoneyField } from '../../../components/Form/NumberField';
+import { PriceFields } from '../../../components/Form/PriceFields';
 import { TextField } from '../../../components/Form/TextField';
-import { Columns } from '../../../components/UI/Columns';
 import { saveBill } from '../../../domain/areas/money/billCommands';
 import { findUnpaidDate, loadBillSchedule, type Bill } from '../../../domain/areas/money/billOccurrences';
 import { BILL_REPEAT_RULES, billSchema } from '../../../domain/areas/money/schema';
@@ -36,7 +35,7 @@ function BillForm({ bill, params }: { bill?: Bill; params?: RouteParams['BillFor
     },
   );
   const { control } = form;
-  const [currency, repeat] = useWatch({ control, name: ['currency', 'repeat'] });
+  const repeat = useWatch({ control, name: 'repeat' });
 
   return (
     <FormSheet
@@ -45,10 +44,7 @@ function BillForm({ bill, params }: { bill?: Bill; params?: RouteParams['BillFor
       onSubmit={(fields) => commitChanges((context) => saveBill(context, id, fields))}
     >
       <TextField control={control} name="name" label={t('fields.name')} autoFocus={!bill} />
-      <Columns>
-        <MoneyField control={control} name="amountMinor" label={t('fields.amount')} currency={currency} />
-        <CurrencyField control={control} name="currency" label={t('fields.currency')} />
-      </Columns>
+      <PriceFields control={control} name="amountMinor" currencyName="currency" label={t('fields.amount')} />
       <DateField
         control={control}
         name="dueDate"

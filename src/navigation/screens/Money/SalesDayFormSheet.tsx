@@ -1,11 +1,8 @@
-import { useWatch } from 'react-hook-form';
-
-import { CurrencyField } from '../../../components/Form/ChoiceFields';
 import { DateField } from '../../../components/Form/DateTimeFields';
 import { EditedRecord } from '../../../components/Form/EditedRecord';
 import { FormSheet } from '../../../components/Form/FormSheet';
-import { MoneyField, NumberField } from '../../../components/Form/NumberField';
-import { Columns } from '../../../components/UI/Columns';
+import { NumberField } from '../../../components/Form/NumberField';
+import { PriceFields } from '../../../components/Form/PriceFields';
 import { saveSalesDay, type SalesDay } from '../../../domain/areas/money/sales';
 import { salesDaySchema } from '../../../domain/areas/money/schema';
 import { useDeleteRecord } from '../../../hooks/useDeleteRecord';
@@ -24,7 +21,6 @@ function SalesDayForm({ day, date }: { day: SalesDay | undefined; date?: string 
     day ?? { date: readDateParameter(date) ?? today, currency: settings.currency },
   );
   const { control } = form;
-  const currency = useWatch({ control, name: 'currency' });
 
   return (
     <FormSheet
@@ -42,16 +38,13 @@ function SalesDayForm({ day, date }: { day: SalesDay | undefined; date?: string 
         keypad="signed"
         autoFocus={!day}
       />
-      <Columns>
-        <MoneyField
-          control={control}
-          name="proceedsMinor"
-          label={t('money.sales.proceeds')}
-          keypad="signed"
-          currency={currency}
-        />
-        <CurrencyField control={control} name="currency" label={t('fields.currency')} />
-      </Columns>
+      <PriceFields
+        control={control}
+        name="proceedsMinor"
+        currencyName="currency"
+        label={t('money.sales.proceeds')}
+        keypad="signed"
+      />
     </FormSheet>
   );
 }

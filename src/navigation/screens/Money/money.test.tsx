@@ -21,6 +21,23 @@ describe('bills', () => {
     putBillPayment({ billId: 'rent', ...amount, dueDate: '2026-12-20', paidOn: '2026-12-19' }),
   ];
 
+  test('pays one month when "Mark as paid" is tapped twice', async () => {
+    const { reader } = await renderApp({ records, path: 'record/bill/rent' });
+    await pressButton('Mark as paid');
+    await screen.findByText('Bill due on February 20');
+    await pressButton('Mark as paid');
+    expect(await reader.listDates('billPayment')).toEqual(['2026-12-20', '2027-01-20']);
+  });
+
+  test('pays the next month when "Mark as paid" is tapped again a second later', async () => {
+    const { clock } = await renderApp({ records, path: 'record/bill/rent' });
+    await pressButton('Mark as paid');
+    await screen.findByText('Bill due on February 20');
+    clock.advanceBy(1000);
+    await pressButton('Mark as paid');
+    expect(await screen.findByText('Bill due on March 20')).toBeOnTheScreen();
+  });
+
   test('creates a bill with an amount grouped as in Spain', async () => {
     const { reader } = await renderApp({ path: 'form/bill', language: 'es' });
     await fillField('Nombre', 'Alquiler');

@@ -100,6 +100,17 @@ test('takes a person off the reconnect list when a call is logged', async () => 
   expect(await screen.findByText('Nobody is waiting')).toBeOnTheScreen();
 });
 
+test('logs one visit for a double tap', async () => {
+  const { reader } = await renderApp({
+    records: [putRecord('person', 'leo', { name: 'Leo' })],
+    path: 'record/person/leo',
+  });
+  await pressButton('Log visit');
+  await pressButton('Log visit');
+  await screen.findByText('Last spoke today');
+  expect(await reader.countRecords('interaction')).toBe(1);
+});
+
 test('moves the last contact when its date is corrected', async () => {
   await renderApp({ records, path: 'record/person/ana' });
   await pressButton(/New job/);

@@ -10,6 +10,7 @@ import { Button } from '../../../components/UI/Button';
 import { Columns } from '../../../components/UI/Columns';
 import { Page, PageScroll } from '../../../components/UI/Page';
 import { Typography } from '../../../components/UI/Typography';
+import { LiveTimerNotice } from '../../../components/Widget/LiveTimerNotice';
 import { describeTimerState, formatTimerLength, getTimerName } from '../../../domain/areas/timers/countdown';
 import { useEnvironment } from '../../../hooks/useEnvironment';
 import { space } from '../../../theme/measurements';
@@ -46,6 +47,7 @@ export function TimerDetailScreen({ record: timer }: DetailProps<'timer'>) {
           <Button {...primary} icon={undefined} />
         </Columns>
         <TimerAlertNotice />
+        <LiveTimerNotice />
         <DeleteButton record={timer} message={t('timers.deleted')} />
       </PageScroll>
     </Page>

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { fillField, pressButton, renderApp, waitUntilTextIsGone } from '../../../../test/renderApp';
+import { Unsupported } from '../../../domain/errors';
 import { putRecord } from '../../../domain/records/changes';
 
 const records = [putRecord('timer', 'tea', { label: 'Tea', durationSec: 60, remainingSec: 60 })];
@@ -33,6 +34,18 @@ test('starts a preset with one tap', async () => {
   await pressButton('Start 5 minutes');
   expect(await screen.findByRole('button', { name: 'Pause: 5 min timer' })).toBeOnTheScreen();
 });
+
+test.each(['area/timers', 'record/timer/rice'])(
+  'says on %s that the lock screen has no countdown',
+  async (path) => {
+    const liveTimers = {
+      listHandles: async () => [],
+      start: () => Promise.reject(new Unsupported('liveTimers')),
+    };
+    await renderApp({ records: runningRecords, path, services: { liveTimers } });
+    expect(await screen.findByText('No countdown on the lock screen')).toBeOnTheScreen();
+  },
+);
 
 test('shows an error for a length above 24 hours', async () => {
   await renderApp({ path: 'form/timer' });

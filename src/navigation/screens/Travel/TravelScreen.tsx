@@ -1,12 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { AddButton } from '../../../components/Records/HeaderButtons';
+import { AreaListPage } from '../../../components/Records/AreaListPage';
 import { TripRow } from '../../../components/Travel/TripRow';
 import { TripSummary } from '../../../components/Travel/TripSummary';
-import { Notice } from '../../../components/UI/Notice';
-import { Page, PageScroll } from '../../../components/UI/Page';
-import { QueryContent } from '../../../components/UI/QueryContent';
-import { RecordList } from '../../../components/UI/RecordList';
 import { Touchable } from '../../../components/UI/Touchable';
 import type { Trip } from '../../../domain/areas/travel/commands';
 import { getTripStatus, listTrips } from '../../../domain/areas/travel/queries';
@@ -19,41 +15,32 @@ export function TravelScreen() {
   const navigation = useNavigation();
   const openRecord = useOpenRecord();
   const query = usePagedQuery(['trips'], listTrips);
-  const addAction = { label: t('travel.add'), onPress: () => navigation.navigate('TripForm') };
+  const isPast = (trip: Trip) => getTripStatus(trip, today) === 'done';
 
-  function renderTrips(trips: Trip[]) {
-    if (trips.length === 0) {
-      return (
-        <PageScroll>
-          <Notice area="travel" message={t('travel.empty.trips')} action={addAction} />
-        </PageScroll>
-      );
-    }
-    const isPast = (trip: Trip) => getTripStatus(trip, today) === 'done';
-    const [nextTrip, ...laterTrips] = trips.filter((trip) => !isPast(trip));
+  function renderNextTrip(trips: Trip[]) {
+    const nextTrip = trips.find((trip) => !isPast(trip));
     return (
-      <RecordList
-        header={
-          nextTrip && (
-            <Touchable onPress={() => openRecord(nextTrip)}>
-              <TripSummary trip={nextTrip} title={nextTrip.name} />
-            </Touchable>
-          )
-        }
-        sections={[
-          { key: 'later', title: t('travel.later'), items: laterTrips },
-          { key: 'past', title: t('travel.past'), items: trips.filter(isPast) },
-        ]}
-        getKey={(trip) => trip.id}
-        renderItem={(trip) => <TripRow trip={trip} />}
-        onEndReached={query.loadMore}
-      />
+      nextTrip && (
+        <Touchable onPress={() => openRecord(nextTrip)}>
+          <TripSummary trip={nextTrip} title={nextTrip.name} />
+        </Touchable>
+      )
     );
   }
 
   return (
-    <Page title={t('areas.travel')} actions={<AddButton {...addAction} />}>
-      <QueryContent query={query}>{renderTrips}</QueryContent>
-    </Page>
+    <AreaListPage
+      area="travel"
+      query={query}
+      addAction={{ label: t('travel.add'), onPress: () => navigation.navigate('TripForm') }}
+      emptyMessage={t('travel.empty.trips')}
+      renderHeader={renderNextTrip}
+      getSections={(trips) => [
+        { key: 'later', title: t('travel.later'), items: trips.filter((trip) => !isPast(trip)).slice(1) },
+        { key: 'past', title: t('travel.past'), items: trips.filter(isPast) },
+      ]}
+      getKey={(trip) => trip.id}
+      renderItem={(trip) => <TripRow trip={trip} />}
+    />
   );
 }
