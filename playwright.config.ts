@@ -21,7 +21,8 @@ export default defineConfig({
   },
   projects: [
     { name: 'journeys', testDir: 'e2e/journeys' },
-    { name: 'screenshots', testDir: 'e2e/screenshots', use: { reducedMotion: 'reduce' } },
+    { name: 'timings', testDir: 'e2e/timings' },
+{ name: 'screenshots', testDir: 'e2e/screenshots', use: { reducedMotion: 'reduce' } },
   ],
   webServer: previewUrl
     ? undefined

@@ -46,6 +46,8 @@ async function createDevApp(): Promise<ReactElement> {
     haptics: deviceHaptics,
   };
   await applyOptions(services, options);
+  // The interface benchmark times the launch from here, after any seeding.
+  performance.mark('services-ready');
   return options.frame === 'tv' ? createTvPreview(services, environment) : <App services={services} />;
 }
 
