@@ -22,7 +22,7 @@ export default defineConfig({
   projects: [
     { name: 'journeys', testDir: 'e2e/journeys' },
     { name: 'timings', testDir: 'e2e/timings' },
-{ name: 'screenshots', testDir: 'e2e/screenshots', use: { reducedMotion: 'reduce' } },
+    { name: 'screenshots', testDir: 'e2e/screenshots', use: { reducedMotion: 'reduce' } },
   ],
   webServer: previewUrl
     ? undefined

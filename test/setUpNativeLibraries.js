@@ -19,8 +19,3 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 
 // The first render of a screen also loads its modules, which can exceed the default of one second.
 require('@testing-library/react-native').configure({ asyncUtilTimeout: 10_000 });
-
-// Metro follows this package's `react-native` field to its source, where Babel finds the worklets. Jest follows `main`.
-jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
-  jest.requireActual('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
-);

@@ -6,17 +6,22 @@ import { openPreview } from '../preview';
 const RUN_COUNT = 5;
 const SETTLE_MS = 1500;
 
-const getMedian = (values) => Math.round([...values].sort((left, right) => left - right)[Math.floor(values.length / 2)]);
+const getMedian = (values) =>
+  Math.round([...values].sort((left, right) => left - right)[Math.floor(values.length / 2)]);
 
 /** Runs in the page: records, for each input, the time to the next painted frame. */
 function observeInputs() {
   for (const type of ['click', 'input', 'wheel']) {
-    const recordPaint = ({ timeStamp }) => requestAnimationFrame(() => setTimeout(() => (window.inputToPaintMs = performance.now() - timeStamp)));
+    const recordPaint = ({ timeStamp }) =>
+      requestAnimationFrame(() => setTimeout(() => (window.inputToPaintMs = performance.now() - timeStamp)));
     addEventListener(type, recordPaint, { capture: true, passive: true });
   }
   window.longestTaskMs = 0;
   new PerformanceObserver((list) => {
-    window.longestTaskMs = Math.max(window.longestTaskMs, ...list.getEntries().map(({ duration }) => duration));
+    window.longestTaskMs = Math.max(
+      window.longestTaskMs,
+      ...list.getEntries().map(({ duration }) => duration),
+    );
   }).observe({ type: 'longtask' });
 }
 
@@ -37,13 +42,18 @@ test('times each interaction', async ({ page }) => {
   await page.addInitScript(observeInputs);
   await openPreview(page, { scenario: 'large' });
   await page.getByTestId('needs-you').waitFor({ state: 'attached' });
-  const launchMs = await page.evaluate(() => performance.now() - performance.getEntriesByName('services-ready')[0].startTime);
+  const launchMs = await page.evaluate(
+    () => performance.now() - performance.getEntriesByName('services-ready')[0].startTime,
+  );
   await page.waitForTimeout(5000);
 
   for (let runIndex = 0; runIndex < RUN_COUNT; runIndex++) {
-    for (const tab of ['Calendar', 'Ask', 'Areas', 'Today']) await measure(`tab ${tab}`, () => selectTab(tab));
+    for (const tab of ['Calendar', 'Ask', 'Areas', 'Today'])
+      await measure(`tab ${tab}`, () => selectTab(tab));
     for (const horizon of ['Week', 'Month', 'Year', 'Today']) {
-      await measure(`horizon ${horizon}`, () => page.locator(`[aria-label="Time span"] [aria-label="${horizon}"]`).click());
+      await measure(`horizon ${horizon}`, () =>
+        page.locator(`[aria-label="Time span"] [aria-label="${horizon}"]`).click(),
+      );
     }
     await measure('check-off', () => page.locator('[data-testid=needs-you] [role=checkbox]').first().click());
   }
@@ -60,7 +70,8 @@ test('times each interaction', async ({ page }) => {
   await measure('open Tasks', () => findControl('Tasks').click());
   await findControl('Done').click();
   await page.mouse.move(195, 500);
-  for (let runIndex = 0; runIndex < 3 * RUN_COUNT; runIndex++) await measure('scroll of done tasks', () => page.mouse.wheel(0, 500));
+  for (let runIndex = 0; runIndex < 3 * RUN_COUNT; runIndex++)
+    await measure('scroll of done tasks', () => page.mouse.wheel(0, 500));
 
   const rows = Object.entries(samples).map(([name, runs]) => ({
     name,

@@ -1,5 +1,5 @@
-import { useQueries, type UseQueryResult } from '@tanstack/react-query';
-import { useCallback } from 'react';
+import { useQueries } from '@tanstack/react-query';
+import { useMemo } from 'react';
 
 import { compareAgendaItems, type AgendaItem } from '../domain/agenda/agendaItem';
 import { listAreaAgenda, type Agenda } from '../domain/agenda/listAgenda';
@@ -17,20 +17,29 @@ export interface AgendaState extends Agenda {
 export function useAgenda(range: DateRange): AgendaState {
   const { enabledAreas } = useSettings();
   const buildOptions = useDataQueryOptions();
-  const combine = useCallback(
-    (results: UseQueryResult<AgendaItem[]>[]): AgendaState => ({
-      items: results.flatMap(({ data }) => data ?? []).sort(compareAgendaItems),
-      failedAreas: enabledAreas.filter((_, index) => results[index]?.isError),
-      isLoading: enabledAreas.some((area, index) => area !== 'calendar' && results[index]?.isPending),
-      retry: () => results.filter(({ isError }) => isError).forEach(({ refetch }) => void refetch()),
-    }),
-    [enabledAreas],
-  );
-  return useQueries({
+  const { lists, isLoading, failedAreas, failedRefetches } = useQueries({
     queries: enabledAreas.map((area) => ({
-      ...buildOptions(['agenda', area, range], (context) => listAreaAgenda(context, area, range)),
+      ...buildOptions<AgendaItem[]>(['agenda', area, range], (context) =>
+        listAreaAgenda(context, area, range),
+      ),
       placeholderData: undefined,
     })),
-    combine,
+    // The lists are merged below, once: this runs again for each area that arrives.
+    combine(results) {
+      const isWaiting = enabledAreas.some((area, index) => area !== 'calendar' && results[index]?.isPending);
+      return {
+        isLoading: isWaiting,
+        lists: isWaiting ? [] : results.map(({ data }) => data ?? []),
+        failedAreas: enabledAreas.filter((_, index) => results[index]?.isError),
+        failedRefetches: results.filter(({ isError }) => isError).map(({ refetch }) => refetch),
+      };
+    },
   });
+  const items = useMemo(() => lists.flat().sort(compareAgendaItems), [lists]);
+  return {
+    items,
+    isLoading,
+    failedAreas,
+    retry: () => failedRefetches.forEach((refetch) => void refetch()),
+  };
 }

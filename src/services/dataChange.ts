@@ -3,8 +3,12 @@ import type { DeviceSources } from '../domain/context';
 export interface DataChange {
   /** `local` is a command on this device, `remote` is sync, and `source` is device data such as the calendar. */
   origin: 'local' | 'remote' | 'source';
-  /** The collections that were written or the device sources that changed. */
+  /** The collections that were written or the device sources that changed. A local `all` is Delete all data. */
   topics: ReadonlySet<string> | 'all';
+}
+
+export function describeLocalWrite(records: readonly { collection: string }[]): DataChange {
+  return { origin: 'local', topics: new Set(records.map(({ collection }) => collection)) };
 }
 
 export function describeSourceChange(...sources: (keyof DeviceSources)[]): DataChange {

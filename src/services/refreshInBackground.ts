@@ -3,6 +3,7 @@ import type { Runtime } from './runtime';
 import { getSyncEngine } from './sync/syncEngine';
 import { updateLiveTimers } from './timers/updateLiveTimers';
 import { updateVoice } from './voice/startVoice';
+import { getWatchLink } from './watch/watchLink';
 import { refreshWeather } from './weather/refreshWeather';
 import { receiveCheckOffs, updateWidgets } from './widget/updateWidgets';
 
@@ -16,6 +17,7 @@ export async function refreshInBackground(runtime: Runtime): Promise<void> {
       updateNotifications(runtime),
       updateWidgets(runtime),
       updateLiveTimers(runtime),
+      getWatchLink(runtime).publishState(),
     ])),
   ];
   const failure = results.find((result) => result.status === 'rejected');

@@ -9,7 +9,7 @@ import { createEmitter, type Emitter } from '../utils/emitter';
 import { memoizeByKey } from '../utils/memoize';
 import { createCalendarReader } from './calendar/calendarReader';
 import { writeChanges } from './commitChanges';
-import type { DataChange } from './dataChange';
+import { describeLocalWrite, type DataChange } from './dataChange';
 import { loadDeviceValues, type DeviceValues } from './deviceValues';
 import { createHealthReader } from './health/healthReader';
 import { createLocalizer } from './localization';
@@ -74,9 +74,7 @@ export async function openRuntime(services: Services): Promise<Runtime> {
       const changes = typeof command === 'function' ? await command(createContext()) : command;
       return writeChanges(repository, changes, services.getNow());
     });
-    if (records.length > 0) {
-      dataChanges.emit({ origin: 'local', topics: new Set(records.map(({ collection }) => collection)) });
-    }
+    if (records.length > 0) dataChanges.emit(describeLocalWrite(records));
     return inverseChanges;
   }
 

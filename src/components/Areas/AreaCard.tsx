@@ -36,7 +36,14 @@ export function AreaCard({ area, detail, children }: AreaCardProps) {
           style={styles.header}
         >
           <Icon name={areaIcons[area]} size={17} color={palette.areas[area]} />
-          <Typography variant="label" weight="semibold" numberOfLines={1} style={styles.title}>
+          <Typography
+            variant="label"
+            weight="semibold"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            minimumFontScale={0.75}
+            style={styles.title}
+          >
             {t(`areas.${area}`)}
           </Typography>
           {detail ? (

@@ -1,5 +1,5 @@
 import { useNavigationState, useRoute } from '@react-navigation/native';
-import { useContext, type ReactNode } from 'react';
+import { useContext, useDeferredValue, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -37,6 +37,8 @@ export function Page({ title, eyebrow, isScrolled, actions, toolbar, isFullWidth
   const isBesideList = useContext(DetailPaneContext) !== null && isWide;
   const route = useRoute();
   const isFirstScreen = useNavigationState((state) => state.routes[0]?.key === route.key);
+  // The header paints first, so a tap is answered before a long body has rendered.
+  const isBodyVisible = useDeferredValue(true, false);
   const isLarge = isFirstScreen && !isScrolled;
 
   return (
@@ -70,7 +72,7 @@ export function Page({ title, eyebrow, isScrolled, actions, toolbar, isFullWidth
           {actions}
         </View>
         {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
-        {children}
+        {isBodyVisible && children}
       </View>
     </View>
   );

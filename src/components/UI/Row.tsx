@@ -51,7 +51,6 @@ export function Row({
   const isStacked = useIsLargeText();
   const endText = (
     <>
-      {' '}
       {detail ? (
         <Typography variant="caption" tone="secondaryText" isTabular style={!isStacked && styles.end}>
           {detail}

@@ -11,6 +11,7 @@ import { getCollectionDefinition, isCollectionName } from '../../domain/records/
 import type { StoredRecord } from '../../domain/records/storedRecord';
 import { splitIntoChunks } from '../../utils/collections';
 import { yieldToEventLoop } from '../../utils/timeout';
+import { describeLocalWrite } from '../dataChange';
 import type { Runtime } from '../runtime';
 import type { PickedFile } from './fileService';
 
@@ -76,9 +77,10 @@ export async function previewRestore(
 
 /** Merges `file` in one transaction. It plans again under the write lock, so edits since the preview are kept. */
 export async function restoreData(runtime: Runtime, file: ExportFile): Promise<void> {
-  await runtime.writeLock.runExclusive(async () => {
+  const writtenRecords = await runtime.writeLock.runExclusive(async () => {
     const { recordsToWrite } = await previewRestore(runtime, file);
     await runtime.repository.saveRecords(recordsToWrite);
+    return recordsToWrite;
   });
-  runtime.dataChanges.emit({ origin: 'local', topics: 'all' });
+  runtime.dataChanges.emit(describeLocalWrite(writtenRecords));
 }

@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
+import { useWindowDimensions } from 'react-native';
 
 import { AreaCard } from '../../../components/Areas/AreaCard';
 import { Columns } from '../../../components/UI/Columns';
@@ -9,16 +10,20 @@ import type { AreaKey } from '../../../domain/areas/areaKeys';
 import { useSettings } from '../../../hooks/useEnvironment';
 import { areaViews } from '../../areaViews';
 
+// Below this, half a row is too narrow for a title such as "Temporizadores".
+const MIN_PAIRING_WIDTH = 360;
+
 function isHalfWidth(area: AreaKey): boolean {
   return areaViews[area].cardWidth === 'half';
 }
 
 /** Keeps the user's order. Neighbouring half-width cards share a row, and a lone one fills its row. */
-function arrangeRows(areas: readonly AreaKey[]): AreaKey[][] {
+function arrangeRows(areas: readonly AreaKey[], canPair: boolean): AreaKey[][] {
   const rows: AreaKey[][] = [];
   for (const area of areas) {
     const lastRow = rows.at(-1);
-    if (lastRow?.length === 1 && lastRow.every(isHalfWidth) && isHalfWidth(area)) lastRow.push(area);
+    if (canPair && lastRow?.length === 1 && lastRow.every(isHalfWidth) && isHalfWidth(area))
+      lastRow.push(area);
     else rows.push([area]);
   }
   return rows;
@@ -39,10 +44,18 @@ function IsolatedCard({ area }: { area: AreaKey }) {
   );
 }
 
+interface AreaCardsProps {
+  /** A wide window shows the first three quarters of the rows beside the agenda, and the last below it. */
+  part: 'all' | 'first' | 'last';
+  columnCount?: number;
+}
+
 /** With two columns, rows are dealt to them in turn, so the user's order still reads from the top. */
-export const AreaCards = memo(function AreaCards({ columnCount = 1 }: { columnCount?: number }) {
+export const AreaCards = memo(function AreaCards({ part, columnCount = 1 }: AreaCardsProps) {
   const { enabledAreas } = useSettings();
-  const rows = arrangeRows(enabledAreas);
+  const allRows = arrangeRows(enabledAreas, useWindowDimensions().width >= MIN_PAIRING_WIDTH);
+  const splitIndex = Math.ceil(allRows.length * 0.75);
+  const rows = { all: allRows, first: allRows.slice(0, splitIndex), last: allRows.slice(splitIndex) }[part];
   return (
     <Columns>
       {Array.from({ length: columnCount }, (_, columnIndex) => (

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet, View } from 'react-native';
 
@@ -30,11 +30,20 @@ import { AreaCards } from './AreaCards';
 
 const COMPACT_HEADER_OFFSET = 40;
 
+// One element, so that it does not render again with the timeline.
+const INSIGHTS = (
+  <ErrorBoundary fallback={null}>
+    <TodayInsights />
+  </ErrorBoundary>
+);
+
 export function TodayScreen() {
   const { t, formatter, today } = useEnvironment();
   const navigation = useNavigation();
   const queryClient = useQueryClient();
-  const [horizon, setHorizon] = useState<Horizon>('today');
+  const [selectedHorizon, setHorizon] = useState<Horizon>('today');
+  // The control and the title change at once, and the list follows.
+  const horizon = useDeferredValue(selectedHorizon);
   const [isScrolled, setIsScrolled] = useState(false);
   const layoutClass = useLayoutClass();
   const isToday = horizon === 'today';
@@ -51,7 +60,7 @@ export function TodayScreen() {
       <SegmentedControl
         accessibilityLabel={t('today.horizon')}
         options={HORIZONS}
-        value={horizon}
+        value={selectedHorizon}
         getLabel={(option) => t(`today.horizons.${option}`)}
         onChange={setHorizon}
       />
@@ -80,7 +89,7 @@ export function TodayScreen() {
 
   return (
     <Page
-      title={t(`today.horizons.${horizon}`)}
+      title={t(`today.horizons.${selectedHorizon}`)}
       eyebrow={
         isToday
           ? capitalizeText(formatter.formatDate(today, 'weekdayLong'))
@@ -113,10 +122,8 @@ export function TodayScreen() {
             empty={!isToday && emptyTimeline}
             footer={
               <>
-                <ErrorBoundary fallback={null}>
-                  <TodayInsights />
-                </ErrorBoundary>
-                {layoutClass === 'phone' && <AreaCards />}
+                {INSIGHTS}
+                <AreaCards part={layoutClass === 'phone' ? 'all' : 'last'} />
               </>
             }
             onRefresh={() => queryClient.invalidateQueries()}
@@ -126,7 +133,7 @@ export function TodayScreen() {
         {layoutClass !== 'phone' && (
           <View style={layoutClass === 'desktop' ? styles.wideCards : styles.cards}>
             <PageScroll>
-              <AreaCards columnCount={layoutClass === 'desktop' ? 2 : 1} />
+              <AreaCards part="first" columnCount={layoutClass === 'desktop' ? 2 : 1} />
             </PageScroll>
           </View>
         )}
