@@ -5,7 +5,7 @@ import { buildDestinationUrl } from '../widget/links';
 
 const MAX_EXPOSED_TITLE_LENGTH = 120;
 
-export interface ExposurePolicy {
+interface ExposurePolicy {
   includeHealthInVoice: boolean;
   enabledAreas: readonly AreaKey[];
 }
