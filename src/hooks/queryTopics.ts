@@ -20,6 +20,12 @@ function trackReader(reader: RecordReader, topics: Set<string>): RecordReader {
     listRecords: (collection, filter) => track(collection).listRecords(collection, filter),
     listLatestChildren: (collection, parentIds) =>
       track(collection).listLatestChildren(collection, parentIds),
+    listChildMonthRuns: (collection, parentIds) =>
+      track(collection).listChildMonthRuns(collection, parentIds),
+    listInactiveWithoutChild(collection, childCollection) {
+      topics.add(childCollection);
+      return track(collection).listInactiveWithoutChild(collection, childCollection);
+    },
     listDates: (collection, filter) => track(collection).listDates(collection, filter),
     countRecords: (collection, filter) => track(collection).countRecords(collection, filter),
     getRecords: (ids) => track(ANY_COLLECTION).getRecords(ids),

@@ -1,6 +1,7 @@
 import type { LinkingOptions, ParamListBase } from '@react-navigation/native';
 
 import type { Links } from '../services/device';
+import { parseLinkPath } from './parseLinkPath';
 import type { RouteDefinition } from './routeDefinition';
 import { screenRoutes, sheetRoutes } from './routes';
 
@@ -23,6 +24,7 @@ export function createLinking(links: Links): LinkingOptions<ParamListBase> {
   };
   return {
     prefixes: ['mirador://'],
+    getStateFromPath: parseLinkPath,
     getInitialURL: links.getInitialUrl,
     subscribe: links.subscribe,
     config: {

@@ -1,4 +1,5 @@
 import type { Unsubscribe } from '../utils/emitter';
+import { startAnswerRedaction } from './ask/redactAnswers';
 import { recoverJournalDrafts } from './journal/journalDrafts';
 import { startNotificationScheduling } from './notifications/startNotificationScheduling';
 import type { Runtime } from './runtime';
@@ -17,6 +18,7 @@ export function startBackgroundWork(runtime: Runtime): Unsubscribe {
   const stopFunctions = [
     startForegroundRefresh(runtime),
     startSync(runtime),
+    startAnswerRedaction(runtime),
     startWeatherRefresh(runtime),
     startTimerTracking(runtime),
     startNotificationScheduling(runtime),

@@ -1,5 +1,4 @@
-import type { CollectionName, RecordOf } from '../domain/records/collections';
-import type { RecordFilter, RecordReader } from '../domain/records/recordReader';
+import type { RecordReader } from '../domain/records/recordReader';
 import type { Connection } from './connection';
 
 /**
@@ -10,19 +9,30 @@ export function cacheRecordLists(reader: RecordReader, connection: Connection): 
   const lists = new Map<string, Promise<unknown[]>>();
   connection.subscribeToTransactions(() => lists.clear());
 
-  async function listRecords<Name extends CollectionName>(collection: Name, filter: RecordFilter<Name> = {}) {
-    if (filter.limit !== undefined || filter.parentId !== undefined)
-      return reader.listRecords(collection, filter);
-    const key = JSON.stringify([collection, filter]);
+  async function readOnce<Item>(keyParts: unknown[], readList: () => Promise<Item[]>): Promise<Item[]> {
+    const key = JSON.stringify(keyParts);
     let list = lists.get(key);
     if (!list) {
-      list = reader.listRecords(collection, filter);
+      list = readList();
       lists.set(key, list);
       list.catch(() => lists.delete(key));
     }
     // A copy, since callers sort in place.
-    return [...(await list)] as RecordOf<Name>[];
+    return [...(await list)] as Item[];
   }
 
-  return { ...reader, listRecords };
+  return {
+    ...reader,
+    listRecords(collection, filter = {}) {
+      const readList = () => reader.listRecords(collection, filter);
+      const isWholeList = filter.limit === undefined && filter.parentId === undefined;
+      return isWholeList ? readOnce(['records', collection, filter], readList) : readList();
+    },
+    listChildMonthRuns: (collection, parentIds) =>
+      readOnce(['monthRuns', collection, parentIds], () => reader.listChildMonthRuns(collection, parentIds)),
+    listInactiveWithoutChild: (collection, childCollection) =>
+      readOnce(['withoutChild', collection, childCollection], () =>
+        reader.listInactiveWithoutChild(collection, childCollection),
+      ),
+  };
 }

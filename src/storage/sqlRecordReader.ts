@@ -7,6 +7,7 @@ import {
 import type { RecordReader } from '../domain/records/recordReader';
 import { parseStoredRecord } from '../domain/records/storedRecord';
 import type { Connection } from './connection';
+import { SELECT_MONTH_SPANS, toMonthRuns, type MonthSpanRow } from './monthRuns';
 import { buildOrderedSelection, buildSelection } from './recordFilterSql';
 import { RECORD_COLUMNS, toStoredRecord, type RecordRow } from './recordRows';
 import type { SqlValue } from './sqlDatabase';
@@ -52,6 +53,25 @@ export function createSqlRecordReader(
            ORDER BY date DESC, sort_key DESC LIMIT 1)`,
         [JSON.stringify(parentIds), collection],
       ),
+
+    async listChildMonthRuns(collection, parentIds) {
+      const rows = await connection.query<MonthSpanRow>(SELECT_MONTH_SPANS, [
+        JSON.stringify(parentIds),
+        collection,
+      ]);
+      return rows.flatMap(toMonthRuns);
+    },
+
+    listInactiveWithoutChild(collection, childCollection) {
+      const { sql, parameters } = buildSelection(collection, { isActive: false });
+      return selectRecords(
+        `${sql} AND NOT EXISTS (
+           SELECT 1 FROM record AS child INDEXED BY record_by_parent
+           WHERE child.parent_id = record.id AND child.collection = ? AND child.deleted_at IS NULL
+             AND substr(child.date, 1, 7) = substr(record.date, 1, 7))`,
+        [...parameters, childCollection],
+      );
+    },
 
     async listDates(collection, filter = {}) {
       const { sql, parameters } = buildOrderedSelection(collection, { ...filter, hasDate: true });

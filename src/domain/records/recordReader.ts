@@ -1,4 +1,4 @@
-import type { Instant, LocalDate } from '../dates/localDate';
+import type { DateRange, Instant, LocalDate } from '../dates/localDate';
 import type { AnyRecord, CollectionName, FieldsOf, RecordOf } from './collections';
 
 export interface Page {
@@ -27,6 +27,11 @@ export interface DeletedRecord {
   deletedAt: Instant;
 }
 
+/** Consecutive calendar months in each of which `parentId` has a child. The bounds are month starts. */
+export interface MonthRun extends DateRange {
+  parentId: string;
+}
+
 /** Read access to the records. Records that fail their schema are left out. */
 export interface RecordReader {
   getRecord<Name extends CollectionName>(collection: Name, id: string): Promise<RecordOf<Name> | null>;
@@ -40,6 +45,16 @@ export interface RecordReader {
   listLatestChildren<Name extends CollectionName>(
     collection: Name,
     parentIds: readonly string[],
+  ): Promise<RecordOf<Name>[]>;
+  /**
+   * The months in which each of `parentIds` has children, from the month of its own date. A parent
+   * without a gap gives one run, however long its history. Reads the index only.
+   */
+  listChildMonthRuns(collection: CollectionName, parentIds: readonly string[]): Promise<MonthRun[]>;
+  /** The inactive records that have no child in `childCollection` in the month of their own date. */
+  listInactiveWithoutChild<Name extends CollectionName>(
+    collection: Name,
+    childCollection: CollectionName,
   ): Promise<RecordOf<Name>[]>;
   /** Only the indexed dates, without parsing records: for streaks, grids and occurrence logs. */
   listDates<Name extends CollectionName>(collection: Name, filter?: RecordFilter<Name>): Promise<LocalDate[]>;
