@@ -1,7 +1,7 @@
 // Prebuilds the tvOS project and exports its bundle, then asserts on both.
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
-import { cpSync, mkdtempSync, readdirSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import { cpSync, existsSync, mkdtempSync, readdirSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { after, test } from 'node:test';
@@ -32,7 +32,7 @@ function prebuildCopy(outputDirectory: string): string {
   return path.join(projectDirectory, 'ios');
 }
 
-/** Returns the path of every file in the bundle. */
+/** Returns the path of every file in the bundle. Expo drops a leading `..`, so `../src` reads as `/src`. */
 function exportBundle(): string[] {
   // The Hermes compiler has no build for Linux on Arm.
   const bytecodeOptions = process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
@@ -86,11 +86,12 @@ test('the bundle holds the real adapters', () => {
 });
 
 test('the bundle holds nothing from dev, test or tools', () => {
-  assert.deepEqual(filterSources(/^(\/\.\.)?\/(dev|test|tools|e2e)\//), []);
+  assert.deepEqual(filterSources(/^\/(dev|test|tools|e2e)\//), []);
 });
 
-test("the bundle holds none of the phone's packages", () => {
-  assert.deepEqual(filterSources(/^\/\.\.\/node_modules\//), []);
+test('the bundle holds no package that only the phone installs', () => {
+  const isMissingHere = (source: string) => !existsSync(path.join('.', source));
+  assert.deepEqual(filterSources(/^\/node_modules\/.*\.[cm]?[jt]sx?$/).filter(isMissingHere), []);
 });
 
 test('the bundle holds one copy of React', () => {

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 
 import { palettes } from '../theme/palettes';
 import { ColorSchemeContext, useActiveScheme } from '../theme/theme';
@@ -26,6 +26,7 @@ export function Focusable({ style, onBlur, children, ...props }: FocusableProps)
         onBlur?.();
       }}
       style={({ pressed }) => [
+        styles.withoutOutline,
         style,
         isFocused && { backgroundColor: palettes[oppositeScheme].background },
         pressed && { opacity: PRESSED_OPACITY },
@@ -37,3 +38,7 @@ export function Focusable({ style, onBlur, children, ...props }: FocusableProps)
     </Pressable>
   );
 }
+
+const styles = StyleSheet.create({
+  withoutOutline: { outlineStyle: 'solid', outlineWidth: 0 },
+});

@@ -19,7 +19,7 @@ async function renderTv({ records = [TASK], scenario, failureModes, language, se
   phone.services.cloud.accountId = 'owner';
   await phone.syncNow();
 
-  const { services: nodeServices, environment } = createNodeServices({ language });
+  const { services: nodeServices, environment, clock } = createNodeServices({ language });
   const services = { ...nodeServices, ...unavailableServices, ...overrides };
   Object.assign(services.cloud, { accountId: 'owner', server: phone.services.cloud.server });
   Object.assign(environment.failureModes, failureModes);
@@ -30,7 +30,7 @@ async function renderTv({ records = [TASK], scenario, failureModes, language, se
     await syncTv();
     await phone.syncNow();
   }
-  return { phone, services, environment, syncTv, syncToPhone };
+  return { phone, services, environment, clock, syncTv, syncToPhone };
 }
 
 const findCheckbox = (name, checked) => screen.findByRole('checkbox', { name, checked });
@@ -153,6 +153,20 @@ describe('board', () => {
     await pressButton(/^Lisbon\s*Portugal/);
     await screen.findByText('Weather data by Open-Meteo.com');
     expect(services.weather.requests).toEqual([{ lat: 38.7, lon: -9.1 }]);
+  });
+
+  test('offers a retry when its records cannot be read', async () => {
+    const { services, clock } = await renderTv();
+    await screen.findByText('Water the plants');
+    const database = await services.openDatabase();
+    await database.execAsync('ALTER TABLE record RENAME TO unreadable_record');
+    // A new date misses the repository's list cache.
+    clock.setLocalTime('2027-01-13T10:00');
+    await act(() => services.lifecycle.emit('active'));
+    await screen.findByText('Couldn’t load this');
+    await database.execAsync('ALTER TABLE unreadable_record RENAME TO record');
+    await pressButton('Retry');
+    expect(await screen.findByText('Water the plants')).toBeOnTheScreen();
   });
 
   test('says in Spanish that an empty account has nothing on the way', async () => {
