@@ -11,7 +11,7 @@ const SAMPLE_CONTACTS: Contact[] = [
   { ...NO_DETAILS, name: 'Daniel Okafor', birthday: { month: 11, day: 2 } },
   {
     ...NO_DETAILS,
-    name: 'Inés Muñoz',
+    name: 'Irene Salas',
     birthday: { year: 1979, month: 3, day: 14 },
     dates: [{ label: 'anniversary', date: { year: 2009, month: 9, day: 5 } }],
   },

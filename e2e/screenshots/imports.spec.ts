@@ -2,11 +2,11 @@ import { clickButton, defineScreenshots } from './defineScreenshots';
 
 const FUEL_HEADER = 'car_name,odometer,km,litres,price,fuelup_date';
 const FUEL_FILE = `${FUEL_HEADER}
-Vespa,8120,160,5.9,1.62,2027-03-02
-Vespa,83050,185,6.4,1.65,2027-03-24
-Vespa,8490,185,6.1,1.59,2027-04-15
-Vespa,8655,165,full,1.61,2027-05-04
-Vespa,8840,185,6.3,1.68,2027-05-27`;
+Bonneville,8120,160,5.9,1.62,2027-03-02
+Bonneville,83050,185,6.4,1.65,2027-03-24
+Bonneville,8490,185,6.1,1.59,2027-04-15
+Bonneville,8655,165,full,1.61,2027-05-04
+Bonneville,8840,185,6.3,1.68,2027-05-27`;
 
 const TASK_FILE = `TYPE,CONTENT,DATE
 task,Book the boiler service,21 Jun 9:00
@@ -47,8 +47,8 @@ defineScreenshots('imports', {
   denied: { path, fail: 'contacts:denied', prepare: previewContacts },
   fuel: { path, prepare: pickFile(FUEL_FILE) },
   tasks: { path, prepare: pickFile(TASK_FILE) },
-  question: { path, prepare: pickFile(`${FUEL_HEADER}\nVespa,8120,160,5.9,1.62,03/02/2027`) },
+  question: { path, prepare: pickFile(`${FUEL_HEADER}\nBonneville,8120,160,5.9,1.62,03/02/2027`) },
   unreadable: { path, prepare: pickFile('Shopping list') },
-  privacy: { path: 'settings/privacy', height: 2100 },
+  privacy: { path: 'settings/privacy', height: 2600 },
   emptyPeople: { path: 'area/people', scenario: 'empty' },
 });

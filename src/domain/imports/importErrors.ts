@@ -49,6 +49,7 @@ export type SkipReason =
   | 'futureDate'
   | 'misalignedCells'
   | 'notDailyReport'
+  | 'incompleteDay'
   | 'odometerConflict'
   | 'missingName'
   | 'malformedCard'

@@ -13,11 +13,12 @@ export function decodeUtf8(bytes: Uint8Array): string | null {
 export function cleanTitle(text: string): string {
   return text
     .normalize('NFC')
-    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .replace(/[^ -~\u00a0-\uffff]/g, ' ')
+    .replace(/\s+/g, ' ')
     .trim();
 }
 
-/** Equal for two spellings of a name that differ only in letter case, accents or spacing. */
+/** Equal for two spellings of a name that differ only in letter case, accents, spacing or a final period. */
 export function getNameKey(name: string): string {
-  return normalizeText(cleanTitle(name));
+  return normalizeText(cleanTitle(name).normalize('NFKC')).replace(/\.$/, '');
 }

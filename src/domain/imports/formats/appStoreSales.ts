@@ -1,7 +1,7 @@
 import { toMinorUnits } from '../../numbers/money';
 import type { FieldsOf } from '../../records/collections';
 import { currencySchema } from '../../records/fieldSchemas';
-import { RowError } from '../importErrors';
+import { RowError, type SkippedRow } from '../importErrors';
 import type { ImportBatch, Numbered, ParseContext } from '../importTypes';
 import { createPastDateReader } from '../table/dateCells';
 import { createNumberReader } from '../table/numberCells';
@@ -20,6 +20,42 @@ import { visitRows } from '../visitRows';
 /** The product types of updates (7), re-downloads (3) and restored purchases (IA3), which are not new units. */
 const REPEAT_DOWNLOAD_TYPE = /^(?:F?[37][FT]?|IA3(?:-M)?)$/i;
 const PRODUCT_TYPE = /^[A-Z\d-]+$/i;
+
+interface DayTotal extends Numbered<Omit<FieldsOf<'salesDay'>, 'proceedsMinor'>> {
+  dateText: string;
+  proceeds: number;
+}
+
+/** A total that lacks a row is wrong, and once saved it would keep out the corrected report. */
+function selectCompleteDays(days: DayTotal[], { rows }: Table, skippedRows: SkippedRow[]): ImportBatch {
+  const unreadRowNumbers = new Set(
+    skippedRows.filter(({ reason }) => reason !== 'notDailyReport').map(({ rowNumber }) => rowNumber),
+  );
+  // Any cell may hold the date, since the values of an unread row can be in the wrong columns.
+  const unreadCells = new Set(
+    rows.flatMap(({ rowNumber, cells }) =>
+      unreadRowNumbers.has(rowNumber) ? cells.map((cell) => cell.trim()) : [],
+    ),
+  );
+  const entries = days
+    .filter(({ dateText }) => !unreadCells.has(dateText))
+    .map(({ rowNumber, date, units, currency, proceeds }) => ({
+      rowNumber,
+      date,
+      units,
+      currency,
+      proceedsMinor: toMinorUnits(proceeds, currency),
+    }));
+  const incompleteDays = days
+    .filter(({ dateText }) => unreadCells.has(dateText))
+    .map(({ rowNumber, dateText, currency }): SkippedRow => ({
+      rowNumber,
+      reason: 'incompleteDay',
+      title: currency,
+      value: dateText,
+    }));
+  return { kind: 'sales', entries, skippedRows: [...skippedRows, ...incompleteDays] };
+}
 
 async function readSales(table: Table, context: ParseContext): Promise<ImportBatch> {
   const { header, rows } = table;
@@ -44,10 +80,7 @@ async function readSales(table: Table, context: ParseContext): Promise<ImportBat
     context,
   );
 
-  const days = new Map<
-    string,
-    Numbered<Omit<FieldsOf<'salesDay'>, 'proceedsMinor'>> & { proceeds: number }
-  >();
+  const days = new Map<string, DayTotal>();
   const skippedRows = await visitRows(rows, context.onProgress, (row) => {
     assertAlignedCells(table, row);
     if (requireCell(row, columns.beginDate) !== requireCell(row, columns.endDate)) {
@@ -65,6 +98,7 @@ async function readSales(table: Table, context: ParseContext): Promise<ImportBat
 
     const day = days.get(date + currency) ?? {
       rowNumber: row.rowNumber,
+      dateText: readCell(row, columns.beginDate),
       date,
       currency,
       units: 0,
@@ -75,11 +109,7 @@ async function readSales(table: Table, context: ParseContext): Promise<ImportBat
     days.set(date + currency, day);
   });
 
-  const entries = [...days.values()].map(({ proceeds, ...day }) => ({
-    ...day,
-    proceedsMinor: toMinorUnits(proceeds, day.currency),
-  }));
-  return { kind: 'sales', entries, skippedRows };
+  return selectCompleteDays([...days.values()], table, skippedRows);
 }
 
 /** App Store Connect's daily Summary Sales report, totalled by date and currency. */

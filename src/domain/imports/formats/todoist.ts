@@ -1,6 +1,6 @@
 import { memoizeByKey } from '../../../utils/memoize';
 import type { SkippedRow } from '../importErrors';
-import { cleanTitle } from '../importText';
+import { cleanTitle, getNameKey } from '../importText';
 import type { ImportBatch, Numbered, ParseContext, TaskEntry } from '../importTypes';
 import { createDateOrderResolver } from '../table/dateCells';
 import type { TableRow } from '../table/parseRows';
@@ -75,7 +75,8 @@ async function readTasks(table: Table, context: ParseContext): Promise<ImportBat
   }
 
   const skippedRows = await visitRows(rows, context.onProgress, (row) => {
-    const type = readCell(row, columns.type).toLowerCase();
+    const type = getNameKey(readCell(row, columns.type));
+    if (type === '' && readCell(row, columns.content) === '') return;
     if (type !== 'note') currentTask = null;
     assertAlignedCells(table, row);
     if (type === 'task') currentTask = readTask(row);

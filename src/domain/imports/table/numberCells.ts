@@ -9,6 +9,11 @@ const AMBIGUOUS_NUMBER = /^-?[1-9]\d{0,2}[.,]\d{3}$/;
 const EXPONENT_NUMBER = /^-?\d+(?:[.,]\d+)?e[+-]?\d{1,2}$/i;
 const LOCALES: Record<DecimalSeparator, string> = { point: 'en-US', comma: 'de-DE' };
 
+/** Rewrites full-width digits and the spreadsheet forms of a negative number: −5, (5) and 5-. */
+function normalizeNumber(text: string): string {
+  return text.normalize('NFKC').replace(/^−(.+)$|^\((.+)\)$|^(.+)-$/, '-$1$2$3');
+}
+
 /** The separator that `text` proves, as "3.5" and "1,234.567" do and "1.234" does not. */
 function inferSeparator(text: string): DecimalSeparator | null {
   if (AMBIGUOUS_NUMBER.test(text)) return null;
@@ -37,7 +42,7 @@ export function createNumberReader(
   let separator = notation.decimalSeparator ?? null;
 
   return function readNumber(row: TableRow, column: Column): number {
-    const text = requireCell(row, column);
+    const text = normalizeNumber(requireCell(row, column));
     if (text.length > MAX_NUMBER_LENGTH) throw createCellError('invalidNumber', row, column);
     if (EXPONENT_NUMBER.test(text)) return Number(text.replace(',', '.'));
     if (AMBIGUOUS_NUMBER.test(text.replace(/[\s'’]/g, ''))) {

@@ -36,7 +36,7 @@ export function findColumn({ cells }: TableRow, ...names: string[]): Column | nu
 
 export function requireColumn(header: TableRow, ...names: string[]): Column {
   const column = findColumn(header, ...names);
-  if (!column) throw new ImportError('missingColumn', { column: names[0] });
+  if (!column) throw new ImportError('missingColumn', { column: names.join(' / ') });
   return column;
 }
 

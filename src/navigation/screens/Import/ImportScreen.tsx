@@ -71,7 +71,7 @@ function ImportContent() {
           kind={step.batch.kind}
           plan={step.plan}
           isImported
-          header={<ResultSummary result={step} onUndo={() => flow.undoImport(step)} />}
+          header={<ResultSummary result={step} onUndo={() => flow.undoImport(step)} onClose={flow.reset} />}
         />
       );
   }

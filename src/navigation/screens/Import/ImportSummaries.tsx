@@ -60,7 +60,13 @@ export function PreviewSummary({ preview, onConfirm, onClose }: PreviewSummaryPr
   );
 }
 
-export function ResultSummary({ result, onUndo }: { result: ImportPreview; onUndo(): Promise<void> }) {
+interface ResultSummaryProps {
+  result: ImportPreview;
+  onUndo(): Promise<void>;
+  onClose(): void;
+}
+
+export function ResultSummary({ result, onUndo, onClose }: ResultSummaryProps) {
   const environment = useEnvironment();
   const { t } = environment;
   const openDestination = useOpenDestination();
@@ -83,7 +89,13 @@ export function ResultSummary({ result, onUndo }: { result: ImportPreview; onUnd
         label={t('imports.result.open', { area: t(`areas.${destination.area}`) })}
         onPress={() => openDestination({ type: 'area', ...destination })}
       />
-      <Button label={t('imports.result.undo')} variant="muted" isBusy={isUndoing} onPress={startUndo} />
+      <Button
+        label={t('imports.result.importMore')}
+        variant="muted"
+        isDisabled={isUndoing}
+        onPress={onClose}
+      />
+      <Button label={t('imports.result.undo')} variant="plain" isBusy={isUndoing} onPress={startUndo} />
     </StatusCard>
   );
 }

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { PersonRow, ReconnectRow, UpcomingDateRow } from '../../../components/People/PersonRows';
 import { AddButton } from '../../../components/Records/HeaderButtons';
 import { groupIntoSections } from '../../../components/Records/groupIntoSections';
+import { Button } from '../../../components/UI/Button';
 import { Notice } from '../../../components/UI/Notice';
 import { Page, PageScroll } from '../../../components/UI/Page';
 import { QueryContent } from '../../../components/UI/QueryContent';
@@ -118,7 +119,13 @@ export function PeopleScreen({ section: initialSection }: AreaScreenProps) {
           if (personCount === 0)
             return (
               <PageScroll>
-                <Notice area="people" message={t('people.empty.everyone')} action={addAction} />
+                <Notice area="people" message={t('people.empty.everyone')} action={addAction}>
+                  <Button
+                    label={t('imports.importContacts')}
+                    variant="muted"
+                    onPress={() => navigation.navigate('Import')}
+                  />
+                </Notice>
               </PageScroll>
             );
           if (section === 'dates') return <UpcomingDateList occurrences={upcomingDates} />;

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ExplanationRow } from '../../../components/Privacy/ExplanationRow';
 import { ForecastRequests } from '../../../components/Privacy/ForecastRequests';
+import { Footnote } from '../../../components/UI/Footnote';
 import { Page, PageScroll } from '../../../components/UI/Page';
 import { RowGroup } from '../../../components/UI/RowGroup';
 import { Section } from '../../../components/UI/Section';
@@ -59,7 +60,8 @@ export function PrivacyScreen() {
           <VoicePreview />
         </Section>
         <Section title={t('privacy.widgets')}>
-          <WidgetPreview />
+          <WidgetPreview initialSize="large" />
+          <Footnote>{t('widget.privacy')}</Footnote>
         </Section>
       </PageScroll>
     </Page>
