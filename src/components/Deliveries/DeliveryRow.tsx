@@ -3,11 +3,14 @@ import { describeDeliveryTiming, getDeliveryStatus } from '../../domain/areas/de
 import { useDeleteRecord } from '../../hooks/useDeleteRecord';
 import { useEnvironment } from '../../hooks/useEnvironment';
 import { useOpenRecord } from '../../hooks/useOpenDestination';
+import { truncateText } from '../../utils/text';
 import { CheckCircle } from '../UI/CheckCircle';
 import { CheckOffRow } from '../UI/CheckOffRow';
 import { Row } from '../UI/Row';
 import { SwipeActions } from '../UI/SwipeActions';
 import { useDeliveryActions } from './useDeliveryActions';
+
+const MAX_CARRIER_LENGTH = 15;
 
 /** Swipe right marks it arrived and swipe left deletes it. */
 export function DeliveryRow({ delivery }: { delivery: Delivery }) {
@@ -19,7 +22,7 @@ export function DeliveryRow({ delivery }: { delivery: Delivery }) {
   const rowProps = {
     title: delivery.label,
     subtitle: describeDeliveryTiming(environment, delivery),
-    detail: delivery.carrier,
+    detail: truncateText(delivery.carrier, MAX_CARRIER_LENGTH),
     onPress: () => openRecord(delivery),
   };
   return (

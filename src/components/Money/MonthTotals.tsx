@@ -2,10 +2,10 @@ import type { BillsOverview } from '../../domain/areas/money/billQueries';
 import type { Money } from '../../domain/numbers/money';
 import { useEnvironment } from '../../hooks/useEnvironment';
 import { usePalette } from '../../theme/theme';
-import { Columns } from '../UI/Columns';
 import { Figure } from '../UI/Figure';
 import { ProgressBar } from '../UI/ProgressBar';
 import { Stack } from '../UI/Stack';
+import { AmountPair } from './AmountPair';
 
 /** This month's bills: what is left to pay and what is paid, one line per currency. */
 export function MonthTotals({ overview }: { overview: BillsOverview }) {
@@ -18,7 +18,7 @@ export function MonthTotals({ overview }: { overview: BillsOverview }) {
     (totals.length > 0 ? totals : [zeroAmount]).map(formatter.formatMoney).join('\n');
   return (
     <Stack>
-      <Columns>
+      <AmountPair>
         <Figure
           label={t('money.bills.dueInMonth', { month: formatter.formatDate(today, 'month') })}
           value={formatLines(dueTotals)}
@@ -29,7 +29,7 @@ export function MonthTotals({ overview }: { overview: BillsOverview }) {
           }
           value={formatLines(paidTotals)}
         />
-      </Columns>
+      </AmountPair>
       {billCount > 0 && (
         <ProgressBar
           progress={paidCount / billCount}

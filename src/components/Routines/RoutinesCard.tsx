@@ -23,9 +23,9 @@ function RoutineCheck({ routine, isDone }: DueRoutine) {
         isChecked={isDone}
         onChange={(isChecked) => setLogged(today, isChecked)}
       />
-      <Typography aria-hidden numberOfLines={2} style={styles.title}>
-        {routine.title}
-      </Typography>
+      <View aria-hidden style={styles.title}>
+        <Typography numberOfLines={2}>{routine.title}</Typography>
+      </View>
     </View>
   );
 }

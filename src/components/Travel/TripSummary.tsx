@@ -35,9 +35,11 @@ export function TripSummary({ trip, title }: { trip: Trip; title?: string }) {
     <Card>
       <View style={styles.heading}>
         <IconTile area="travel" />
-        <Typography weight="semibold" numberOfLines={2} style={styles.title}>
-          {title ?? (trip.destination || trip.name)}
-        </Typography>
+        <View style={styles.title}>
+          <Typography weight="semibold" numberOfLines={2}>
+            {title ?? (trip.destination || trip.name)}
+          </Typography>
+        </View>
         <Tag tone={STATUS_TONES[status]} label={t(`travel.statuses.${status}`)} />
       </View>
       <Figure

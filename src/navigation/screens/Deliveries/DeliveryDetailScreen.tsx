@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { useDeliveryActions } from '../../../components/Deliveries/useDeliveryActions';
+import { AdvanceButton } from '../../../components/Records/AdvanceButton';
 import { DeleteButton } from '../../../components/Records/DeleteButton';
 import { EditButton } from '../../../components/Records/HeaderButtons';
 import { NotesCard } from '../../../components/Records/NotesCard';
-import { Button } from '../../../components/UI/Button';
 import { Page, PageScroll } from '../../../components/UI/Page';
 import { Row } from '../../../components/UI/Row';
 import { RowGroup } from '../../../components/UI/RowGroup';
@@ -49,13 +49,13 @@ export function DeliveryDetailScreen({ record: delivery }: DetailProps<'delivery
         </RowGroup>
         <NotesCard text={notes} />
         {status === 'arrived' ? (
-          <Button
+          <AdvanceButton
             label={t('deliveries.markExpected')}
             variant="outlined"
             onPress={() => markExpected(delivery)}
           />
         ) : (
-          <Button
+          <AdvanceButton
             label={t('deliveries.markArrived')}
             icon="checkmark"
             onPress={() => markArrived(delivery)}
