@@ -13,7 +13,8 @@ import type { FieldsOf, InputOf } from '../../src/domain/records/collections';
 import { getSampleId, repeatTimes, type AreaSample, type SampleContext } from './sampleContext';
 
 const SAMPLE_SALES_DAY_COUNT = 62;
-const LARGE_BILL_COUNT = 24;
+const LARGE_YEARLY_BILL_COUNT = 6;
+const LARGE_MONTHLY_BILL_COUNT = 18;
 
 interface BillSample {
   name: string;
@@ -37,7 +38,7 @@ function buildBill(
     return { billId: id, dueDate, paidOn: dueDate < today ? dueDate : today, amountMinor, currency };
   });
   return [
-    putRecord('bill', id, { ...fields, currency, dueDate: firstDate, paidThrough: payments.at(-1)?.dueDate }),
+    putRecord('bill', id, { ...fields, currency, dueDate: firstDate }),
     ...payments.map(putBillPayment),
   ];
 }
@@ -127,13 +128,13 @@ export const moneySample: AreaSample = {
   ],
 
   buildActiveRecords: ({ createId, createRandomText, getDate, getInstant, getRandomInteger, settings }) => [
-    ...repeatTimes(LARGE_BILL_COUNT, (index) =>
-      putRecord('bill', getSampleId('bill', `large${index}`), {
+    ...repeatTimes(LARGE_YEARLY_BILL_COUNT, () =>
+      putRecord('bill', createId(), {
         name: createRandomText(2),
         amountMinor: getRandomInteger(500, 20_000),
         currency: settings.currency,
         dueDate: getDate(getRandomInteger(-5, 28)),
-        repeat: index % 4 === 0 ? 'yearly' : 'monthly',
+        repeat: 'yearly',
       }),
     ),
     ...repeatTimes(30, (index) =>
@@ -151,15 +152,17 @@ export const moneySample: AreaSample = {
   buildHistory(context, count) {
     const { createId, createRandomText, getDate, getRandomInteger, settings } = context;
     const { currency } = settings;
-    const putPayment = (billId: string, dueDate: LocalDate, amountMinor: number) =>
-      putBillPayment({ billId, dueDate, paidOn: addDays(dueDate, -1), amountMinor, currency });
-    const recurringPayments = repeatTimes(Math.floor(count / 2), (index) =>
-      putPayment(
-        getSampleId('bill', `large${index % LARGE_BILL_COUNT}`),
-        addMonths(context.today, -2 - Math.floor(index / LARGE_BILL_COUNT)),
-        getRandomInteger(500, 20_000),
-      ),
-    );
+    // The monthly bills are built here because each one starts at its oldest payment.
+    const paymentCount = Math.floor(count / 2 / LARGE_MONTHLY_BILL_COUNT);
+    const monthlyBills = repeatTimes(LARGE_MONTHLY_BILL_COUNT, (index) =>
+      buildBill(context, getSampleId('bill', `large${index}`), {
+        name: createRandomText(2),
+        amountMinor: getRandomInteger(500, 20_000),
+        repeat: 'monthly',
+        nextDueDate: getDate(index * 2 - 5),
+        paidAmountsMinor: repeatTimes(paymentCount, () => getRandomInteger(500, 20_000)),
+      }),
+    ).flat();
     const paidBills = repeatTimes(Math.floor(count / 10), () => {
       const id = createId();
       const dueDate = getDate(-getRandomInteger(1, 3000));
@@ -170,14 +173,13 @@ export const moneySample: AreaSample = {
           amountMinor,
           currency,
           dueDate,
-          paidThrough: dueDate,
         }),
-        putPayment(id, dueDate, amountMinor),
+        putBillPayment({ billId: id, dueDate, paidOn: addDays(dueDate, -1), amountMinor, currency }),
       ];
     }).flat();
-    const salesDays = repeatTimes(count - recurringPayments.length - paidBills.length, (index) =>
+    const salesDays = repeatTimes(count - monthlyBills.length - paidBills.length, (index) =>
       buildSalesDay(context, SAMPLE_SALES_DAY_COUNT + index + 1),
     );
-    return [...recurringPayments, ...paidBills, ...salesDays];
+    return [...monthlyBills, ...paidBills, ...salesDays];
   },
 };

@@ -8,6 +8,6 @@ export function assertNotFuture(
   options: { field: string; userMessage: string },
 ): void {
   if (date && date > today) {
-    throw new CommandError(`${options.field} (${date}) is after today (${today})`, options);
+    throw new CommandError(`${options.field} (${date}) must not be after today (${today})`, options);
   }
 }

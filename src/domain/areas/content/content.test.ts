@@ -24,7 +24,7 @@ test.each([
 test('rejects a published item dated after today', async () => {
   const { context } = await createTestRuntime();
   const fields = { title: 'Early', status: 'published', publishDate: '2027-01-13' };
-  expect(() => saveContentItem(context, 'early', fields)).toThrow('is after today');
+  expect(() => saveContentItem(context, 'early', fields)).toThrow('must not be after today');
 });
 
 test('lists only unpublished items in the horizon', async () => {

@@ -1,13 +1,7 @@
 import type { CommandContext } from '../../context';
 import { getMonthRange, getMonthStart, type LocalDate } from '../../dates/localDate';
 import { CommandError } from '../../errors';
-import {
-  deleteRecord,
-  deriveRecordId,
-  patchRecord,
-  putRecord,
-  type RecordChange,
-} from '../../records/changes';
+import { deleteRecord, deriveRecordId, putRecord, type RecordChange } from '../../records/changes';
 import type { FieldsOf, InputOf } from '../../records/collections';
 import { findUnpaidDate, loadBillSchedule, type Bill, type BillPayment } from './billOccurrences';
 
@@ -51,24 +45,20 @@ export async function saveBill(
   fields: InputOf<'bill'>,
 ): Promise<RecordChange[]> {
   const { dueDate, repeat = 'none' } = fields;
-  const putBill = (overrides: Partial<FieldsOf<'bill'>>) =>
-    putRecord('bill', id, { ...fields, ...overrides });
+  const putBill = putRecord('bill', id, fields);
   const previous = await context.reader.getRecord('bill', id);
-  if (!previous) return [putBill({ paidThrough: null })];
+  if (!previous) return [putBill];
 
   const unpaidDate = findUnpaidDate(await loadBillSchedule(context, previous));
   if (dueDate === (unpaidDate ?? previous.dueDate) && repeat === previous.repeat) {
     // The stored anchor stays: restarting from 28 February would lose day 31.
-    return [putBill({ dueDate: previous.dueDate, paidThrough: previous.paidThrough })];
+    return [putRecord('bill', id, { ...fields, dueDate: previous.dueDate })];
   }
   if (unpaidDate !== null) {
     await assertMonthIsUnpaid(context, id, dueDate);
-    return [putBill({ paidThrough: null })];
+    return [putBill];
   }
-  if (repeat === 'none') {
-    return [putBill({ paidThrough: dueDate }), ...(await movePayments(context, previous, dueDate))];
-  }
-  return [putBill({ paidThrough: null })];
+  return repeat === 'none' ? [putBill, ...(await movePayments(context, previous, dueDate))] : [putBill];
 }
 
 /** Pays the occurrence due on `dueDate`, or the oldest unpaid one. No changes when it is paid or gone. */
@@ -80,12 +70,10 @@ export async function payBill(
   const bill = await context.reader.getRecord('bill', billId);
   if (!bill) return [];
   const schedule = await loadBillSchedule(context, bill);
-  const oldestDate = findUnpaidDate(schedule);
-  const date = dueDate ?? oldestDate;
+  const date = dueDate ?? findUnpaidDate(schedule);
   if (date === null || findUnpaidDate(schedule, date) !== date) return [];
   const { amountMinor, currency } = bill;
-  const payment = putBillPayment({ billId, dueDate: date, paidOn: context.today, amountMinor, currency });
-  return date === oldestDate ? [payment, patchRecord('bill', billId, { paidThrough: date })] : [payment];
+  return [putBillPayment({ billId, dueDate: date, paidOn: context.today, amountMinor, currency })];
 }
 
 /** False for a payment from before the schedule was changed: its occurrence no longer exists. */
@@ -95,5 +83,5 @@ export function canReopenPayment(bill: Bill, payment: BillPayment): boolean {
 
 /** Removes a payment, so that its occurrence is owed again. */
 export function reopenPayment(payment: BillPayment): RecordChange[] {
-  return [deleteRecord(payment), patchRecord('bill', payment.billId, { paidThrough: null })];
+  return [deleteRecord(payment)];
 }

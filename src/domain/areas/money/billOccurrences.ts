@@ -1,10 +1,18 @@
 import { compareStrings, groupBy } from '../../../utils/collections';
 import type { Completion } from '../../agenda/agendaItem';
 import type { QueryContext } from '../../context';
-import { addDays, getMonthStart, type DateRange, type LocalDate } from '../../dates/localDate';
+import {
+  addDays,
+  addMonths,
+  getMonthStart,
+  isInRange,
+  type DateRange,
+  type LocalDate,
+} from '../../dates/localDate';
 import { findOccurrence } from '../../dates/recurrence';
 import type { Money } from '../../numbers/money';
 import type { RecordOf } from '../../records/collections';
+import type { MonthRun } from '../../records/recordReader';
 
 export type Bill = RecordOf<'bill'>;
 export type BillPayment = RecordOf<'billPayment'>;
@@ -23,49 +31,40 @@ export interface PaidOccurrence extends BillOccurrence {
 /** Without `from`, it reaches back to the oldest unpaid occurrence. */
 type OwedRange = Pick<DateRange, 'to'> & Partial<DateRange>;
 
-/** A bill with the payments that can still decide what it owes. */
+/** A bill with the months that its payments settle. The bill itself stores no paid state. */
 export interface BillSchedule {
   bill: Bill;
-  /** Month starts. A payment settles its whole month, so it still counts after the due day moves. */
-  paidMonths: ReadonlySet<LocalDate>;
-}
-
-function getFirstOpenDate({ dueDate, paidThrough }: Bill): LocalDate {
-  return paidThrough === null ? dueDate : addDays(paidThrough, 1);
+  /** A payment settles its whole month, so it still counts after the due day moves. */
+  paidRuns: readonly MonthRun[];
 }
 
 export async function loadBillSchedule({ reader }: QueryContext, bill: Bill): Promise<BillSchedule> {
-  const from = getMonthStart(getFirstOpenDate(bill));
-  const paidDates = await reader.listDates('billPayment', { parentId: bill.id, from });
-  return { bill, paidMonths: new Set(paidDates.map(getMonthStart)) };
+  return { bill, paidRuns: await reader.listChildMonthRuns('billPayment', [bill.id]) };
 }
 
-/** Every bill but the one-time bills that are paid. One query serves all that owe nothing from an earlier month. */
-export async function listBillSchedules(context: QueryContext): Promise<BillSchedule[]> {
-  const from = getMonthStart(context.today);
-  const [bills, payments] = await Promise.all([
-    context.reader.listRecords('bill', { isActive: true }),
-    context.reader.listRecords('billPayment', { from }),
+/** Every bill but the one-time bills that are paid, without reading a payment record. */
+export async function listBillSchedules({ reader }: QueryContext): Promise<BillSchedule[]> {
+  const [repeatingBills, unpaidOneTimeBills] = await Promise.all([
+    reader.listRecords('bill', { isActive: true }),
+    reader.listInactiveWithoutChild('bill', 'billPayment'),
   ]);
-  const paymentsByBillId = groupBy(payments, (payment) => payment.billId);
-  return Promise.all(
-    bills.map((bill) => {
-      const firstDate = findOccurrence(bill.dueDate, bill.repeat, getFirstOpenDate(bill));
-      if (firstDate !== null && firstDate < from) return loadBillSchedule(context, bill);
-      const paidMonths = (paymentsByBillId.get(bill.id) ?? []).map(({ dueDate }) => getMonthStart(dueDate));
-      return { bill, paidMonths: new Set(paidMonths) };
-    }),
+  const billIds = repeatingBills.map(({ id }) => id);
+  const runsByBillId = groupBy(
+    await reader.listChildMonthRuns('billPayment', billIds),
+    (run) => run.parentId,
   );
+  return [...repeatingBills, ...unpaidOneTimeBills].map((bill) => ({
+    bill,
+    paidRuns: runsByBillId.get(bill.id) ?? [],
+  }));
 }
 
 /** The first unpaid occurrence on or after `from`. Null when there is none. */
-export function findUnpaidDate({ bill, paidMonths }: BillSchedule, from?: LocalDate): LocalDate | null {
-  const firstOpenDate = getFirstOpenDate(bill);
-  let date = findOccurrence(bill.dueDate, bill.repeat, from && from > firstOpenDate ? from : firstOpenDate);
-  while (date !== null && paidMonths.has(getMonthStart(date))) {
-    date = findOccurrence(bill.dueDate, bill.repeat, addDays(date, 1));
-  }
-  return date;
+export function findUnpaidDate(schedule: BillSchedule, from = schedule.bill.dueDate): LocalDate | null {
+  const date = findOccurrence(schedule.bill.dueDate, schedule.bill.repeat, from);
+  if (date === null) return null;
+  const paidRun = schedule.paidRuns.find((run) => isInRange(getMonthStart(date), run));
+  return paidRun ? findUnpaidDate(schedule, addMonths(paidRun.to, 1)) : date;
 }
 
 export function createOccurrence(bill: Bill, dueDate: LocalDate): BillOccurrence {

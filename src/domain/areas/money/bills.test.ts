@@ -2,7 +2,7 @@ import { createTestRuntime } from '../../../../test/createTestRuntime';
 import { getHorizonRange } from '../../dates/horizon';
 import { putRecord } from '../../records/changes';
 import { payBill, reopenPayment, saveBill } from './billCommands';
-import { listOwedOccurrences } from './billOccurrences';
+import { listBillSchedules, listOwedOccurrences } from './billOccurrences';
 import { loadBillsOverview } from './billQueries';
 import { moneyQueries } from './queries';
 
@@ -68,9 +68,23 @@ test('owes only the reopened occurrence among the paid ones', async () => {
   expect(await app.listOwedDates('2027-01-31')).toEqual(['2026-12-05']);
 });
 
-test('removes a paid one-time bill from the active records', async () => {
+test('removes a paid one-time bill from the schedules', async () => {
   const app = await createAppWithBill({ dueDate: '2027-01-05', repeat: 'none' }, ['2027-01-05']);
-  expect(await app.reader.countRecords('bill', { isActive: true })).toBe(0);
+  expect(await listBillSchedules(app.context)).toEqual([]);
+});
+
+test('keeps a gap between payments due across a year boundary', async () => {
+  const paidDates = ['2026-10-05', '2026-12-05', '2027-01-05', '2027-03-05'];
+  const app = await createAppWithBill({ dueDate: '2026-10-05' }, paidDates);
+  expect(await app.listOwedDates()).toEqual(['2026-11-05', '2027-02-05']);
+});
+
+test('keeps an unpaid year of a yearly bill due', async () => {
+  const app = await createAppWithBill({ dueDate: '2025-01-05', repeat: 'yearly' }, [
+    '2025-01-05',
+    '2027-01-05',
+  ]);
+  expect(await app.listOwedDates()).toEqual(['2026-01-05']);
 });
 
 describe('editing', () => {

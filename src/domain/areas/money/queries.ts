@@ -2,7 +2,7 @@ import type { QueryContext } from '../../context';
 import { getHorizonRange } from '../../dates/horizon';
 import type { AreaQueries } from '../areaQueryTypes';
 import { payBill } from './billCommands';
-import { listOwedOccurrences } from './billOccurrences';
+import { listBillSchedules, listOwedOccurrences } from './billOccurrences';
 import { listBillAgendaItems, loadBillsOverview } from './billQueries';
 import { calculateForecast, loadRetirementPlan } from './retirement';
 import { listSalesSummaries } from './sales';
@@ -39,12 +39,12 @@ export const moneyQueries: AreaQueries = {
   },
   completeItem: (context, { id, date }) => payBill(context, id, date),
   async getSummary(context) {
-    const { reader, t, today } = context;
+    const { t, today } = context;
     const owed = await listOwedOccurrences(context, { to: getHorizonRange('week', today).to });
     const overdueCount = owed.filter(({ dueDate }) => dueDate < today).length;
     if (overdueCount > 0) return t('money.bills.overdueCount', { count: overdueCount });
     if (owed.length > 0) return t('money.bills.weekCount', { count: owed.length });
-    const hasOpenBills = (await reader.countRecords('bill', { isActive: true })) > 0;
+    const hasOpenBills = (await listBillSchedules(context)).length > 0;
     return hasOpenBills ? t('money.bills.noneThisWeek') : describeOtherSections(context);
   },
 };

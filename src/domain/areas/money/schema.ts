@@ -25,8 +25,6 @@ export const billSchema = z.object({
   dueDate: localDateSchema,
   repeat: z.enum(BILL_REPEAT_RULES).default('none'),
   notes: bodySchema,
-  /** Every occurrence up to this date is paid, so that finding what is owed skips the history. */
-  paidThrough: makeOptional(localDateSchema),
 });
 
 /** One paid occurrence. Its ID is `deriveRecordId('billPayment', billId, dueDate)`. */
@@ -83,7 +81,8 @@ export const moneyCollections = {
     schema: billSchema,
     getIndexValues: (bill) => ({
       date: bill.dueDate,
-      isActive: bill.repeat !== 'none' || bill.paidThrough === null,
+      // Whether a one-time bill is open depends on its payment, which `listBillSchedules` looks up.
+      isActive: bill.repeat !== 'none',
     }),
     getSearchDocument: (bill) => createGeneralDocument(bill.name, bill.notes),
     describe: (bill, { t, formatter }) => ({

@@ -52,3 +52,10 @@ test('marks a delivery arrived from its Today card', async () => {
   await pressButton('Mark Desk lamp as arrived');
   expect(await screen.findByText('Everything has arrived')).toBeOnTheScreen();
 });
+
+test('stays arrived when "Mark as arrived" is tapped twice', async () => {
+  const { reader } = await renderApp({ records, path: 'record/delivery/lamp' });
+  await pressButton('Mark as arrived');
+  await pressButton('Mark as not arrived');
+  expect(await reader.getRecord('delivery', 'lamp')).toMatchObject({ arrivedOn: '2027-01-12' });
+});
