@@ -19,22 +19,16 @@ const SAMPLE_CONTACTS: Contact[] = [
   { ...NO_DETAILS, name: '', phone: '+34 600 000 106' },
 ];
 
-export interface FakeContacts extends ContactSource {
-  contacts: Contact[];
-}
-
 /** Holds the sample contacts in every scenario. Its own failure mode is `denied`. */
-export function createFakeContacts(environment: DevEnvironment): FakeContacts {
-  const source: FakeContacts = {
-    contacts: SAMPLE_CONTACTS,
+export function createFakeContacts(environment: DevEnvironment): ContactSource {
+  return {
     requestPermission: async () => environment.failureModes.contacts !== 'denied',
     async openSettings() {
       environment.failureModes.contacts = undefined;
     },
     async listContacts() {
       await simulateFailure(environment, 'contacts');
-      return source.contacts;
+      return SAMPLE_CONTACTS;
     },
   };
-  return source;
 }
