@@ -58,7 +58,7 @@ const androidOptions: Pick<WithAndroidWidgetsParams, 'widgets'> & { fonts: strin
       targetCellHeight: 2,
       resizeMode: 'horizontal|vertical',
       widgetFeatures: 'reconfigurable|configuration_optional',
-      // The shortest period that Android allows. It moves the widget to the new day.
+      // The shortest period that Android allows. Each update also sets the alarm for midnight, which a restart clears.
       updatePeriodMillis: 30 * 60_000,
     },
   ],

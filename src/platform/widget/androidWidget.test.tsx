@@ -26,6 +26,9 @@ jest.mock('react-native-android-widget', () => {
   return library;
 });
 
+const mockAlarmModule = { scheduleUpdate: jest.fn() };
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), requireNativeModule: () => mockAlarmModule }));
+
 const nativeModule = NativeModules.AndroidWidget;
 const widgetInfo = { widgetName: 'MiradorWidget', widgetId: 7, width: 320, height: 220 };
 const records = [
@@ -161,4 +164,14 @@ describe('configuration', () => {
     await runTask('WIDGET_DELETED');
     expect(await AsyncStorage.getAllKeys()).toEqual([]);
   });
+});
+
+test('sets an alarm for the next midnight on each update', async () => {
+  const { clock, runTask } = await createWidgetApp();
+  clock.setLocalTime('2027-01-13T00:00');
+  await runTask('WIDGET_UPDATE');
+  expect(mockAlarmModule.scheduleUpdate).toHaveBeenLastCalledWith(
+    'MiradorWidget',
+    Date.parse('2027-01-14T05:00:00Z'),
+  );
 });

@@ -8,6 +8,7 @@ import { applyCheckOffs } from '../../../services/widget/applyCheckOffs';
 import { loadWidgetSnapshot } from '../../../services/widget/loadWidgetSnapshot';
 import { updateWidgets } from '../../../services/widget/updateWidgets';
 import { buildRepresentation } from './buildRepresentation';
+import { scheduleMidnightUpdate } from './scheduleMidnightUpdate';
 import { deleteWidgetContent } from './widgetContents';
 import { CHECK_OFF_ACTION } from './WidgetLayout';
 
@@ -18,6 +19,7 @@ export async function handleWidgetTask(
 ): Promise<void> {
   if (widgetAction === 'WIDGET_DELETED') return deleteWidgetContent(widgetInfo.widgetId);
   const runtime = await getRuntime(services);
+  scheduleMidnightUpdate(runtime.createContext().today);
   if (clickAction === CHECK_OFF_ACTION) {
     await applyCheckOffs(runtime, [checkOffSchema.parse(JSON.parse(String(clickActionData?.checkOffJson)))]);
     // Other widgets may show the same row, and a task may have a notification pending.
