@@ -1,4 +1,4 @@
-export interface Listing {
+interface Listing {
   symbol: string;
   /** ISO 4217 code. */
   currency: string;

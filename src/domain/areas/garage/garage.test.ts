@@ -4,7 +4,7 @@ import { putRecord } from '../../records/changes';
 import { saveVehicleLog } from './commands';
 import { loadFuelEconomy } from './economy';
 import { listVehicleLogs, loadFuelSpend, loadMileage } from './logs';
-import { garageQueries, listMonthlyCosts } from './queries';
+import { garageQueries, loadVehicleDetail } from './queries';
 
 const JANUARY = { from: '2027-01-01', to: '2027-01-31' };
 
@@ -135,8 +135,8 @@ test('adds fuel and services by month from the first month with a cost', async (
     putFill('2027-01-02', 1400, 30),
     putService('2027-01-05', 1500, 'Oil change'),
   ]);
-  const [{ months }] = await listMonthlyCosts(context, 'car');
-  expect(months.map(({ amountMinor }) => amountMinor)).toEqual([5000, 0, 14_000]);
+  const { monthlyCosts } = await loadVehicleDetail(context, await context.reader.getRecord('vehicle', 'car'));
+  expect(monthlyCosts[0].months.map(({ amountMinor }) => amountMinor)).toEqual([5000, 0, 14_000]);
 });
 
 test('pages through logs of every kind, newest first', async () => {

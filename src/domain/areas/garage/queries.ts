@@ -72,10 +72,7 @@ export async function loadGarageCard(context: QueryContext): Promise<VehicleOver
 }
 
 /** Fuel and services over the last six months, once for each currency. */
-export async function listMonthlyCosts(
-  { reader, today }: QueryContext,
-  vehicleId: string,
-): Promise<MonthlyCosts[]> {
+async function listMonthlyCosts({ reader, today }: QueryContext, vehicleId: string): Promise<MonthlyCosts[]> {
   const monthStarts = Array.from({ length: COST_MONTH_COUNT }, (_, index) =>
     addMonths(getMonthStart(today), index + 1 - COST_MONTH_COUNT),
   );

@@ -55,7 +55,7 @@ function loadOverviews(context: QueryContext, trips: readonly Trip[]): Promise<T
 }
 
 /** The trip under way, or else the one that starts soonest. */
-export async function findNextTrip(context: QueryContext): Promise<TripOverview | null> {
+async function findNextTrip(context: QueryContext): Promise<TripOverview | null> {
   const [trip] = await listUpcomingTrips(context);
   return trip ? { trip, packing: await getPackingProgress(context, trip.id) } : null;
 }

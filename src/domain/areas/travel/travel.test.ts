@@ -2,7 +2,7 @@ import { createTestRuntime } from '../../../../test/createTestRuntime';
 import { putRecord } from '../../records/changes';
 import { getAwayRange } from './awayAgenda';
 import { copyPackingList, listTripItems, saveTrip, saveTripItem } from './commands';
-import { findNextTrip, getTripStatus, listTrips, travelQueries } from './queries';
+import { getTripStatus, listTrips, loadTravelCard, travelQueries } from './queries';
 
 const putTrip = (name, startDate, endDate) =>
   putRecord('trip', name, { name, destination: name, startDate, endDate });
@@ -22,7 +22,7 @@ test('picks the next trip by its start, not its end', async () => {
   const { context } = await createTestRuntime({
     records: [putTrip('Kyoto', '2027-02-01', '2027-03-01'), putTrip('Osaka', '2027-02-10', '2027-02-12')],
   });
-  expect((await findNextTrip(context)).trip.name).toBe('Kyoto');
+  expect((await loadTravelCard(context)).nextTrip.trip.name).toBe('Kyoto');
 });
 
 test('leaves to-dos out of the packing progress', async () => {
@@ -34,7 +34,7 @@ test('leaves to-dos out of the packing progress', async () => {
       putItem('Rome', 'Check in', { list: 'todo', isDone: true }),
     ],
   });
-  expect((await findNextTrip(context)).packing).toEqual({ doneCount: 1, totalCount: 2 });
+  expect((await loadTravelCard(context)).nextTrip.packing).toEqual({ doneCount: 1, totalCount: 2 });
 });
 
 test('lists upcoming trips once, before the pages of past ones', async () => {
