@@ -28,5 +28,6 @@ defineScreenshots('ask', {
   searchPrompt: { path: 'search' },
   searchResults: { path: 'search', prepare: fillSearch('lis') },
   searchTypo: { path: 'search', prepare: fillSearch('lisbpn') },
+  searchCalendar: { path: 'search', prepare: fillSearch('sala goya') },
   searchNoResults: { path: 'search', prepare: fillSearch('zzzz') },
 });

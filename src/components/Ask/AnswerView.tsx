@@ -1,10 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 
 import type { Answer } from '../../domain/ask/answer';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useOpenDestination } from '../../hooks/useOpenDestination';
-import { space } from '../../theme/measurements';
+import { fontFamilies, space } from '../../theme/measurements';
 import { Button } from '../UI/Button';
 import { Row } from '../UI/Row';
 import { RowGroup } from '../UI/RowGroup';
@@ -18,7 +19,7 @@ function AnswerText({ text, figure }: Pick<Answer, 'text' | 'figure'>) {
   return (
     <Typography selectable>
       {text.slice(0, figureIndex)}
-      <Typography weight="semibold">{figure}</Typography>
+      <Text style={styles.figure}>{figure}</Text>
       {text.slice(figureIndex + figure.length)}
     </Typography>
   );
@@ -27,6 +28,7 @@ function AnswerText({ text, figure }: Pick<Answer, 'text' | 'figure'>) {
 export function AnswerView({ answer: { text, figure, citations, omittedCount } }: { answer: Answer }) {
   const { t } = useTranslation();
   const openDestination = useOpenDestination();
+  const isLargeText = useIsLargeText();
   const [isExpanded, setIsExpanded] = useState(false);
   const visibleCitations = isExpanded ? citations : citations.slice(0, COLLAPSED_CITATION_COUNT);
   const hiddenCount = citations.length - visibleCitations.length;
@@ -34,7 +36,7 @@ export function AnswerView({ answer: { text, figure, citations, omittedCount } }
     <View style={styles.answer}>
       <AnswerText text={text} figure={figure} />
       {citations.length > 0 && (
-        <View style={styles.citations}>
+        <View style={[styles.citations, !isLargeText && styles.inset]}>
           {visibleCitations.map(({ destination, ...rowProps }, index) => (
             <RowGroup key={index}>
               <Row {...rowProps} hasChevron onPress={() => openDestination(destination)} />
@@ -63,6 +65,8 @@ export function AnswerView({ answer: { text, figure, citations, omittedCount } }
 
 const styles = StyleSheet.create({
   answer: { gap: space.md },
-  citations: { width: '86%', maxWidth: 420, gap: space.sm },
+  figure: { fontFamily: fontFamilies.semibold },
+  citations: { gap: space.sm },
+  inset: { width: '86%', maxWidth: 420 },
   more: { alignSelf: 'flex-start', marginVertical: -space.xs },
 });

@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, TextInput, View } from 'react-native';
 
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { MAX_QUESTION_LENGTH } from '../../services/ask/askQuestion';
 import { cornerRadius, fontFamilies, space, textStyles } from '../../theme/measurements';
 import { createStyleHook, usePalette } from '../../theme/theme';
@@ -22,6 +23,7 @@ export function QuestionComposer({ isPending, onSubmit, onCancel }: QuestionComp
   const { t } = useTranslation();
   const styles = useStyles();
   const palette = usePalette();
+  const isLargeText = useIsLargeText();
   const [text, setText] = useState('');
   const dictation = useDictation(text, setText);
   const question = text.trim();
@@ -50,7 +52,7 @@ export function QuestionComposer({ isPending, onSubmit, onCancel }: QuestionComp
         <MicrophoneButton dictation={dictation} variant="plain" />
         <TextInput
           aria-label={t('ask.inputLabel')}
-          placeholder={t('ask.placeholder')}
+          placeholder={t(isLargeText ? 'ask.shortPlaceholder' : 'ask.placeholder')}
           placeholderTextColor={palette.secondaryText}
           value={text}
           onChangeText={editText}

@@ -6,7 +6,8 @@ import { usePalette } from '../../theme/theme';
 import { Icon } from '../UI/Icon';
 import { Typography } from '../UI/Typography';
 
-export function UnsupportedNotice() {
+/** `isCompact` leaves out the explanation, to give the chat the room. */
+export function UnsupportedNotice({ isCompact }: { isCompact: boolean }) {
   const { t } = useTranslation();
   const palette = usePalette();
   return (
@@ -16,9 +17,11 @@ export function UnsupportedNotice() {
         <Typography variant="caption" weight="semibold">
           {t('ask.unsupportedTitle')}
         </Typography>
-        <Typography variant="caption" tone="secondaryText">
-          {t('ask.unsupportedMessage')}
-        </Typography>
+        {!isCompact && (
+          <Typography variant="caption" tone="secondaryText">
+            {t('ask.unsupportedMessage')}
+          </Typography>
+        )}
       </View>
     </View>
   );

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 
 import {
   analyzeCapture,
@@ -24,9 +24,11 @@ export function useCaptureEntry(text: string) {
   const [chosenTarget, setChosenTarget] = useState<CaptureTarget | null>(null);
   const [edits, setEdits] = useState<EntryEdit[]>([]);
 
+  // Deferred, so that a typed letter appears before the text is parsed.
+  const parsedText = useDeferredValue(text);
   const analysis = useMemo(
-    () => analyzeCapture(text, { now: getNow(), today, settings, locale: formatter.locale, known }),
-    [text, getNow, today, settings, formatter, known],
+    () => analyzeCapture(parsedText, { now: getNow(), today, settings, locale: formatter.locale, known }),
+    [parsedText, getNow, today, settings, formatter, known],
   );
 
   function resolveEntry(source: CaptureAnalysis) {
@@ -40,18 +42,16 @@ export function useCaptureEntry(text: string) {
   return {
     entry,
     targets,
-    selectedTarget: text === '' ? chosenTarget : entry.target,
+    selectedTarget: parsedText === '' ? chosenTarget : entry.target,
     known,
-    isUncertain: isUncertain && chosenTarget === null && text !== '',
+    isUncertain: isUncertain && chosenTarget === null && parsedText !== '',
     chooseTarget: setChosenTarget,
     editEntry: (changes: Partial<CaptureEntry>) =>
       setEdits([...edits, ...createEdits(uneditedEntry, changes)]),
-    /** The entry to save. A Save that comes before the known records have loaded still finds the person. */
+    /** The entry to save, also when Save comes before the last letter is parsed or the known records have loaded. */
     async loadFinalEntry(context: QueryContext) {
-      if (known !== NO_KNOWN_RECORDS) return resolveEntry(analysis);
-      return resolveEntry(
-        analyzeCapture(text, { ...analysis.input, known: await loadKnownRecords(context) }),
-      );
+      const finalKnown = known === NO_KNOWN_RECORDS ? await loadKnownRecords(context) : known;
+      return resolveEntry(analyzeCapture(text, { ...analysis.input, known: finalKnown }));
     },
   };
 }

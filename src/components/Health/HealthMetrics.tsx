@@ -9,6 +9,7 @@ import {
 import type { ActivityRing, HealthDay } from '../../domain/areas/health/types';
 import { useDataQuery } from '../../hooks/useDataQuery';
 import { useEnvironment } from '../../hooks/useEnvironment';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { usePermission } from '../../hooks/usePermission';
 import { space } from '../../theme/measurements';
 import { usePalette } from '../../theme/theme';
@@ -60,10 +61,11 @@ function Caption({ text }: { text: string }) {
 function RingsCard({ rings }: { rings: readonly ActivityRing[] }) {
   const { t, formatter } = useEnvironment();
   const isNarrow = useIsNarrowScreen();
+  const isStacked = useIsLargeText();
   return (
     <Card style={styles.ringsCard}>
       <ActivityRings rings={rings} size={isNarrow ? 96 : 120} thickness={isNarrow ? 10 : 13} />
-      <Stack gap="sm" style={styles.ringFigures}>
+      <Stack gap="sm" style={isStacked ? styles.stackedRingFigures : styles.ringFigures}>
         {rings.map(({ kind, value, goal }) => (
           <Figure
             key={kind}
@@ -191,6 +193,7 @@ export function HealthMetrics() {
 const styles = StyleSheet.create({
   ringsCard: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.xl },
   ringFigures: { flex: 1, minWidth: 100 },
+  stackedRingFigures: { width: '100%' },
   stepsHeader: { justifyContent: 'space-between', alignItems: 'center' },
   smallCard: { flexGrow: 1, justifyContent: 'space-between' },
   footer: { minHeight: 26, flexDirection: 'row', alignItems: 'center' },

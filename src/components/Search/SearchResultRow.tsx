@@ -4,7 +4,7 @@ import { getRecordDestination } from '../../domain/agenda/agendaItem';
 import { describeRecord } from '../../domain/records/collections';
 import type { Localizer } from '../../domain/records/defineCollection';
 import { createExcerpt, hasMatch } from '../../domain/search/highlight';
-import { describeCalendarEntry, type CalendarEntry } from '../../domain/search/searchCalendar';
+import { describeCalendarEntry, type CalendarSearchEntry } from '../../domain/search/searchCalendar';
 import type { SearchHit } from '../../domain/search/searchHit';
 import { useEnvironment } from '../../hooks/useEnvironment';
 import { useOpenDestination } from '../../hooks/useOpenDestination';
@@ -17,7 +17,7 @@ import { HighlightedText } from './HighlightedText';
 
 const EXCERPT_LENGTH = 80;
 
-export type SearchResult = SearchHit | CalendarEntry;
+export type SearchResult = SearchHit | CalendarSearchEntry;
 
 function describeResult(localizer: Localizer, result: SearchResult) {
   if (!('record' in result)) {

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { IconName } from '../../theme/icons';
 import { space } from '../../theme/measurements';
 import { usePalette } from '../../theme/theme';
@@ -17,13 +18,14 @@ export interface ActionBannerProps {
 /** A condition that limits the content beside it, with the action that lifts it. */
 export function ActionBanner({ icon, message, action }: ActionBannerProps) {
   const palette = usePalette();
+  const isStacked = useIsLargeText();
   return (
-    <Card variant="muted" style={styles.banner}>
+    <Card variant="muted" style={[styles.banner, isStacked && styles.stackedBanner]}>
       <Icon name={icon} color={palette.secondaryText} />
       <Typography variant="caption" style={styles.message}>
         {message}
       </Typography>
-      <View style={styles.action}>
+      <View style={isStacked ? styles.stackedAction : styles.action}>
         <Button variant="outlined" size="small" {...action} />
       </View>
     </Card>
@@ -38,6 +40,8 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
     paddingRight: space.md,
   },
+  stackedBanner: { flexWrap: 'wrap' },
+  stackedAction: { width: '100%', alignItems: 'flex-end' },
   message: { flex: 1 },
   action: { maxWidth: '45%' },
 });

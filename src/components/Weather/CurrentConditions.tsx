@@ -92,7 +92,8 @@ const styles = StyleSheet.create({
   readings: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    gap: space.sm,
+    rowGap: space.sm,
+    columnGap: space.xl,
     marginTop: space.xs,
     paddingTop: space.md,
     borderTopWidth: 1,

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { formatTemperature } from '../../domain/areas/weather/formatWeather';
 import type { DailyWeather } from '../../domain/areas/weather/types';
 import { useEnvironment } from '../../hooks/useEnvironment';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { cornerRadius, MIN_ROW_HEIGHT, space } from '../../theme/measurements';
 import { createStyleHook } from '../../theme/theme';
 import { temperatureGradient } from '../../theme/weather';
@@ -43,6 +44,7 @@ function TemperatureBar({ day: { tempLow, tempHigh }, scale }: DayRowProps) {
 function DayRow({ day, scale }: DayRowProps) {
   const environment = useEnvironment();
   const styles = useStyles();
+  const isStacked = useIsLargeText();
   const dayName = environment.formatter.formatDay(day.date);
   const low = formatTemperature(environment, day.tempLow);
   const high = formatTemperature(environment, day.tempHigh);
@@ -53,9 +55,9 @@ function DayRow({ day, scale }: DayRowProps) {
     environment.t('weather.highAndLow', { high, low }),
   );
   return (
-    <View accessible role="img" aria-label={label} style={styles.row}>
-      <Typography style={styles.day}>{dayName}</Typography>
-      <View style={styles.condition}>
+    <View accessible role="img" aria-label={label} style={[styles.row, isStacked && styles.stackedRow]}>
+      <Typography style={isStacked ? styles.stackedDay : styles.day}>{dayName}</Typography>
+      <View style={[styles.condition, isStacked && styles.stackedCondition]}>
         <ConditionIcon weatherCode={day.weatherCode} />
         <RainChance value={day.rainChance} />
       </View>
@@ -96,6 +98,9 @@ const useStyles = createStyleHook((palette) => ({
     paddingVertical: space.sm,
   },
   day: { flex: 1, minWidth: 88 },
+  stackedRow: { flexWrap: 'wrap' },
+  stackedDay: { width: '100%' },
+  stackedCondition: { minWidth: 60 },
   condition: { minWidth: 32, alignItems: 'center' },
   temperature: { minWidth: 30, textAlign: 'right' },
   track: {

@@ -40,7 +40,7 @@ export function listContentWords(text: string): string[] {
 /** Prefixes for the search index. A plural ending is cut, so that "keys" finds "key". */
 export function listSearchTerms(text: string): string[] {
   const words = listContentWords(text).filter((word) => word.length > 1);
-  return [...new Set(words.map((word) => word.replace(/(?<=\p{L}{3})e?s$/u, '')))];
+  return [...new Set(words.map((word) => word.replace(/(?<=[a-z]{3})e?s$/, '')))];
 }
 
 /** The same key for words such as "Mum" and "mother". Endings are kept: Mario is not María. */

@@ -10,7 +10,7 @@ import type { TermGroup } from './searchReader';
 import { splitWords } from './words';
 
 /** A device event or reminder. These are not records, so they are matched in memory. */
-export interface CalendarEntry {
+export interface CalendarSearchEntry {
   key: string;
   destination: Destination;
   title: string;
@@ -21,7 +21,7 @@ export interface CalendarEntry {
   words: string;
 }
 
-function buildEventEntry(event: DeviceEvent): CalendarEntry {
+function buildEventEntry(event: DeviceEvent): CalendarSearchEntry {
   const { id, title, location, startDate, startTime } = event;
   return {
     key: `event:${id}`,
@@ -34,7 +34,7 @@ function buildEventEntry(event: DeviceEvent): CalendarEntry {
   };
 }
 
-function buildReminderEntry({ id, title, dueDate, dueTime }: DeviceReminder): CalendarEntry {
+function buildReminderEntry({ id, title, dueDate, dueTime }: DeviceReminder): CalendarSearchEntry {
   return {
     key: `reminder:${id}`,
     destination: { type: 'reminder', id },
@@ -51,7 +51,7 @@ function joinWords(text: string): string {
 }
 
 /** The open reminders, then the next occurrence of each event within a year. Load once, not per keystroke. */
-export async function loadCalendarEntries({ sources, today }: QueryContext): Promise<CalendarEntry[]> {
+export async function loadCalendarEntries({ sources, today }: QueryContext): Promise<CalendarSearchEntry[]> {
   const [reminders, events] = await Promise.all([
     sources.calendar.listOpenReminders(),
     sources.calendar.listEvents(getHorizonRange('year', today)),
@@ -65,9 +65,9 @@ export async function loadCalendarEntries({ sources, today }: QueryContext): Pro
 
 /** The entries with a word that starts with a term of every group. */
 export function filterCalendarEntries(
-  entries: readonly CalendarEntry[],
+  entries: readonly CalendarSearchEntry[],
   termGroups: readonly TermGroup[],
-): CalendarEntry[] {
+): CalendarSearchEntry[] {
   if (termGroups.length === 0) return [];
   const wordStartGroups = termGroups.map((terms) => terms.map((term) => ` ${term}`));
   return entries.filter(({ words }) =>
@@ -75,7 +75,7 @@ export function filterCalendarEntries(
   );
 }
 
-export function describeCalendarEntry({ t, formatter }: Localizer, entry: CalendarEntry): string {
+export function describeCalendarEntry({ t, formatter }: Localizer, entry: CalendarSearchEntry): string {
   return joinDetails(
     entry.destination.type === 'reminder' && t('calendar.reminder'),
     entry.date && formatter.formatDay(entry.date),

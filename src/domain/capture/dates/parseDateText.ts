@@ -75,7 +75,7 @@ export function parseDateText(
   text: string,
   { now, locale, direction = 'future', ignoredSpan }: DateTextOptions,
 ): ParsedDate | null {
-  if (text.length > MAX_TITLE_LENGTH) return null;
+  if (text === '' || text.length > MAX_TITLE_LENGTH) return null;
   const canonical = canonicalizeText(ignoredSpan ? maskSpan(text, ignoredSpan, 'x') : text);
   const chrono = getChrono(MONTH_FIRST_LOCALE.test(locale) ? 'monthFirst' : 'dayFirst');
   // `parse` is typed with a read-only view of the results that the refiners return.

@@ -32,6 +32,8 @@ export function isConfident({ confidence }: Classification): boolean {
 
 /** Adds up the cues of each kind. Under the confidence threshold, the kind is note. */
 export function classifyByRules(text: string, hasDate: boolean): Classification {
+  // Capture opens empty, and should not wait for the patterns to compile.
+  if (text === '') return { kind: 'note', confidence: 0 };
   const features = extractFeatures(text, hasDate);
   const [best, runnerUp] = CAPTURE_KINDS.map((kind) => ({
     kind,

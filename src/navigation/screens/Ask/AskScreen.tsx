@@ -60,7 +60,9 @@ export function AskScreen() {
             isExpanded={isSummaryExpanded}
             onToggle={() => setExpansionChoice(!isSummaryExpanded)}
           />
-          {!assistant.isAvailable() && !isKeyboardVisible && <UnsupportedNotice />}
+          {!assistant.isAvailable() && !isKeyboardVisible && (
+            <UnsupportedNotice isCompact={!hasRoomForSummary} />
+          )}
         </>
       }
     >

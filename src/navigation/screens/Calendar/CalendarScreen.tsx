@@ -24,6 +24,7 @@ import type { LocalDate } from '../../../domain/dates/localDate';
 import { useDataQuery } from '../../../hooks/useDataQuery';
 import { useDeviceValue } from '../../../hooks/useDeviceValue';
 import { useEnvironment } from '../../../hooks/useEnvironment';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { usePermission } from '../../../hooks/usePermission';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { describeSourceChange } from '../../../services/dataChange';
@@ -48,6 +49,7 @@ export function CalendarScreen() {
     ['calendar', 'undatedReminders'],
     listUndatedReminders,
   );
+  const isLargeText = useIsLargeText();
   const hasReminders = usePermission('reminders').status !== 'unavailable';
   const openEventForm = () => navigation.navigate('EventForm', { date });
   const placeholderEntry: CalendarEntry = {
@@ -103,7 +105,7 @@ export function CalendarScreen() {
           {
             key: 'day',
             title: capitalizeText(formatter.formatDate(date, 'weekdayLong')),
-            detail: capitalizeText(formatter.formatDayDistance(date)),
+            detail: isLargeText ? undefined : capitalizeText(formatter.formatDayDistance(date)),
             items: entries.length > 0 ? entries : [placeholderEntry],
           },
           {

@@ -29,8 +29,7 @@ function describeSavedEntry({ t, formatter }: Localizer, entry: CaptureEntry): s
 }
 
 function CaptureForm({ linkedText }: { linkedText: string | undefined }) {
-  const environment = useEnvironment();
-  const { t } = environment;
+  const { t } = useEnvironment();
   const navigation = useNavigation();
   const { text, changeText, clearDraft } = useCaptureDraft(linkedText);
   const trimmedText = text.trim();
@@ -53,10 +52,13 @@ function CaptureForm({ linkedText }: { linkedText: string | undefined }) {
   function submitCapture() {
     if (!canSave) return;
     dictation.cancel();
-    void commitCapture(
-      async (context) => saveCapture(context, { ...(await capture.loadFinalEntry(context)), text, source }),
-      describeSavedEntry(environment, capture.entry),
-    );
+    void commitCapture(async (context) => {
+      const finalEntry = await capture.loadFinalEntry(context);
+      return {
+        changes: await saveCapture(context, { ...finalEntry, text, source }),
+        successMessage: describeSavedEntry(context, finalEntry.entry),
+      };
+    });
   }
 
   const hint = isEmpty ? t('capture.examples') : capture.isUncertain && t('capture.uncertain');

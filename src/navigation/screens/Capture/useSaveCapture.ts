@@ -2,10 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Command } from '../../../domain/context';
+import type { CommandContext } from '../../../domain/context';
 import { CommandError } from '../../../domain/errors';
+import type { RecordChange } from '../../../domain/records/changes';
 import { showToast } from '../../../hooks/toast';
 import { useRuntime } from '../../../hooks/useRuntime';
+
+type CaptureCommand = (
+  context: CommandContext,
+) => Promise<{ changes: RecordChange[]; successMessage: string }>;
 
 /** Commits once, closes the sheet and offers Undo. A failure stays in the sheet, beside the text. */
 export function useSaveCapture(onSaved: () => void) {
@@ -17,12 +22,17 @@ export function useSaveCapture(onSaved: () => void) {
   // State is not yet updated when a second tap lands in the same frame.
   const hasStarted = useRef(false);
 
-  async function commitCapture(command: Command, successMessage: string) {
+  async function commitCapture(command: CaptureCommand) {
     if (hasStarted.current) return;
     hasStarted.current = true;
     setIsSaving(true);
     try {
-      const inverseChanges = await commitChanges(command);
+      let successMessage = '';
+      const inverseChanges = await commitChanges(async (context) => {
+        const result = await command(context);
+        successMessage = result.successMessage;
+        return result.changes;
+      });
       onSaved();
       services.haptics.playSuccess();
       if (navigation.isFocused()) navigation.goBack();
