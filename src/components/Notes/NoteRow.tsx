@@ -29,7 +29,7 @@ export const NoteRow = memo(function NoteRow({ note }: { note: Note }) {
         area="notes"
         icon={noteIcons[note.kind]}
         title={note.title}
-        subtitle={joinDetails(preview, note.tags.map((tag) => `#${tag}`).join(' '))}
+        subtitle={joinDetails(note.tags.map((tag) => `#${tag}`).join(' '), preview)}
         onPress={() => openRecord(note)}
       />
     </SwipeActions>

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Footnote } from '../../../components/UI/Footnote';
 import { IconButton } from '../../../components/UI/IconButton';
@@ -12,6 +12,8 @@ import type { AreaKey } from '../../../domain/areas/areaKeys';
 import { useEnvironment, useUpdatePreferences } from '../../../hooks/useEnvironment';
 
 const MODES = ['visibility', 'order'] as const;
+// Below this width, the longest area name does not fit between an icon and two buttons.
+const MIN_ICON_ROW_WIDTH = 360;
 
 function VisibilityRows() {
   const { t, settings } = useEnvironment();
@@ -43,6 +45,8 @@ function OrderRows() {
   const { t, settings } = useEnvironment();
   const updatePreferences = useUpdatePreferences();
   const { areaOrder, enabledAreas } = settings;
+  const { width, fontScale } = useWindowDimensions();
+  const hasIcons = width / fontScale >= MIN_ICON_ROW_WIDTH;
 
   function moveArea(area: AreaKey, index: number) {
     const otherAreas = enabledAreas.filter((key) => key !== area);
@@ -59,7 +63,7 @@ function OrderRows() {
         return (
           <Row
             key={area}
-            area={area}
+            area={hasIcons ? area : undefined}
             title={name}
             trailingControl={
               <View style={styles.buttons}>
