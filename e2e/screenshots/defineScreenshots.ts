@@ -31,6 +31,15 @@ const VARIANTS = [
 ];
 const SETTLE_MS = 400;
 
+/** A page renders its body after its header, and then its queries and animations run. */
+async function waitUntilSettled(page) {
+  const waitUntilIdle = () =>
+    page.evaluate(() => new Promise((resolve) => requestIdleCallback(resolve, { timeout: 5000 })));
+  await waitUntilIdle();
+  await page.waitForTimeout(SETTLE_MS);
+  await waitUntilIdle();
+}
+
 async function listSeriousViolations(page) {
   const { violations } = await new AxeBuilder({ page }).analyze();
   return violations
@@ -50,7 +59,7 @@ export function defineScreenshots(feature, states, variants = VARIANTS) {
         await page.setViewportSize({ ...viewport, height: height ?? viewport.height });
         await openPreview(page, { ...variantOptions, ...stateOptions });
         await prepare?.(page, getTranslator(variantOptions.language).t);
-        await page.waitForTimeout(SETTLE_MS);
+        await waitUntilSettled(page);
         await page.screenshot({ path: `screenshots/${feature}/${name}.${variant}.png` });
         if (variant === variants[0].variant) expect(await listSeriousViolations(page)).toEqual([]);
       });

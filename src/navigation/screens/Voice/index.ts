@@ -1,7 +1,7 @@
 import type { ConfirmationParameters } from '../../../domain/voice/links';
 import { defineScreen, defineSheet, type RouteDefinition } from '../../routeDefinition';
 import { ActionConfirmationSheet } from './ActionConfirmationSheet';
-import { VoiceSettingsScreen } from './VoiceSettingsScreen';
+import { VoiceCommandsScreen } from './VoiceCommandsScreen';
 
 declare global {
   namespace ReactNavigation {
@@ -13,6 +13,6 @@ declare global {
 }
 
 export const voiceRoutes: RouteDefinition[] = [
-  defineScreen('VoiceSettings', 'settings/voice', VoiceSettingsScreen),
+  defineScreen('VoiceSettings', 'settings/voice', VoiceCommandsScreen),
   defineSheet('ActionConfirmation', 'confirm/:type', ActionConfirmationSheet),
 ];

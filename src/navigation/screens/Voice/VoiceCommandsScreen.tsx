@@ -32,7 +32,7 @@ function PrivacySection() {
   );
 }
 
-export function VoiceSettingsScreen() {
+export function VoiceCommandsScreen() {
   const { t } = useTranslation();
   const { isSupported } = useServices().voice;
   const state = isSupported ? 'supported' : 'unsupported';
