@@ -27,7 +27,7 @@ defineScreenshots('ask', {
   failed: { path: 'ask', fail: 'assistant:error', prepare: submitModelQuestion },
   searchPrompt: { path: 'search' },
   searchResults: { path: 'search', prepare: fillSearch('lis') },
-  searchTypo: { path: 'search', prepare: fillSearch('lisbpn') },
+  searchTypo: { path: 'search', prepare: fillSearch('lsibo') },
   searchCalendar: { path: 'search', prepare: fillSearch('sala goya') },
   searchNoResults: { path: 'search', prepare: fillSearch('zzzz') },
 });

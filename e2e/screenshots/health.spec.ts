@@ -1,11 +1,11 @@
 import { getSampleId } from '../../dev/sample/sampleContext';
 import { clickButton, defineScreenshots } from './defineScreenshots';
+import { scrollToCard } from './scrollToCard';
 
 const medicationId = getSampleId('medication', 'vitaminD');
 const appointmentId = getSampleId('appointment', 'paediatrician');
 
-const showCard = (page) =>
-  page.getByTestId('card-calendar').evaluate((card) => card.scrollIntoView({ block: 'start' }));
+const showCard = (page) => scrollToCard(page, 'calendar', 'start');
 
 defineScreenshots('health', {
   granted: { path: 'area/health', height: 1400 },

@@ -1,12 +1,12 @@
 import { getSampleId } from '../../dev/sample/sampleContext';
 import { clickButton, defineScreenshots } from './defineScreenshots';
+import { scrollToCard } from './scrollToCard';
 
-const scrollToCard = (page) =>
-  page.getByTestId('card-weather').evaluate((card) => card.scrollIntoView({ block: 'center' }));
+const showCard = (page) => scrollToCard(page, 'weather', 'center');
 
 defineScreenshots('weather', {
-  card: { prepare: scrollToCard },
-  cardImperial: { region: 'US', now: '2027-06-08T21:20:00+02:00', prepare: scrollToCard },
+  card: { prepare: showCard },
+  cardImperial: { region: 'US', now: '2027-06-08T21:20:00+02:00', prepare: showCard },
   forecast: { path: 'area/weather', height: 1300 },
   offline: { path: 'area/weather', scenario: 'offline' },
   empty: { path: 'area/weather', scenario: 'empty' },

@@ -85,13 +85,19 @@ export function createSearchReader(connection: Connection): SearchReader {
     async findCandidateIds(termGroups, tierLimit) {
       if (termGroups.length === 0) return [];
       const prefixes = buildExpression(termGroups, quotePrefix);
-      const tiers = await Promise.all([
-        selectIds(SELECT_MOST_RELEVANT, `title: (${buildExpression(termGroups, quoteWord)})`, tierLimit),
-        selectIds(SELECT_NEWEST_ACTIVE, `title: (${prefixes})`, tierLimit),
-        selectIds(SELECT_NEWEST, `title: (${prefixes})`, tierLimit),
-        selectIds(SELECT_NEWEST, prefixes, tierLimit),
+      const ids = new Set([
+        ...(await selectIds(
+          SELECT_MOST_RELEVANT,
+          `title: (${buildExpression(termGroups, quoteWord)})`,
+          tierLimit,
+        )),
+        ...(await selectIds(SELECT_NEWEST_ACTIVE, `title: (${prefixes})`, tierLimit)),
       ]);
-      return [...new Set(tiers.flat())];
+      for (const expression of [`title: (${prefixes})`, prefixes]) {
+        if (ids.size >= tierLimit) break;
+        for (const id of await selectIds(SELECT_NEWEST, expression, tierLimit)) ids.add(id);
+      }
+      return [...ids];
     },
 
     async findRelatedIds(terms, limit) {

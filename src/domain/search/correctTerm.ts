@@ -6,6 +6,7 @@ import { LETTER_RANGES } from './words';
 // A shorter word is one edit away from too many others, and a near miss of a number is another number.
 const CORRECTABLE_TERM = new RegExp(`^[${LETTER_RANGES}]{4,20}$`);
 const MAX_CORRECTION_COUNT = 6;
+const LONG_TERM_LENGTH = 6;
 const LETTERS = [...'abcdefghijklmnopqrstuvwxyz'];
 
 /** The indexed spellings of `term` with one transposed, extra, missing or replaced letter after one of `prefixes`. */
@@ -28,6 +29,14 @@ async function findSpellings(search: SearchReader, term: string, prefixes: strin
   return search.filterIndexedTerms([...new Set(spellings)]);
 }
 
+/** The indexed `prefixes` of `term` in rounds, the likeliest to be followed by the typo first. */
+function groupByLikelihood(term: string, prefixes: string[]): string[][] {
+  // A long word leaves the index at its typo or just after. A short one resembles many words.
+  const splitIndex = term.length < LONG_TERM_LENGTH ? 0 : -2;
+  // The first letter, which follows the empty prefix, is the least often mistyped.
+  return [prefixes.slice(splitIndex), prefixes.slice(0, splitIndex), ['']];
+}
+
 /** `term` itself when a record has it, and otherwise the indexed spellings that it may be a typo of. */
 export async function correctTerm(search: SearchReader, term: string): Promise<TermGroup> {
   if (!CORRECTABLE_TERM.test(term)) return [term];
@@ -36,9 +45,9 @@ export async function correctTerm(search: SearchReader, term: string): Promise<T
   const prefixes = await search.filterIndexedTerms(
     Array.from({ length: term.length - 1 }, (_, index) => term.slice(0, index + 1)),
   );
-  const laterEdits = await findSpellings(search, term, prefixes);
-  // The first letter is the least often mistyped, and the slowest to correct.
-  const spellings = laterEdits.length > 0 ? laterEdits : await findSpellings(search, term, ['']);
-  const corrections = new Fuse(spellings).search(term).slice(0, MAX_CORRECTION_COUNT);
-  return corrections.length > 0 ? corrections.map(({ item }) => item) : [term];
+  for (const likelyPrefixes of groupByLikelihood(term, prefixes)) {
+    const corrections = new Fuse(await findSpellings(search, term, likelyPrefixes)).search(term);
+    if (corrections.length > 0) return corrections.slice(0, MAX_CORRECTION_COUNT).map(({ item }) => item);
+  }
+  return [term];
 }

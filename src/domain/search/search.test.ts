@@ -92,3 +92,15 @@ test('cuts an excerpt around the first match', () => {
   const text = 'one two three four five six seven eight nine ten eleven twelve';
   expect(createExcerpt(text, ['seven'], 20)).toBe('…six seven eight nine…');
 });
+
+test.each([
+  ['contarct', ['Contact', 'Contract']],
+  ['rant', ['Random', 'Rent']],
+  ['plamber', ['Plumber']],
+])('corrects %j to %j among similar words', async (query, expectedIds) => {
+  const titles = ['Contact', 'Contract', 'Random', 'Rent', 'Plumber', 'Plambo'];
+  const { context } = await createTestRuntime({
+    records: titles.map((title) => putRecord('task', title, { title })),
+  });
+  expect((await findIds(context, query)).sort()).toEqual(expectedIds);
+});

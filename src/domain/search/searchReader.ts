@@ -14,7 +14,8 @@ export interface SearchReader {
   /**
    * IDs of records that match every group, in tiers: whole words in the title, prefixes in the
    * title of an active record, prefixes in any title, then prefixes anywhere. Each tier has its own
-   * limit, so that newer matches of a later tier never displace an earlier tier.
+   * limit, so that newer matches of a later tier never displace an earlier tier. The last two are
+   * skipped once there are `tierLimit` IDs.
    */
   findCandidateIds(termGroups: readonly TermGroup[], tierLimit: number): Promise<string[]>;
   /** IDs of the records that match any of `terms`, most relevant first. */
