@@ -5,6 +5,7 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Typography } from '../../../components/UI/Typography';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { cornerRadius, MOTION_DURATION_MS, space } from '../../../theme/measurements';
 import { createStyleHook } from '../../../theme/theme';
 
@@ -31,6 +32,8 @@ export function OnboardingPage({
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  // At a large text size it would push the reason for a permission below the buttons.
+  const hasIllustration = !useIsLargeText();
   return (
     <View
       style={[styles.page, { paddingTop: insets.top + space.xl, paddingBottom: insets.bottom + space.md }]}
@@ -58,9 +61,11 @@ export function OnboardingPage({
           entering={FadeIn.duration(MOTION_DURATION_MS)}
           style={[styles.column, styles.content]}
         >
-          <View aria-hidden style={styles.illustration}>
-            {illustration}
-          </View>
+          {hasIllustration && (
+            <View aria-hidden style={styles.illustration}>
+              {illustration}
+            </View>
+          )}
           <Typography role="heading" variant="display" isCentered>
             {title}
           </Typography>
