@@ -24,7 +24,7 @@ const LINK_BUILDERS = {
   DoseLogForm: () => [`form/doseLog/${getSampleId('medication', 'ibuprofen')}`],
   BillPaymentForm: async ({ reader }) => [`form/billPayment/${await getFirstId(reader, 'billPayment')}`],
   PackingCopy: () => [`copy-packing/${getSampleId('trip', 'lisbon')}`],
-  ActionConfirmation: () => [`confirm/completeTask?id=${getSampleId('task', 'lease')}`],
+  ActionConfirmation: () => [`confirm/finishTask?id=${getSampleId('task', 'lease')}`],
 };
 
 /** The links that open `route` on the sample life: one per area, one per detail screen, and otherwise one. */

@@ -5,5 +5,5 @@ defineScreenshots('voice', {
   unsupported: { path: 'settings/voice', scenario: 'unsupported' },
   failure: { path: '', fail: 'voice:refused' },
   confirmation: { path: 'confirm/setUnreadMailCount?count=12' },
-  invalidLink: { path: 'confirm/completeTask?id=missing' },
+  invalidLink: { path: 'confirm/finishTask?id=missing' },
 });

@@ -10,7 +10,7 @@ import { Section } from '../UI/Section';
 /** The App Shortcuts of modules/mirador-voice. The system allows ten. */
 const SPOKEN_ACTIONS = [
   ['capture', 'notes'],
-  ['completeTask', 'tasks'],
+  ['finishTask', 'tasks'],
   ['logRoutine', 'routines'],
   ['logContact', 'people'],
   ['listReconnects', 'people'],
@@ -22,8 +22,8 @@ const SPOKEN_ACTIONS = [
 ] as const satisfies [ActionType, AreaKey][];
 
 const OTHER_ACTIONS: [ActionType, AreaKey][] = [
-  ['addNote', 'notes'],
-  ['updateNote', 'notes'],
+  ['createNote', 'notes'],
+  ['appendToNote', 'notes'],
   ['createTrip', 'travel'],
   ['addTripTodo', 'travel'],
   ['logService', 'garage'],

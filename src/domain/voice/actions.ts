@@ -27,10 +27,10 @@ export const voiceActionSchema = z.discriminatedUnion('type', [
   defineAction('createTrip', { text, startDate: localDateSchema, endDate: localDateSchema }),
   defineAction('logRoutine', { target }),
   defineAction('logContact', { target, contactType: z.enum(['call', 'visit']) }),
-  defineAction('completeTask', { target }),
+  defineAction('finishTask', { target }),
   defineAction('markDeliveryArrived', { target }),
-  defineAction('addNote', { text }),
-  defineAction('updateNote', { target, text }),
+  defineAction('createNote', { text }),
+  defineAction('appendToNote', { target, text }),
   defineAction('setUnreadMailCount', { count: z.number() }),
 ]);
 

@@ -32,14 +32,14 @@ function saveReading(context: CommandContext, action: ActionOf<'logFuel' | 'logS
  * `target.date` comes from a catalog that may be days old. An occurrence that is due by the spoken day
  * is completed whatever that date is, and a later one only when the user chose it.
  */
-async function completeOccurrence(context: CommandContext, { target }: ActionOf<'completeTask'>) {
+async function completeOccurrence(context: CommandContext, { target }: ActionOf<'finishTask'>) {
   const task = await requireRecord(context, 'task', target.id);
   const completion = getTaskCompletion(task);
   const isDue = task.dueDate !== null && task.dueDate <= context.today;
   return checkOffTask(context, isDue ? completion : { ...completion, date: target.date ?? null });
 }
 
-async function appendToNote(context: CommandContext, { target, text }: ActionOf<'updateNote'>) {
+async function appendToNote(context: CommandContext, { target, text }: ActionOf<'appendToNote'>) {
   const note = await requireRecord(context, 'note', target.id);
   return [patchRecord('note', note.id, { body: [note.body, text].filter(Boolean).join('\n') })];
 }
@@ -70,14 +70,14 @@ async function runCommand(presentContext: CommandContext, action: RecordAction):
       return logRoutine(context, action.target.id, context.today);
     case 'logContact':
       return logInteraction(context, createId(), { personId: action.target.id, type: action.contactType });
-    case 'completeTask':
+    case 'finishTask':
       return completeOccurrence(context, action);
     case 'markDeliveryArrived':
       await requireRecord(context, 'delivery', action.target.id);
       return markDeliveryArrived(context, action.target.id);
-    case 'addNote':
+    case 'createNote':
       return [putRecord('note', createId(), { title: action.text })];
-    case 'updateNote':
+    case 'appendToNote':
       return appendToNote(context, action);
   }
 }

@@ -28,7 +28,7 @@ export function buildFormPath(action: VoiceAction): string | null {
       const { text, startDate, endDate } = action;
       return buildPath('form/trip', { name: text, destination: text, startDate, endDate });
     }
-    case 'addNote':
+    case 'createNote':
       return buildPath('form/note', { title: action.text });
     default:
       return null;
@@ -43,10 +43,10 @@ export interface ConfirmationParameters {
 }
 
 const TARGET_COLLECTIONS = new Map<string, 'task' | 'routine' | 'delivery' | 'note'>([
-  ['completeTask', 'task'],
+  ['finishTask', 'task'],
   ['logRoutine', 'routine'],
   ['markDeliveryArrived', 'delivery'],
-  ['updateNote', 'note'],
+  ['appendToNote', 'note'],
 ]);
 
 async function loadValues(context: QueryContext, { type, id, text, count }: ConfirmationParameters) {

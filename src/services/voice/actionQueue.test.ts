@@ -19,10 +19,10 @@ test.each([
   ['createTrip', 'trip', { name: 'Rome', startDate: '2027-04-02', endDate: '2027-04-06' }],
   ['logRoutine', 'routineLog', { routineId: 'stretch', date: SPOKEN_DATE }],
   ['logContact', 'interaction', { personId: 'leo', type: 'visit', at: SPOKEN_AT }],
-  ['completeTask', 'task', { id: 'rent', doneAt: SPOKEN_AT }],
+  ['finishTask', 'task', { id: 'rent', doneAt: SPOKEN_AT }],
   ['markDeliveryArrived', 'delivery', { id: 'lamp', arrivedOn: SPOKEN_DATE }],
-  ['addNote', 'note', { title: 'Gate code is 4412' }],
-  ['updateNote', 'note', { id: 'wifi', body: 'Password: pinecone\nRouter is in the hall' }],
+  ['createNote', 'note', { title: 'Gate code is 4412' }],
+  ['appendToNote', 'note', { id: 'wifi', body: 'Password: pinecone\nRouter is in the hall' }],
 ])('%s writes a %s as of the time it was spoken', async (type, collection, expectedFields) => {
   const { speakActions, reader } = await createVoiceRuntime();
   await speakActions(fixtureActions[type]);
@@ -44,8 +44,8 @@ test('removes applied actions from the queue', async () => {
 test('applies actions in the order in which they were spoken', async () => {
   const { speakActions, reader } = await createVoiceRuntime();
   await speakActions(
-    { ...fixtureActions.updateNote, id: 'later', spokenAt: '2027-01-11T19:00:00.000Z', text: 'Second' },
-    { ...fixtureActions.updateNote, text: 'First' },
+    { ...fixtureActions.appendToNote, id: 'later', spokenAt: '2027-01-11T19:00:00.000Z', text: 'Second' },
+    { ...fixtureActions.appendToNote, text: 'First' },
   );
   expect((await reader.getRecord('note', 'wifi')).body).toBe('Password: pinecone\nFirst\nSecond');
 });
@@ -53,7 +53,7 @@ test('applies actions in the order in which they were spoken', async () => {
 test('does not repeat an action that was applied and never acknowledged', async () => {
   const { speakActions, voice, runtime, reader } = await createVoiceRuntime();
   jest.spyOn(voice, 'acknowledgeEntry').mockRejectedValueOnce(new Error('terminated'));
-  await expect(speakActions(fixtureActions.updateNote)).rejects.toThrow('terminated');
+  await expect(speakActions(fixtureActions.appendToNote)).rejects.toThrow('terminated');
   await runtime.deviceValues.clear();
 
   await drainActionQueue(runtime);
@@ -75,8 +75,8 @@ describe('a daily task', () => {
     ['on two days from one catalog advances twice', '2027-01-12T14:00:00.000Z', '2027-01-13'],
   ])('completed %s', async (_title, spokenAt, expectedDueDate) => {
     const { speakActions, reader } = await createVoiceRuntime({ records });
-    await speakActions(fixtureActions.completeTask, {
-      ...fixtureActions.completeTask,
+    await speakActions(fixtureActions.finishTask, {
+      ...fixtureActions.finishTask,
       id: 'again',
       spokenAt,
     });
@@ -108,9 +108,9 @@ describe('failures', () => {
   test.each([
     ['addPackingItem', 'trip'],
     ['logRoutine', 'routine'],
-    ['completeTask', 'task'],
+    ['finishTask', 'task'],
     ['markDeliveryArrived', 'delivery'],
-    ['updateNote', 'note'],
+    ['appendToNote', 'note'],
     ['logContact', 'person'],
     ['logFuel', 'vehicle'],
   ])('%s on a deleted %s is kept as a failure', async (type, collection) => {
@@ -134,7 +134,7 @@ describe('failures', () => {
 
   test('a failure does not block the next action', async () => {
     const { speakActions, reader } = await createVoiceRuntime();
-    await speakActions({ ...fixtureActions.addNote, text: '' }, fixtureActions.addPackingItem);
+    await speakActions({ ...fixtureActions.createNote, text: '' }, fixtureActions.addPackingItem);
     expect(await reader.countRecords('tripItem')).toBe(1);
   });
 

@@ -93,7 +93,7 @@ test('purges health records without the debounce when they are switched off', as
 
 test('Delete all clears the catalog, the queue, Spotlight and the activity', async () => {
   const { runtime, voice } = await startApp();
-  voice.queue.push({ id: 'addNote', json: JSON.stringify(fixtureActions.addNote) });
+  voice.queue.push({ id: 'createNote', json: JSON.stringify(fixtureActions.createNote) });
   await voice.setActivity(voice.catalog.entities[0]);
 
   await deleteAllData(runtime, 'device');

@@ -16,10 +16,10 @@ const documentedLinks = [...manual.matchAll(/^\| `mirador:\/\/(\S+)` +\| (.+?) +
 const EXAMPLES = {
   'record/<collection>/<id>': ['record/note/wifi', 'Password: pinecone'],
   'area/<area>': ['area/countdowns', 'Countdowns'],
-  'confirm/completeTask': ['confirm/completeTask?id=rent', 'Complete a task'],
+  'confirm/finishTask': ['confirm/finishTask?id=rent', 'Complete a task'],
   'confirm/logRoutine': ['confirm/logRoutine?id=stretch', 'Log a routine'],
   'confirm/markDeliveryArrived': ['confirm/markDeliveryArrived?id=lamp', 'Mark a delivery arrived'],
-  'confirm/updateNote': ['confirm/updateNote?id=wifi&text=Router', 'Cabin wifi · “Router”'],
+  'confirm/appendToNote': ['confirm/appendToNote?id=wifi&text=Router', 'Cabin wifi · “Router”'],
   'confirm/setUnreadMailCount': ['confirm/setUnreadMailCount?count=7', '7 unread'],
 };
 
@@ -45,7 +45,7 @@ test.each(Object.values(EXAMPLES))('%s shows "%s"', async (linkPath, expectedTex
 });
 
 test('a confirmation link changes nothing by itself', async () => {
-  const { reader } = await renderLink('confirm/completeTask?id=rent');
+  const { reader } = await renderLink('confirm/finishTask?id=rent');
   await screen.findByRole('button', { name: 'Confirm' });
   expect((await reader.getRecord('task', 'rent')).doneAt).toBeNull();
 });
@@ -68,8 +68,8 @@ test.each(['record/note/missing', 'record/constructor/wifi', 'area/constructor']
 );
 
 test.each([
-  'confirm/completeTask?id=wifi',
-  'confirm/updateNote?id=wifi',
+  'confirm/finishTask?id=wifi',
+  'confirm/appendToNote?id=wifi',
   'confirm/capture?text=a',
   'confirm/setUnreadMailCount?count=-1',
 ])('%s offers nothing to confirm', async (linkPath) => {
@@ -79,7 +79,7 @@ test.each([
 });
 
 test('confirming a link applies its action', async () => {
-  const { reader } = await renderLink('confirm/completeTask?id=rent');
+  const { reader } = await renderLink('confirm/finishTask?id=rent');
   await pressButton('Confirm');
   await screen.findByText('Saved');
   expect((await reader.getRecord('task', 'rent')).doneAt).toBe('2027-01-12T15:00:00.000Z');
