@@ -19,7 +19,7 @@ function shiftToLocation({ utcOffsetSeconds, fetchedAt }: WeatherSnapshot, insta
   return new Date(instant.getTime() + shiftMs);
 }
 
-export function getLocationDate(snapshot: WeatherSnapshot, instant: Date): LocalDate {
+function getLocationDate(snapshot: WeatherSnapshot, instant: Date): LocalDate {
   return toLocalDate(shiftToLocation(snapshot, instant));
 }
 
