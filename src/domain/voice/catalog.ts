@@ -1,5 +1,6 @@
 import { joinDetails } from '../../utils/text';
 import { loadMileage } from '../areas/garage/logs';
+import { listBillSchedules } from '../areas/money/billOccurrences';
 import { listContactStatuses } from '../areas/people/contact';
 import type { QueryContext } from '../context';
 import { addDays, type LocalDate } from '../dates/localDate';
@@ -85,6 +86,8 @@ async function listCandidates(context: QueryContext, type: EntityType): Promise<
       return listVehicles(context);
     case 'task':
       return (await reader.listRecords(type, { isActive: true })).map((task) => addDate(task, task.dueDate));
+    case 'bill':
+      return (await listBillSchedules(context)).map(({ bill }) => ({ record: bill }));
     case 'trip':
       return (await reader.listRecords(type, recentDates)).map((trip) => addDate(trip, trip.startDate));
     case 'countdown':
