@@ -5,6 +5,10 @@ const taskId = getSampleId('task', 'lease');
 
 defineScreenshots('tasks', {
   list: { path: 'area/tasks' },
+  done: {
+    path: 'area/tasks',
+    prepare: (page, t) => page.getByRole('tab', { name: t('tasks.filters.done') }).click(),
+  },
   empty: { path: 'area/tasks', scenario: 'empty' },
   detail: { path: `record/task/${taskId}` },
   form: { path: `form/task?id=${taskId}` },

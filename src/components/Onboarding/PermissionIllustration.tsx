@@ -17,7 +17,7 @@ import { Tag } from '../UI/Tag';
 import { Typography } from '../UI/Typography';
 import { WeatherIllustration } from './WeatherIllustration';
 
-function CalendarIllustration() {
+function EventListIllustration() {
   const { t, formatter } = useEnvironment();
   return (
     <RowGroup>
@@ -98,7 +98,7 @@ function SpeechIllustration() {
 }
 
 const ILLUSTRATIONS: Record<Permission, ComponentType> = {
-  calendar: CalendarIllustration,
+  calendar: EventListIllustration,
   reminders: RemindersIllustration,
   health: HealthIllustration,
   location: WeatherIllustration,
