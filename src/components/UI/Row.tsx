@@ -121,5 +121,5 @@ const styles = StyleSheet.create({
     paddingVertical: 9,
   },
   text: { flex: 1 },
-  end: { maxWidth: '50%', textAlign: 'right' },
+  end: { maxWidth: '62%', textAlign: 'right' },
 });

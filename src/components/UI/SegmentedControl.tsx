@@ -47,7 +47,7 @@ export function SegmentedControl<Value extends string>({
             tone={option === value ? 'onPrimary' : 'secondaryText'}
             numberOfLines={1}
             adjustsFontSizeToFit
-            maxFontSizeMultiplier={1.4}
+            maxFontSizeMultiplier={options.length > 3 ? 1.15 : 1.4}
           >
             {getLabel(option)}
           </Typography>

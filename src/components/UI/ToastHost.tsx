@@ -69,6 +69,6 @@ const useStyles = createStyleHook((palette) => ({
     borderRadius: cornerRadius.card,
     backgroundColor: palette.primary,
   },
-  text: { flex: 1, paddingHorizontal: space.lg, paddingVertical: space.sm },
+  text: { flex: 1, marginHorizontal: space.lg, marginVertical: space.sm },
   action: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingHorizontal: space.lg },
 }));
