@@ -3,10 +3,10 @@ import {
   type LocalNotification,
   type NotificationTarget,
 } from '../src/domain/notifications/notification';
-import type { NotificationService } from '../src/services/notifications/notificationService';
+import type { NotificationCenter } from '../src/services/notifications/notificationCenter';
 import { simulateFailure, type DevEnvironment } from './environment';
 
-export interface FakeNotifications extends NotificationService {
+export interface FakeNotifications extends NotificationCenter {
   /** Those whose time has come on the environment's clock, repeats included. */
   listDelivered(): LocalNotification[];
   tap(target: NotificationTarget): void;

@@ -19,3 +19,12 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 
 // The first render of a screen also loads its modules, which can exceed the default of one second.
 require('@testing-library/react-native').configure({ asyncUtilTimeout: 10_000 });
+
+// These library components update from their own timers, which no test can wrap in `act`.
+const TIMER_DRIVEN_COMPONENTS = ['BottomTabView', 'ForwardRef(FlashList)', 'ViewHolderCollection'];
+const logError = console.error;
+console.error = (message, ...values) => {
+  const isLibraryTimer =
+    String(message).includes('not wrapped in act') && TIMER_DRIVEN_COMPONENTS.includes(values[0]);
+  if (!isLibraryTimer) logError(message, ...values);
+};

@@ -12,7 +12,7 @@ import type { LockService } from './lock/lockService';
 import type { MailSource } from './mail/mailSource';
 import type { QuoteSource } from './money/quoteSource';
 import type { SalesSource } from './money/salesSource';
-import type { NotificationService } from './notifications/notificationService';
+import type { NotificationCenter } from './notifications/notificationCenter';
 import type { PermissionService } from './permissionService';
 import type { CloudService } from './sync/cloudService';
 import type { LiveTimerService } from './timers/liveTimerService';
@@ -41,7 +41,7 @@ export interface Services {
   mail: MailSource;
   weather: WeatherSource;
   location: LocationSource;
-  notifications: NotificationService;
+  notifications: NotificationCenter;
   classifier: Classifier;
   dictation: Dictation;
   assistant: Assistant;

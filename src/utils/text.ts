@@ -10,6 +10,11 @@ export function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
+/** The length that the record schemas measure: an emoji such as 🎉 counts once. */
+export function countCodePoints(text: string): number {
+  return [...text].length;
+}
+
 /** Joins the non-empty parts of a subtitle with a middle dot. */
 export function joinDetails(...parts: (string | null | undefined | false)[]): string {
   return parts.filter(Boolean).join(' · ');

@@ -5,6 +5,7 @@ import { useEnvironment } from '../../hooks/useEnvironment';
 import { useIsWide } from '../../hooks/useLayout';
 import { fontFamilies, space, textStyles } from '../../theme/measurements';
 import { createStyleHook, useActiveScheme, usePalette } from '../../theme/theme';
+import { countCodePoints } from '../../utils/text';
 import { MicrophoneButton } from '../Dictation/MicrophoneButton';
 import type { DictationControls } from '../Dictation/useDictation';
 import { Typography } from '../UI/Typography';
@@ -60,7 +61,7 @@ export function CaptureTextInput({ text, dictation, onChangeText, onSubmit }: Ca
         />
         <MicrophoneButton dictation={dictation} />
       </View>
-      <LengthCounter length={text.trim().length} />
+      <LengthCounter length={countCodePoints(text.trim())} />
     </View>
   );
 }

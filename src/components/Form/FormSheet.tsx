@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { useFormState, type FieldValues, type Path, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -40,6 +40,8 @@ export function FormSheet<Input extends FieldValues, Output>({
   const [outcome, setOutcome] = useState<'saved' | 'deleted' | null>(null);
   const isBusy = isSubmitting || outcome !== null;
   const isWide = useIsWide();
+  // A second tap can arrive before the render that disables Save.
+  const hasStartedSaving = useRef(false);
 
   usePreventRemove(outcome === null && Object.keys(dirtyFields).length > 0, async ({ data }) => {
     const isDiscarded = await confirm({
@@ -60,17 +62,22 @@ export function FormSheet<Input extends FieldValues, Output>({
     if (outcome) closeSheet();
   }, [outcome]);
 
-  const submitForm = form.handleSubmit(async (values) => {
+  async function saveValues(values: Output) {
+    if (hasStartedSaving.current) return;
+    hasStartedSaving.current = true;
     try {
       await onSubmit(values);
       setOutcome('saved');
     } catch (error) {
+      hasStartedSaving.current = false;
       const refusal = error instanceof CommandError ? error : null;
       form.setError((refusal?.field as Path<Input> | null) ?? 'root', {
         message: refusal?.userMessage ?? t('form.saveFailed'),
       });
     }
-  });
+  }
+
+  const submitForm = () => form.handleSubmit(saveValues)();
 
   async function deleteAndClose() {
     if (await onDelete?.()) setOutcome('deleted');

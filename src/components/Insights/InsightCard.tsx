@@ -25,7 +25,7 @@ function useInsightAction(): (action: InsightAction) => void {
     switch (action.type) {
       case 'complete':
         return void checkOff(action.completion, action.title);
-      case 'addTask':
+      case 'createTask':
         return navigation.navigate('TaskForm', {
           title: action.title,
           dueDate: action.dueDate,

@@ -4,6 +4,7 @@ import { Profiler } from 'react';
 import { createTestRuntime } from '../../../test/createTestRuntime';
 import { renderApp } from '../../../test/renderApp';
 import { putRecord } from '../../domain/records/changes';
+import { startTimerTracking } from '../../services/timers/startTimerTracking';
 import { RuntimeProvider } from '../Startup/RuntimeProvider';
 import { Typography } from '../UI/Typography';
 import { TimerDigits, TimerRing } from './TimerClock';
@@ -26,7 +27,7 @@ test('re-renders the digits and the ring on a tick, but not their content or ano
     </Profiler>
   );
   await render(
-    <RuntimeProvider runtime={runtime}>
+    <RuntimeProvider runtime={runtime} startWork={startTimerTracking}>
       {profile('digits', <TimerDigits timer={runningTimer} />)}
       {profile(
         'ring',

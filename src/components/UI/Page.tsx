@@ -64,7 +64,7 @@ export function Page({ title, eyebrow, isScrolled, actions, toolbar, isFullWidth
               </Typography>
             ) : null}
             {title ? (
-              <Typography role="heading" variant={isLarge ? 'display' : 'heading'} numberOfLines={1}>
+              <Typography role="heading" variant={isLarge ? 'display' : 'heading'} numberOfLines={2}>
                 {title}
               </Typography>
             ) : null}

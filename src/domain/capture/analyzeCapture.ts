@@ -50,7 +50,7 @@ function findAreaEntry(input: CaptureInput): CaptureEntry | null {
 
 /** Synchronous and free of I/O, so that it can run on every keystroke. */
 export function analyzeCapture(text: string, environment: CaptureEnvironment): CaptureAnalysis {
-  const input = buildCaptureInput(text.slice(0, MAX_CAPTURE_LENGTH), environment);
+  const input = buildCaptureInput([...text].slice(0, MAX_CAPTURE_LENGTH).join(''), environment);
   return {
     input,
     ruleClassification: classifyByRules(input.text, input.schedule !== null || input.repeat !== null),

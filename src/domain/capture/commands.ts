@@ -1,3 +1,4 @@
+import { countCodePoints } from '../../utils/text';
 import type { CommandContext } from '../context';
 import { CommandError } from '../errors';
 import { putRecord, type RecordChange } from '../records/changes';
@@ -19,9 +20,9 @@ interface Capture {
 }
 
 function assertValidLength({ t }: CommandContext, text: string): void {
-  const { length } = text.trim();
+  const length = countCodePoints(text.trim());
   if (length >= 1 && length <= MAX_CAPTURE_LENGTH) return;
-  throw new CommandError(`text.length (${length}) must be from 1 to ${MAX_CAPTURE_LENGTH}`, {
+  throw new CommandError(`The length of text (${length}) must be from 1 to ${MAX_CAPTURE_LENGTH}`, {
     userMessage:
       length === 0 ? t('capture.errors.empty') : t('form.errors.tooLong', { maximum: MAX_CAPTURE_LENGTH }),
   });

@@ -22,7 +22,7 @@ export function describeBirthday(
     date,
     reference: { area: 'people', title: person.name, destination: getRecordDestination(person) },
     action: {
-      type: 'addTask',
+      type: 'createTask',
       label: t('insights.actions.planGift'),
       title: t('insights.tasks.gift', { name: person.name }),
       dueDate,

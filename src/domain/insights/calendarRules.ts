@@ -100,7 +100,7 @@ function listRainInsights(context: QueryContext, snapshot: WeatherSnapshot, even
       ),
       references: [getAreaReference(context, 'weather'), { area: 'calendar', title, destination }],
       action: {
-        type: 'addTask',
+        type: 'createTask',
         label: t('insights.actions.remindMe'),
         title: t('insights.tasks.umbrella', { title }),
         dueDate: date,

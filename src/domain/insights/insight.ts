@@ -5,7 +5,7 @@ import type { Localizer } from '../records/defineCollection';
 
 export type InsightAction = { label: string } & (
   | { type: 'complete'; completion: Completion; title: string }
-  | { type: 'addTask'; title: string; dueDate: LocalDate; personId?: string }
+  | { type: 'createTask'; title: string; dueDate: LocalDate; personId?: string }
   | { type: 'open'; destination: Destination }
 );
 

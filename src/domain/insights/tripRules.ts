@@ -37,7 +37,7 @@ function getConflictAction({ t }: QueryContext, item: AgendaItem, dueDate: Local
   }
   if (kind === 'delivery' || kind === 'registration') {
     const taskTitle = t(`insights.tasks.${kind}`, { title });
-    return { type: 'addTask', label: t('insights.actions.remindMe'), title: taskTitle, dueDate };
+    return { type: 'createTask', label: t('insights.actions.remindMe'), title: taskTitle, dueDate };
   }
   return { type: 'open', label: t('insights.actions.reschedule'), destination };
 }

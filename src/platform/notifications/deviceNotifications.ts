@@ -23,7 +23,7 @@ import {
   type NotificationKind,
   type NotificationTarget,
 } from '../../domain/notifications/notification';
-import type { NotificationService } from '../../services/notifications/notificationService';
+import type { NotificationCenter } from '../../services/notifications/notificationCenter';
 
 // iOS truncates a date trigger to whole seconds, and throws unless that is still in the future.
 const MIN_DELAY_MS = 1500;
@@ -59,7 +59,7 @@ async function scheduleNotification(notification: LocalNotification): Promise<vo
   });
 }
 
-export function createDeviceNotifications(): NotificationService {
+export function createDeviceNotifications(): NotificationCenter {
   // Without a handler, nothing is shown while the app is open.
   setNotificationHandler({
     handleNotification: async () => ({

@@ -30,7 +30,8 @@ export function readDelivery({ subject, schedule }: CaptureInput): EntryOf<'deli
   const verbSpan = findSpan(plainSubject, ARRIVAL_VERB);
   if (!verbSpan || ERRAND.test(plainSubject)) return null;
   const carrier = CARRIERS.find((name) => ` ${plainSubject} `.includes(` ${name.toLowerCase()} `)) ?? '';
-  const label = capitalizeText(removeSpans(subject, [verbSpan]));
+  const carrierEnding = new RegExp(` (?:by|via|with|por|con) ${carrier}$`, 'i');
+  const label = capitalizeText(removeSpans(subject, [verbSpan]).replace(carrierEnding, ''));
   if (label === '' || (carrier === '' && !PARCEL_WORD.test(plainSubject))) return null;
   return { target: 'delivery', label, carrier, date: schedule?.date ?? null };
 }

@@ -52,5 +52,6 @@ export function readNote(
   const tags = parseTags((text.match(HASHTAG) ?? []).join(''));
   if (title.length > MAX_NOTE_TITLE_LENGTH && target !== 'quote')
     return { target, title: truncateText(title, SHORTENED_TITLE_LENGTH), body: text, tags };
-  return { target, title, body: details, tags };
+  // Without its label, "Idea: a podcast" would start in lower case.
+  return { target, title: line.startsWith(title) ? title : capitalizeText(title), body: details, tags };
 }

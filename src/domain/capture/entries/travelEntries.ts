@@ -22,7 +22,7 @@ export function readTrip({ subject, schedule }: CaptureInput): EntryOf<'trip'> |
 
 const ARTICLE = '(?:(?:the|my|an?|el|la|los|las|mis?|una?) )?';
 const PACKING_PATTERNS = [
-  `^((?:add|anadir|anade|meter|mete|poner|pon) ${ARTICLE})(.+) (?:to|a|en) ${ARTICLE}(?:packing list|maleta|equipaje)(?: (?:for|de|para) (.+))?$`,
+  `^((?:add|anadir|anade|meter|mete|poner|pon) ${ARTICLE})(.+) (?:to|a|en) ${ARTICLE}(?:packing list|(?:lista del? )?(?:maleta|equipaje))(?: (?:for|de|para) (.+))?$`,
   `^((?:pack|bring|llevar(?! a )|meter|empacar) ${ARTICLE})(.+) (?:for|to|para|a) (?:the |el viaje a )?(.+?)(?: trip)?$`,
 ].map((source) => new RegExp(source));
 

@@ -20,6 +20,7 @@ import { saveCapture, type CaptureSource } from '../../../domain/capture/command
 import type { Localizer } from '../../../domain/records/defineCollection';
 import { useEnvironment } from '../../../hooks/useEnvironment';
 import { MIN_TOUCH_SIZE, space } from '../../../theme/measurements';
+import { countCodePoints } from '../../../utils/text';
 import type { RouteProps } from '../../routeDefinition';
 import { useSaveCapture } from './useSaveCapture';
 
@@ -34,7 +35,7 @@ function CaptureForm({ linkedText }: { linkedText: string | undefined }) {
   const { text, changeText, clearDraft } = useCaptureDraft(linkedText);
   const trimmedText = text.trim();
   const isEmpty = trimmedText === '';
-  const canSave = !isEmpty && trimmedText.length <= MAX_CAPTURE_LENGTH;
+  const canSave = !isEmpty && countCodePoints(trimmedText) <= MAX_CAPTURE_LENGTH;
   const capture = useCaptureEntry(trimmedText);
   const { commitCapture, isSaving, errorMessage, clearError } = useSaveCapture(clearDraft);
   const [source, setSource] = useState<CaptureSource>('typed');

@@ -1,5 +1,5 @@
 import { defineScreen, type RouteDefinition } from '../../routeDefinition';
-import { NotificationSettingsScreen } from './NotificationSettingsScreen';
+import { NotificationsScreen } from './NotificationsScreen';
 
 declare global {
   namespace ReactNavigation {
@@ -10,5 +10,5 @@ declare global {
 }
 
 export const notificationRoutes: RouteDefinition[] = [
-  defineScreen('NotificationSettings', 'settings/notifications', NotificationSettingsScreen),
+  defineScreen('NotificationSettings', 'settings/notifications', NotificationsScreen),
 ];

@@ -118,7 +118,7 @@ function SummaryTimeField() {
   );
 }
 
-export function NotificationSettingsScreen() {
+export function NotificationsScreen() {
   const { t } = useTranslation();
   return (
     <Page title={t('notifications.title')}>

@@ -1,7 +1,7 @@
 import type { LocalNotification, NotificationTarget } from '../../domain/notifications/notification';
 import type { Unsubscribe } from '../../utils/emitter';
 
-export interface NotificationService {
+export interface NotificationCenter {
   /** The notifications that are scheduled and not yet delivered. */
   listPending(): Promise<LocalNotification[]>;
   /** Replaces a pending notification with the same ID. `kindName` labels its kind in the system's settings. */
