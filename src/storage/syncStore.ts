@@ -18,7 +18,7 @@ type VersionedRow = RecordRow & { versionVector: string; syncState: SyncState; s
 const VERSIONED_COLUMNS = `${RECORD_COLUMNS}, version_vector AS versionVector, sync_state AS syncState, sequence`;
 const EXPIRED_TOMBSTONES = `deleted_at < ? AND data <> '{}'`;
 
-export interface PendingBatch {
+interface PendingBatch {
   records: VersionedRecord[];
   lastSequence: number;
 }

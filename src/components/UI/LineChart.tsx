@@ -7,7 +7,7 @@ import { space } from '../../theme/measurements';
 import { tintColor } from '../../theme/palettes';
 import { ChartLabels } from './ChartLabels';
 
-export interface ChartSeries {
+interface ChartSeries {
   /** Evenly spaced along the x axis. */
   values: readonly number[];
   color: string;

@@ -6,7 +6,7 @@ import { createStyleHook } from '../../theme/theme';
 import { Row, type RowProps } from './Row';
 import { Touchable } from './Touchable';
 
-export interface ToggleProps {
+interface ToggleProps {
   accessibilityLabel: string;
   isOn: boolean;
   onChange(isOn: boolean): void;
@@ -16,7 +16,7 @@ export interface ToggleProps {
 const THUMB_TRAVEL = 20;
 
 /** Drawn here because the system switch cannot show a black thumb on the dark theme's white track. */
-export function Toggle({ accessibilityLabel, isOn, onChange, isDisabled }: ToggleProps) {
+function Toggle({ accessibilityLabel, isOn, onChange, isDisabled }: ToggleProps) {
   const styles = useStyles();
   const position = useAnimatedStyle(() => ({
     transform: [{ translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: MOTION_DURATION_MS }) }],

@@ -12,7 +12,7 @@ export interface RecordMetadata {
 }
 
 /** The indexed columns of a record. Lists are ordered by `date`, then `sortKey`. */
-export interface IndexValues {
+interface IndexValues {
   date?: LocalDate | null;
   /** Defaults to `createdAt`. */
   sortKey?: string;

@@ -22,7 +22,7 @@ export const ENTITY_TYPES = [
   'medication',
   'appointment',
 ] as const;
-export type EntityType = (typeof ENTITY_TYPES)[number];
+type EntityType = (typeof ENTITY_TYPES)[number];
 
 const MAX_NOTE_COUNT = 500;
 const RECENT_DAY_COUNT = 30;

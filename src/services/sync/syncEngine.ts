@@ -9,7 +9,7 @@ import type { Runtime } from '../runtime';
 import { CloudError, type CloudAccount } from './cloudService';
 import { CLOUD_TIMEOUT_MS, purgeTombstones, runSyncPass } from './syncPass';
 
-export type SyncPhase = 'disabled' | 'signedOut' | 'accountChanged' | 'syncing' | 'synced' | 'failed';
+type SyncPhase = 'disabled' | 'signedOut' | 'accountChanged' | 'syncing' | 'synced' | 'failed';
 
 export interface SyncReport {
   phase: SyncPhase;

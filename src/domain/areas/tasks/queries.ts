@@ -37,7 +37,7 @@ export function listDoneTasks({ reader }: QueryContext, page: Page): Promise<Tas
   return reader.listRecords('task', { isActive: false, order: 'desc', ...page });
 }
 
-export function countOpenTasks({ reader }: QueryContext): Promise<number> {
+function countOpenTasks({ reader }: QueryContext): Promise<number> {
   return reader.countRecords('task', { isActive: true });
 }
 
