@@ -17,7 +17,7 @@ export async function createDevice(options = {}) {
     getReport: engine.store.getState,
     putNote: (id, title, body = '') => runtime.commitChanges([putRecord('note', id, { title, body })]),
     editNote: (id, fields) => runtime.commitChanges([patchRecord('note', id, fields)]),
-    deleteNote: (id) => runtime.commitChanges([deleteRecord({ collection: 'note', id })]),
+    deleteNoteRecord: (id) => runtime.commitChanges([deleteRecord({ collection: 'note', id })]),
     listTitles: async () => (await reader.listRecords('note')).map(({ title }) => title).sort(),
     getStoredRecord: async (id) => (await runtime.repository.getStoredRecords([id])).get(id),
   };

@@ -6,6 +6,7 @@ import { ListPaneContext } from '../../hooks/useSplitView';
 import { cornerRadius, space } from '../../theme/measurements';
 import { tintColor } from '../../theme/palettes';
 import { createStyleHook } from '../../theme/theme';
+import { ListCell } from './ListCell';
 import { RowSeparator } from './RowGroup';
 import { SectionTitle, type SectionTitleProps } from './Section';
 import { useRefreshControl } from './useRefreshControl';
@@ -94,6 +95,7 @@ export function RecordList<Item>({
       keyExtractor={(entry) => entry.key}
       getItemType={(entry) => entry.type}
       renderItem={renderEntry}
+      CellRendererComponent={ListCell}
       ListHeaderComponent={header ? <View style={[styles.block, styles.spaced]}>{header}</View> : null}
       ListFooterComponent={footer ? <View style={styles.block}>{footer}</View> : null}
       ListEmptyComponent={empty ? <View style={styles.spaced}>{empty}</View> : null}

@@ -93,14 +93,14 @@ describe('restoring into a device that has changed', () => {
     const source = await createDevice({ now: '2027-01-12T11:00' });
     for (const id of ['missing', 'older', 'newer', 'deleted', 'trashed'])
       await source.putNote(id, `Exported ${id}`);
-    await source.deleteNote('trashed');
+    await source.deleteNoteRecord('trashed');
     file = await exportFile(source);
 
     device = await createDevice();
     for (const id of ['older', 'deleted', 'trashed']) await device.putNote(id, `Local ${id}`);
     device.clock.advanceBy(DAY_MS);
     await device.putNote('newer', 'Local newer');
-    await device.deleteNote('deleted');
+    await device.deleteNoteRecord('deleted');
   });
 
   test('the preview counts each outcome and writes nothing', async () => {
@@ -134,7 +134,7 @@ test('a record restored after its tombstone was purged returns on every device',
   const [phone, tablet] = await createCloudDevices();
   await phone.putNote('a', 'Lease');
   const file = await exportFile(phone);
-  await phone.deleteNote('a');
+  await phone.deleteNoteRecord('a');
   await phone.syncNow();
   phone.clock.advanceBy(45 * DAY_MS);
   await syncInOrder(phone, tablet);

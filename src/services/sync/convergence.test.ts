@@ -43,7 +43,7 @@ async function playHistory(devices, steps) {
     }
     const actions = {
       edit: () => recordWrite(() => device.putNote(step.noteId, `Edit ${stepIndex}`)),
-      delete: () => recordWrite(() => device.deleteNote(step.noteId)),
+      delete: () => recordWrite(() => device.deleteNoteRecord(step.noteId)),
       sync: device.syncNow,
       syncTogether: () => Promise.all(devices.map(({ syncNow }) => syncNow())),
       fail: () => (device.environment.failureModes.cloud = step.mode),

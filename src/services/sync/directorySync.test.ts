@@ -85,7 +85,7 @@ test('merges the files of 60 single edits and loses none of them', async () => {
 });
 
 test('removes the text of a purged note from every file', async () => {
-  await phone.deleteNote('a');
+  await phone.deleteNoteRecord('a');
   await phone.syncNow();
   phone.clock.advanceBy(31 * DAY_MS);
   await phone.syncNow();

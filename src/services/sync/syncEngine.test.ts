@@ -71,7 +71,7 @@ describe('merging', () => {
 
   test('an offline edit at 15:00 survives a deletion at 09:00', async () => {
     phone.clock.setLocalTime('2027-01-13T09:00');
-    await phone.deleteNote('a');
+    await phone.deleteNoteRecord('a');
     tablet.clock.setLocalTime('2027-01-13T15:00');
     await tablet.editNote('a', { title: 'Lease, signed' });
     await syncInOrder(phone, tablet, phone);
@@ -128,7 +128,7 @@ describe('merging', () => {
 
 describe('tombstones', () => {
   test('a device that returns after 45 days drops the deleted note and uploads its new one', async () => {
-    await phone.deleteNote('a');
+    await phone.deleteNoteRecord('a');
     await phone.syncNow();
     await tablet.putNote('b', 'Groceries');
     advanceClocks(45 * DAY_MS);
@@ -140,7 +140,7 @@ describe('tombstones', () => {
     [30, { title: 'Lease', body: '', kind: 'note', tags: [] }],
     [31, {}],
   ])('after %d days the cloud holds the data %j', async (dayCount, expectedData) => {
-    await phone.deleteNote('a');
+    await phone.deleteNoteRecord('a');
     await phone.syncNow();
     advanceClocks(dayCount * DAY_MS);
     await phone.syncNow();
@@ -149,7 +149,7 @@ describe('tombstones', () => {
 
   test('a deletion that stayed unsent for 45 days still reaches the other device', async () => {
     phone.services.cloud.accountId = null;
-    await phone.deleteNote('a');
+    await phone.deleteNoteRecord('a');
     advanceClocks(45 * DAY_MS);
     await phone.syncNow();
     phone.services.cloud.accountId = 'owner';
@@ -160,7 +160,7 @@ describe('tombstones', () => {
   test('a device that never synced removes the row after 31 days', async () => {
     const device = await createDevice();
     await device.putNote('a', 'Lease');
-    await device.deleteNote('a');
+    await device.deleteNoteRecord('a');
     device.clock.advanceBy(31 * DAY_MS);
     await device.syncNow();
     expect(await device.getStoredRecord('a')).toBeUndefined();

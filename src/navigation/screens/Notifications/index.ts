@@ -4,11 +4,11 @@ import { NotificationsScreen } from './NotificationsScreen';
 declare global {
   namespace ReactNavigation {
     interface RootParamList {
-      NotificationSettings: undefined;
+      Notifications: undefined;
     }
   }
 }
 
 export const notificationRoutes: RouteDefinition[] = [
-  defineScreen('NotificationSettings', 'settings/notifications', NotificationsScreen),
+  defineScreen('Notifications', 'settings/notifications', NotificationsScreen),
 ];

@@ -29,7 +29,7 @@ export function SettingsScreen() {
               icon="notifications-outline"
               title={t('settings.notifications')}
               hasChevron
-              onPress={() => navigate('NotificationSettings')}
+              onPress={() => navigate('Notifications')}
             />
             <Row
               icon="albums-outline"
@@ -41,7 +41,7 @@ export function SettingsScreen() {
               icon="mic-outline"
               title={t('settings.voice')}
               hasChevron
-              onPress={() => navigate('VoiceSettings')}
+              onPress={() => navigate('VoiceCommands')}
             />
             <Row
               icon="rainy-outline"

@@ -6,13 +6,13 @@ import { VoiceCommandsScreen } from './VoiceCommandsScreen';
 declare global {
   namespace ReactNavigation {
     interface RootParamList {
-      VoiceSettings: undefined;
+      VoiceCommands: undefined;
       ActionConfirmation: ConfirmationParameters;
     }
   }
 }
 
 export const voiceRoutes: RouteDefinition[] = [
-  defineScreen('VoiceSettings', 'settings/voice', VoiceCommandsScreen),
+  defineScreen('VoiceCommands', 'settings/voice', VoiceCommandsScreen),
   defineSheet('ActionConfirmation', 'confirm/:type', ActionConfirmationSheet),
 ];
