@@ -75,6 +75,7 @@ const missingOnHermes = [
   { object: 'Map', property: 'groupBy' },
   { property: 'toSorted' },
   { property: 'formatRange' },
+  { property: 'formatToParts' },
 ].map((restriction) => ({ ...restriction, message: 'Not available on Hermes.' }));
 
 const restrictedSyntax = [

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useToday } from '../../hooks/useEnvironment';
 import type { Exchange } from '../../services/ask/conversation';
 import { space } from '../../theme/measurements';
+import { ListCell } from '../UI/ListCell';
 import { ExchangeView } from './ExchangeView';
 
 export interface ExchangeListProps {
@@ -26,6 +27,7 @@ export function ExchangeList({ exchanges, pendingId, onRetry }: ExchangeListProp
     <FlashList
       ref={listRef}
       data={exchanges}
+      CellRendererComponent={ListCell}
       keyExtractor={({ id }) => id}
       initialScrollIndex={exchanges.length - 1}
       renderItem={({ item, index }) => (

@@ -43,7 +43,10 @@ export function Page({ title, eyebrow, isScrolled, actions, toolbar, isFullWidth
 
   return (
     <View
-      style={[styles.page, { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }]}
+      style={[
+        styles.page,
+        { paddingTop: Math.max(insets.top, space.sm), paddingLeft: insets.left, paddingRight: insets.right },
+      ]}
     >
       <View style={[styles.column, !isFullWidth && styles.readableColumn]}>
         <View style={[styles.header, isFirstScreen && styles.tallHeader]}>

@@ -98,7 +98,9 @@ export function RecordList<Item>({
       CellRendererComponent={ListCell}
       ListHeaderComponent={header ? <View style={[styles.block, styles.spaced]}>{header}</View> : null}
       ListFooterComponent={footer ? <View style={styles.block}>{footer}</View> : null}
-      ListEmptyComponent={empty ? <View style={styles.spaced}>{empty}</View> : null}
+      ListEmptyComponent={
+        empty ? <View style={[styles.spaced, !header && styles.emptyPage]}>{empty}</View> : null
+      }
       contentContainerStyle={styles.content}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
@@ -114,6 +116,7 @@ export function RecordList<Item>({
 const useStyles = createStyleHook((palette) => ({
   content: { paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.xxl },
   block: { gap: space.md },
+  emptyPage: { paddingTop: 88 },
   selection: { pointerEvents: 'none', backgroundColor: tintColor(palette.text, 0.06) },
   spaced: { paddingBottom: space.md },
   cell: {

@@ -1,11 +1,8 @@
-import { NumberParser } from '@internationalized/number';
-
 import { memoizeByKey } from '../../utils/memoize';
 
-const DECIMAL_POINT = { pattern: /^-?(\d*|[1-9]\d{0,2}(,\d{3})+)(\.\d*)?$/, locale: 'en-US' };
-const DECIMAL_COMMA = { pattern: /^-?(\d*|[1-9]\d{0,2}(\.\d{3})+)(,\d*)?$/, locale: 'de-DE' };
-
-const getParser = memoizeByKey((locale: string) => new NumberParser(locale));
+// No parsing library: they need Intl.NumberFormat's formatToParts, which Hermes lacks on iOS.
+const DECIMAL_POINT = { pattern: /^-?(\d*|[1-9]\d{0,2}(,\d{3})+)(\.\d*)?$/, groupSeparator: ',' };
+const DECIMAL_COMMA = { pattern: /^-?(\d*|[1-9]\d{0,2}(\.\d{3})+)(,\d*)?$/, groupSeparator: '.' };
 
 export const hasDecimalComma = memoizeByKey((locale: string) => (1.5).toLocaleString(locale).includes(','));
 
@@ -18,5 +15,6 @@ export function parseDecimal(text: string, locale: string): number {
   const compactText = text.replace(/[\s'’]/g, '');
   const notations = hasDecimalComma(locale) ? [DECIMAL_COMMA, DECIMAL_POINT] : [DECIMAL_POINT, DECIMAL_COMMA];
   const notation = notations.find(({ pattern }) => pattern.test(compactText));
-  return notation && /\d/.test(compactText) ? getParser(notation.locale).parse(compactText) : NaN;
+  if (!notation || !/\d/.test(compactText)) return NaN;
+  return Number(compactText.replaceAll(notation.groupSeparator, '').replace(',', '.'));
 }

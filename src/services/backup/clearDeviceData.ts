@@ -9,6 +9,6 @@ export async function clearDeviceData({ deviceValues, dataChanges }: Runtime): P
     await deviceValues.clear([preferencesValue]);
     await deviceValues.set(preferencesValue, preferencesSchema.parse({ language, isOnboarded }));
   } finally {
-    dataChanges.emit({ origin: 'local', topics: 'all' });
+    dataChanges.emit({ origin: 'local', topics: 'all', isErasure: true });
   }
 }

@@ -41,7 +41,7 @@ test('announces that everything changed', async () => {
   const listener = jest.fn();
   runtime.dataChanges.subscribe(listener);
   await deleteAllData(runtime, 'device');
-  expect(listener.mock.calls).toEqual([[{ origin: 'local', topics: 'all' }]]);
+  expect(listener.mock.calls).toEqual([[{ origin: 'local', topics: 'all', isErasure: true }]]);
 });
 
 describe('with two synced devices', () => {

@@ -28,8 +28,7 @@ export function startVoice(runtime: Runtime): Unsubscribe {
     update.request();
   }
 
-  function handleDataChange({ origin, topics }: DataChange) {
-    const isErasure = origin === 'local' && topics === 'all';
+  function handleDataChange({ origin, isErasure }: DataChange) {
     if (isErasure)
       ignoreFailures(clearActionQueue(runtime), voice.setActivity(null), publishCatalog(runtime));
     else if (origin !== 'source') update.request();

@@ -1,4 +1,6 @@
-import { Chrono, en, es, type ParsingResult } from 'chrono-node';
+// The package's index would load every language at launch.
+import { Chrono, configuration as englishConfiguration, type ParsingResult } from 'chrono-node/en';
+import { createConfiguration as createSpanishConfiguration } from 'chrono-node/es';
 
 import { memoizeByKey } from '../../../utils/memoize';
 import type { ClockTime, LocalDate } from '../../dates/localDate';
@@ -47,8 +49,8 @@ const getChrono = memoizeByKey((order: 'dayFirst' | 'monthFirst') => {
       ...calendarParsers,
       ...holidayParsers,
       ...timeParsers,
-      ...en.configuration.createConfiguration(true, isDayFirst).parsers,
-      ...es.createConfiguration(true, isDayFirst).parsers,
+      ...englishConfiguration.createConfiguration(true, isDayFirst).parsers,
+      ...createSpanishConfiguration(true, isDayFirst).parsers,
     ],
     refiners,
   });
