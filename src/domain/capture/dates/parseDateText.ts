@@ -1,6 +1,4 @@
-// The package's index would load every language at launch.
-import { Chrono, configuration as englishConfiguration, type ParsingResult } from 'chrono-node/en';
-import { createConfiguration as createSpanishConfiguration } from 'chrono-node/es';
+import { Chrono, en, es, type ParsingResult } from 'chrono-node';
 
 import { memoizeByKey } from '../../../utils/memoize';
 import type { ClockTime, LocalDate } from '../../dates/localDate';
@@ -49,8 +47,8 @@ const getChrono = memoizeByKey((order: 'dayFirst' | 'monthFirst') => {
       ...calendarParsers,
       ...holidayParsers,
       ...timeParsers,
-      ...englishConfiguration.createConfiguration(true, isDayFirst).parsers,
-      ...createSpanishConfiguration(true, isDayFirst).parsers,
+      ...en.configuration.createConfiguration(true, isDayFirst).parsers,
+      ...es.createConfiguration(true, isDayFirst).parsers,
     ],
     refiners,
   });
