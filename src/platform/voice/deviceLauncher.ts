@@ -1,4 +1,4 @@
-import * as QuickActions from 'expo-quick-actions';
+import type * as QuickActions from 'expo-quick-actions';
 import { Platform } from 'react-native';
 
 import {
@@ -18,18 +18,28 @@ function getIconName(id: LauncherShortcut): string {
   return Platform.OS === 'ios' ? IOS_ICONS[id] : `shortcut_${id}`;
 }
 
+/**
+ * The library reads `initial` once, at import. On Android a widget or background task starts the bundle
+ * before any activity has set that value, so the import is deferred until the app has mounted.
+ */
+function loadQuickActions(): typeof QuickActions {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports
+  return require('expo-quick-actions');
+}
+
 export function createDeviceLauncher(): LauncherService {
-  let launchAction = QuickActions.initial;
+  let isFirstSubscription = true;
   return {
     setShortcuts: (shortcuts) =>
-      QuickActions.setItems(shortcuts.map(({ id, title }) => ({ id, title, icon: getIconName(id) }))),
+      loadQuickActions().setItems(shortcuts.map(({ id, title }) => ({ id, title, icon: getIconName(id) }))),
     subscribe(listener) {
       function deliverAction({ id }: QuickActions.Action) {
         if (Object.hasOwn(LAUNCHER_URLS, id)) listener(LAUNCHER_URLS[id as LauncherShortcut]);
       }
-      if (launchAction) deliverAction(launchAction);
-      launchAction = undefined;
-      const subscription = QuickActions.addListener(deliverAction);
+      const { initial, addListener } = loadQuickActions();
+      if (isFirstSubscription && initial) deliverAction(initial);
+      isFirstSubscription = false;
+      const subscription = addListener(deliverAction);
       return () => subscription.remove();
     },
   };
