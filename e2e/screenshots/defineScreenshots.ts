@@ -47,8 +47,18 @@ async function listSeriousViolations(page) {
     .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`));
 }
 
+/** The controls that are smaller than 44 points in either direction. */
+function listSmallTargets(page) {
+  const controls = page.locator('[role=button], [role=tab], [role=checkbox], [role=radio], [role=switch], [role=link]');
+  return controls.evaluateAll((elements) =>
+    elements
+      .filter(({ offsetWidth, offsetHeight }) => offsetWidth > 0 && Math.min(offsetWidth, offsetHeight) < 44)
+      .map(({ ariaLabel, textContent, offsetWidth, offsetHeight }) => `${ariaLabel ?? textContent}: ${offsetWidth}×${offsetHeight}`),
+  );
+}
+
 /**
- * Writes `screenshots/<feature>/<name>.<variant>.png` for each state, and scans it with axe.
+ * Writes `screenshots/<feature>/<name>.<variant>.png` for each state, and checks the first variant with axe and for small targets.
  * A state holds the options of `openPreview`, and optionally `height` (for a long screen) and
  * `prepare(page, t)`, which brings the screen into that state in either language.
  */
@@ -61,7 +71,8 @@ export function defineScreenshots(feature, states, variants = VARIANTS) {
         await prepare?.(page, getTranslator(variantOptions.language).t);
         await waitUntilSettled(page);
         await page.screenshot({ path: `screenshots/${feature}/${name}.${variant}.png` });
-        if (variant === variants[0].variant) expect(await listSeriousViolations(page)).toEqual([]);
+        if (variant !== variants[0].variant) return;
+ expect([...(await listSeriousViolations(page)), ...(await listSmallTargets(page))]).toEqual([]);
       });
     }
   }
