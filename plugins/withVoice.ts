@@ -6,6 +6,7 @@ import {
   withPlugins,
   withXcodeProject,
   type ConfigPlugin,
+  type XcodeProject,
 } from 'expo/config-plugins';
 import { mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
@@ -14,6 +15,7 @@ import spanishTables from '../modules/mirador-voice/intents/es.json';
 import { APPLICATION_ID } from './identifiers';
 
 const INTENT_DIRECTORY = 'modules/mirador-voice/intents';
+const LANGUAGES = ['en', 'es'];
 const LAUNCH_STATEMENT =
   'return super.application(application, didFinishLaunchingWithOptions: launchOptions)';
 const REGISTER_STATEMENT = 'registerIntents()';
@@ -57,23 +59,38 @@ function formatStringsTable(translations: Record<string, string>, language: stri
     .join('');
 }
 
+/** Xcode validates and trains the phrases only if the target has exactly one AppShortcuts.strings build file. */
+function addVariantGroup(project: XcodeProject, fileName: string): void {
+  const groupKey = project.pbxCreateVariantGroup(fileName);
+  project.addToPbxGroup(groupKey, project.findPBXGroupKey({ name: 'Supporting' }));
+  for (const language of LANGUAGES) {
+    const { fileRef } = project.addFile(`${language}.lproj/${fileName}`, groupKey);
+    project.pbxFileReferenceSection()[fileRef].name = language;
+    project.addKnownRegion(language);
+  }
+  const buildFile = {
+    uuid: project.generateUuid(),
+    fileRef: groupKey,
+    basename: fileName,
+    group: 'Resources',
+  };
+  project.addToPbxBuildFileSection(buildFile);
+  project.addToPbxResourcesBuildPhase({ ...buildFile, target: project.getFirstTarget().uuid });
+}
+
 const withIntentTranslations: ConfigPlugin = (config) =>
   withXcodeProject(config, (projectConfig) => {
-    const { projectRoot, platformProjectRoot } = projectConfig.modRequest;
     const project = projectConfig.modResults;
-    for (const language of ['en', 'es']) {
-      const groupName = `${IOSConfig.XcodeUtils.getProjectName(projectRoot)}/Supporting/${language}.lproj`;
-      const group = IOSConfig.XcodeUtils.ensureGroupRecursively(project, groupName);
-      for (const [tableName, translations] of Object.entries(spanishTables)) {
-        const fileName = `${tableName}.strings`;
+    const sourceRoot = IOSConfig.Paths.getSourceRoot(projectConfig.modRequest.projectRoot);
+    for (const [tableName, translations] of Object.entries(spanishTables)) {
+      const fileName = `${tableName}.strings`;
+      for (const language of LANGUAGES) {
         writeOutputFile(
-          path.join(platformProjectRoot, groupName, fileName),
+          path.join(sourceRoot, 'Supporting', `${language}.lproj`, fileName),
           formatStringsTable(translations, language),
         );
-        if (group?.children.some(({ comment }: { comment: string }) => comment === fileName)) continue;
-        const filepath = `${language}.lproj/${fileName}`;
-        IOSConfig.XcodeUtils.addResourceFileToGroup({ filepath, groupName, project, isBuildFile: true });
       }
+      if (!project.findPBXVariantGroupKey({ name: fileName })) addVariantGroup(project, fileName);
     }
     return projectConfig;
   });

@@ -49,11 +49,16 @@ async function listSeriousViolations(page) {
 
 /** The controls that are smaller than 44 points in either direction. */
 function listSmallTargets(page) {
-  const controls = page.locator('[role=button], [role=tab], [role=checkbox], [role=radio], [role=switch], [role=link]');
+  const controls = page.locator(
+    '[role=button], [role=tab], [role=checkbox], [role=radio], [role=switch], [role=link]',
+  );
   return controls.evaluateAll((elements) =>
     elements
       .filter(({ offsetWidth, offsetHeight }) => offsetWidth > 0 && Math.min(offsetWidth, offsetHeight) < 44)
-      .map(({ ariaLabel, textContent, offsetWidth, offsetHeight }) => `${ariaLabel ?? textContent}: ${offsetWidth}×${offsetHeight}`),
+      .map(
+        ({ ariaLabel, textContent, offsetWidth, offsetHeight }) =>
+          `${ariaLabel ?? textContent}: ${offsetWidth}×${offsetHeight}`,
+      ),
   );
 }
 
@@ -72,7 +77,7 @@ export function defineScreenshots(feature, states, variants = VARIANTS) {
         await waitUntilSettled(page);
         await page.screenshot({ path: `screenshots/${feature}/${name}.${variant}.png` });
         if (variant !== variants[0].variant) return;
- expect([...(await listSeriousViolations(page)), ...(await listSmallTargets(page))]).toEqual([]);
+        expect([...(await listSeriousViolations(page)), ...(await listSmallTargets(page))]).toEqual([]);
       });
     }
   }

@@ -29,9 +29,11 @@ test('every intent source compiles into the app target', () => {
 });
 
 for (const fileName of ['AppShortcuts.strings', 'Localizable.strings']) {
-  test(`the app target bundles ${fileName} in two languages`, () => {
+  test(`the app target bundles ${fileName} as one variant group of two languages`, () => {
     const resourceNames = listPhaseFiles(project.pbxResourcesBuildPhaseObj(appTarget.uuid));
-    assert.equal(resourceNames.filter((name) => name === fileName).length, 2);
+    assert.equal(resourceNames.filter((name) => name === fileName).length, 1);
+    const group = project.getPBXVariantGroupByKey(project.findPBXVariantGroupKey({ name: fileName }));
+    assert.equal(group.children.length, 2);
   });
 }
 

@@ -1,3 +1,4 @@
+import { requireOptionalNativeModule } from 'expo';
 import type * as QuickActions from 'expo-quick-actions';
 import { Platform } from 'react-native';
 
@@ -27,17 +28,27 @@ function loadQuickActions(): typeof QuickActions {
   return require('expo-quick-actions');
 }
 
-export function createDeviceLauncher(): LauncherService {
+/** Implemented in modules/mirador-voice, on iOS only, where the library's `initial` is never set. */
+interface ShortcutModule {
+  getLastShortcutId(): Promise<string | null>;
+}
+
+export function createDeviceLauncher(
+  shortcutModule = requireOptionalNativeModule<ShortcutModule>('MiradorVoice'),
+): LauncherService {
   let isFirstSubscription = true;
   return {
     setShortcuts: (shortcuts) =>
       loadQuickActions().setItems(shortcuts.map(({ id, title }) => ({ id, title, icon: getIconName(id) }))),
     subscribe(listener) {
-      function deliverAction({ id }: QuickActions.Action) {
+      function deliverAction({ id }: { id: string }) {
         if (Object.hasOwn(LAUNCHER_URLS, id)) listener(LAUNCHER_URLS[id as LauncherShortcut]);
       }
       const { initial, addListener } = loadQuickActions();
-      if (isFirstSubscription && initial) deliverAction(initial);
+      if (isFirstSubscription) {
+        if (initial) deliverAction(initial);
+        else void shortcutModule?.getLastShortcutId().then((id) => id && deliverAction({ id }));
+      }
       isFirstSubscription = false;
       const subscription = addListener(deliverAction);
       return () => subscription.remove();
