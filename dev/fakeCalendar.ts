@@ -78,7 +78,7 @@ export function createFakeCalendar(environment: DevEnvironment): FakeCalendar {
     listCalendars: (kind) => runCall(() => fake.calendars.filter((calendar) => calendar.kind === kind)),
     listEvents: (calendarIds, range) =>
       runCall(() =>
-        fake.events.filter((event) => calendarIds.includes(event.calendarId) && overlapsRange(event, range)),
+        fake.events.filter((event) => overlapsRange(event, range) && calendarIds.includes(event.calendarId)),
       ),
     createEvent: (fields) => runCall(() => fake.addEvent(fields)),
     updateEvent: (event, fields) =>

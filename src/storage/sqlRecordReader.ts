@@ -1,3 +1,4 @@
+import type { Instant } from '../domain/dates/localDate';
 import {
   isCollectionName,
   type AnyRecord,
@@ -5,26 +6,40 @@ import {
   type RecordOf,
 } from '../domain/records/collections';
 import type { RecordReader } from '../domain/records/recordReader';
-import { parseStoredRecord } from '../domain/records/storedRecord';
+import { parseStoredRecord, type StoredRecord } from '../domain/records/storedRecord';
 import type { Connection } from './connection';
 import { SELECT_MONTH_SPANS, toMonthRuns, type MonthSpanRow } from './monthRuns';
 import { buildOrderedSelection, buildSelection } from './recordFilterSql';
-import { RECORD_COLUMNS, toStoredRecord, type RecordRow } from './recordRows';
 import type { SqlValue } from './sqlDatabase';
+
+// One string for each row, because handing a value to JavaScript costs more than reading it.
+const JSON_COLUMN = `json_array(record.id, record.collection, record.created_at, record.updated_at,
+  json(iif(json_valid(record.data), record.data, 'null'))) AS json`;
+
+interface JsonRow {
+  json: string;
+}
 
 /** `onUnreadableRecord` receives the ID of each record that was left out because it fails its schema. */
 export function createSqlRecordReader(
   connection: Connection,
   onUnreadableRecord: (id: string) => void,
 ): RecordReader {
-  function parseRow(row: RecordRow): AnyRecord | null {
-    const record = parseStoredRecord(toStoredRecord(row));
-    if (!record && isCollectionName(row.collection)) onUnreadableRecord(row.id);
+  function parseRow({ json }: JsonRow): AnyRecord | null {
+    const [id, collection, createdAt, updatedAt, data] = JSON.parse(json) as [
+      string,
+      string,
+      Instant,
+      Instant,
+      StoredRecord['data'],
+    ];
+    const record = parseStoredRecord({ id, collection, createdAt, updatedAt, deletedAt: null, data });
+    if (!record && isCollectionName(collection)) onUnreadableRecord(id);
     return record;
   }
 
   async function selectRecords<Name extends CollectionName>(sql: string, parameters: SqlValue[]) {
-    const rows = await connection.query<RecordRow>(`SELECT ${RECORD_COLUMNS} ${sql}`, parameters);
+    const rows = await connection.query<JsonRow>(`SELECT ${JSON_COLUMN} ${sql}`, parameters);
     return rows.map(parseRow).filter((record) => record !== null) as RecordOf<Name>[];
   }
 
@@ -97,8 +112,9 @@ export function createSqlRecordReader(
     },
 
     async listDeletedRecords(since, { limit, offset }) {
-      const rows = await connection.query<RecordRow & { deletedAt: string }>(
-        `SELECT ${RECORD_COLUMNS} FROM record LEFT JOIN record AS parent ON parent.id = record.parent_id
+      const rows = await connection.query<JsonRow & { deletedAt: string }>(
+        `SELECT ${JSON_COLUMN}, record.deleted_at AS deletedAt
+         FROM record LEFT JOIN record AS parent ON parent.id = record.parent_id
          WHERE record.deleted_at >= ? AND record.data <> '{}' AND parent.deleted_at IS NULL
          ORDER BY record.deleted_at DESC LIMIT ? OFFSET ?`,
         [since, limit, offset],

@@ -1,14 +1,20 @@
 import { getRecordDestination } from '../agenda/agendaItem';
+import { findNextAnnualDate } from '../areas/people/annualDate';
 import { listUpcomingDates, type PersonDateOccurrence } from '../areas/people/personDates';
 import type { QueryContext } from '../context';
-import type { LocalDate } from '../dates/localDate';
+import { isInRange, type DateRange, type LocalDate } from '../dates/localDate';
 import type { InsightSubject } from './insight';
 
-/** Read from the people, not the agenda, which would translate a title for each of hundreds of birthdays. */
-export async function listNextBirthdays({ reader, today }: QueryContext): Promise<PersonDateOccurrence[]> {
-  return listUpcomingDates(await reader.listRecords('person'), today).filter(
-    ({ kind }) => kind === 'birthday',
-  );
+/** Each person's next birthday, if it is in one of `ranges`. The agenda would translate a title for every one. */
+export async function listNextBirthdays(
+  { reader, today }: QueryContext,
+  ranges: readonly DateRange[],
+): Promise<PersonDateOccurrence[]> {
+  const people = (await reader.listRecords('person')).filter(({ birthday }) => {
+    const date = birthday && findNextAnnualDate(birthday, today);
+    return date !== null && ranges.some((range) => isInRange(date, range));
+  });
+  return listUpcomingDates(people, today).filter(({ kind }) => kind === 'birthday');
 }
 
 /** Its action is the task of getting a gift by `dueDate`. */

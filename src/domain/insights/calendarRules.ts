@@ -19,7 +19,7 @@ const HOUR_MS = 3_600_000;
 export async function listBusyWeekBirthdays(context: QueryContext): Promise<Insight[]> {
   const { t, formatter, sources, today } = context;
   const week = getHorizonRange('week', today);
-  const birthdays = (await listNextBirthdays(context)).filter(({ date }) => date <= week.to);
+  const birthdays = await listNextBirthdays(context, [week]);
   if (birthdays.length === 0) return [];
   const count = (await sources.calendar.listEvents(week)).length;
   if (count < BUSY_WEEK_EVENT_COUNT) return [];

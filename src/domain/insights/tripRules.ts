@@ -107,7 +107,8 @@ export async function listTripConflicts(context: QueryContext, kind: ConflictKin
     });
   }
 
-  if (kind === 'birthday') return matchTrips(await listNextBirthdays(context), describeBirthday);
+  if (kind === 'birthday')
+    return matchTrips(await listNextBirthdays(context, trips.map(getTripRange)), describeBirthday);
   const items = await listAreaAgenda(context, TRIP_CONFLICT_AREAS[kind], range);
   return matchTrips(
     items.filter((item) => item.kind === kind),
