@@ -100,6 +100,8 @@ const useStyles = createStyleHook((palette) => ({
   centeredFrame: { justifyContent: 'center', alignItems: 'center' },
   centeredPanel: {
     width: 540,
+    borderWidth: 1,
+    borderColor: palette.outline,
     marginBottom: space.xxl,
     paddingTop: space.sm,
     paddingBottom: space.lg,
