@@ -54,6 +54,10 @@ export function createFakeNotifications(environment: DevEnvironment): FakeNotifi
       await beginCall();
       pending.delete(id);
     },
+    async dismissDelivered() {
+      await beginCall();
+      delivered.length = 0;
+    },
     subscribeToTaps(listener) {
       tapListener = listener;
       if (unreportedTap) tap(unreportedTap);

@@ -3,6 +3,7 @@ import {
   AndroidImportance,
   cancelScheduledNotificationAsync,
   clearLastNotificationResponse,
+  dismissAllNotificationsAsync,
   getAllScheduledNotificationsAsync,
   getLastNotificationResponse,
   SchedulableTriggerInputTypes,
@@ -102,6 +103,7 @@ export function createDeviceNotifications(): NotificationCenter {
       await scheduleNotification(notification);
     },
     cancel: cancelScheduledNotificationAsync,
+    dismissDelivered: dismissAllNotificationsAsync,
     subscribeToTaps(listener) {
       function reportTap(response: NotificationResponse | null) {
         const notification = response && parseRequest(response.notification.request);

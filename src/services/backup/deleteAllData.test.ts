@@ -2,10 +2,13 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { z } from 'zod';
 
+import { createTestRuntime } from '../../../test/createTestRuntime';
 import { openDatabaseFile } from '../../../test/durability/databaseFile';
 import { createCloudDevices, createDevice, listAllChanges, syncInOrder } from '../../../test/syncDevices';
 import { createTemporaryDirectory } from '../../../test/temporaryDirectory';
+import { putRecord } from '../../domain/records/changes';
 import { defineDeviceValue } from '../deviceValues';
+import { updateNotifications } from '../notifications/updateNotifications';
 import { updatePreferences } from '../preferences';
 import { deleteAllData } from './deleteAllData';
 
@@ -33,6 +36,35 @@ test('clears every device value except the language and the onboarding state', a
     language: 'es',
     isOnboarded: true,
     theme: 'system',
+  });
+});
+
+describe('with a notification for a timed task', () => {
+  async function createAppWithNotification() {
+    const app = await createTestRuntime({
+      records: [
+        putRecord('task', 'lease', { title: 'Send the lease', dueDate: '2027-01-12', dueTime: '11:00' }),
+      ],
+      permissions: { notifications: 'granted' },
+    });
+    await updateNotifications(app.runtime);
+    return app;
+  }
+
+  test('cancels it in the next plan while it is pending', async () => {
+    const { runtime, services } = await createAppWithNotification();
+    expect(await services.notifications.listPending()).not.toEqual([]);
+    await deleteAllData(runtime, 'device');
+    await updateNotifications(runtime);
+    expect(await services.notifications.listPending()).toEqual([]);
+  });
+
+  test('dismisses it once it has been delivered', async () => {
+    const { runtime, services, clock } = await createAppWithNotification();
+    clock.setLocalTime('2027-01-12T11:05');
+    expect(services.notifications.listDelivered()).toHaveLength(1);
+    await deleteAllData(runtime, 'device');
+    expect(services.notifications.listDelivered()).toEqual([]);
   });
 });
 
