@@ -4,7 +4,7 @@ import { describeSkippedRow, type SkippedRow } from '../../domain/imports/import
 import type { ImportBatch, ImportPlan, NewRecord } from '../../domain/imports/importTypes';
 import { useEnvironment } from '../../hooks/useEnvironment';
 import { joinDetails } from '../../utils/text';
-import { ExplanationRow } from '../Privacy/ExplanationRow';
+import { ExplanationRow } from '../UI/ExplanationRow';
 import { RecordList } from '../UI/RecordList';
 import { Row } from '../UI/Row';
 import { NewRecordRow } from './NewRecordRow';

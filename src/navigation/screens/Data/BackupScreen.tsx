@@ -17,7 +17,7 @@ import {
 } from '../../../services/backup/restoreData';
 import type { Runtime } from '../../../services/runtime';
 import { RestorePreview } from './RestorePreview';
-import { StatusCard } from './StatusCard';
+import { StatusCard } from '../../../components/UI/StatusCard';
 
 async function pickAndPreview(runtime: Runtime) {
   const pickedFile = await runtime.services.files.pickFile();

@@ -13,7 +13,7 @@ import { useConfirm } from '../../../hooks/useConfirm';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { useSyncReport } from '../../../hooks/useSync';
 import { deleteAllData, type DeletionScope } from '../../../services/backup/deleteAllData';
-import { StatusCard } from './StatusCard';
+import { StatusCard } from '../../../components/UI/StatusCard';
 
 /** `onlyCopy` is the device scope in the words for a device that does not sync. */
 function DeletionCard({ scope, wording }: { scope: DeletionScope; wording: DeletionScope | 'onlyCopy' }) {

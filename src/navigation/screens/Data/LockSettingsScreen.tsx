@@ -10,7 +10,7 @@ import { showToast } from '../../../hooks/toast';
 import { useAuthentication, useLockSettings } from '../../../hooks/useAppLock';
 import { useServices } from '../../../hooks/useRuntime';
 import { updateLockSettings } from '../../../services/lock/lockSettings';
-import { StatusCard } from './StatusCard';
+import { StatusCard } from '../../../components/UI/StatusCard';
 
 export function LockSettingsScreen() {
   const { t } = useTranslation();

@@ -10,7 +10,7 @@ import { toLocalDate, type Instant } from '../../../domain/dates/localDate';
 import { useFormatter } from '../../../hooks/useEnvironment';
 import type { RestorePlan } from '../../../services/backup/restoreData';
 import type { IconName } from '../../../theme/icons';
-import { StatusCard } from './StatusCard';
+import { StatusCard } from '../../../components/UI/StatusCard';
 
 const OUTCOME_ICONS: Record<RestoreOutcome, IconName> = {
   added: 'add-circle-outline',

@@ -6,7 +6,7 @@ import { DATE_ORDERS, DECIMAL_SEPARATORS, type Notation } from '../../../domain/
 import { showToast } from '../../../hooks/toast';
 import { useServices } from '../../../hooks/useRuntime';
 import type { ImportSource } from '../../../services/imports/importData';
-import { StatusCard } from '../Data/StatusCard';
+import { StatusCard } from '../../../components/UI/StatusCard';
 import type { ImportFlow } from './useImportFlow';
 
 const QUESTIONS = {

@@ -6,7 +6,7 @@ import { Button } from '../../../components/UI/Button';
 import { Page, PageScroll } from '../../../components/UI/Page';
 import { ProgressBar } from '../../../components/UI/ProgressBar';
 import { usePalette } from '../../../theme/theme';
-import { StatusCard } from '../Data/StatusCard';
+import { StatusCard } from '../../../components/UI/StatusCard';
 import { ImportFailure } from './ImportFailure';
 import { PreviewSummary, ResultSummary } from './ImportSummaries';
 import { useImportFlow } from './useImportFlow';

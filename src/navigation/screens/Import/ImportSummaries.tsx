@@ -7,7 +7,7 @@ import type { Localizer } from '../../../domain/records/defineCollection';
 import { useEnvironment } from '../../../hooks/useEnvironment';
 import { useOpenDestination } from '../../../hooks/useOpenDestination';
 import type { ImportPreview } from '../../../services/imports/importData';
-import { StatusCard } from '../Data/StatusCard';
+import { StatusCard } from '../../../components/UI/StatusCard';
 
 const DESTINATIONS: Record<ImportBatch['kind'], { area: AreaKey; section?: string }> = {
   people: { area: 'people' },

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { ExplanationRow } from '../../../components/Privacy/ExplanationRow';
+import { ExplanationRow } from '../../../components/UI/ExplanationRow';
 import { ForecastRequests } from '../../../components/Privacy/ForecastRequests';
 import { Footnote } from '../../../components/UI/Footnote';
 import { Page, PageScroll } from '../../../components/UI/Page';
@@ -8,7 +8,7 @@ import { RowGroup } from '../../../components/UI/RowGroup';
 import { Section } from '../../../components/UI/Section';
 import { VoicePreview } from '../../../components/Voice/VoicePreview';
 import { WidgetPreview } from '../../../components/Widget/WidgetPreview';
-import { StatusCard } from '../Data/StatusCard';
+import { StatusCard } from '../../../components/UI/StatusCard';
 
 const STATEMENTS = {
   stays: [

@@ -10,7 +10,7 @@ import { LauncherShortcuts, LinkExamples } from '../../../components/Voice/Short
 import { SiriActions } from '../../../components/Voice/SiriActions';
 import { useLockSettings } from '../../../hooks/useAppLock';
 import { useServices } from '../../../hooks/useRuntime';
-import { StatusCard } from '../Data/StatusCard';
+import { StatusCard } from '../../../components/UI/StatusCard';
 
 function PrivacySection() {
   const { t } = useTranslation();

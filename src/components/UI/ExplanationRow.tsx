@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 
 import type { IconName } from '../../theme/icons';
 import { space } from '../../theme/measurements';
-import { Icon } from '../UI/Icon';
-import { Typography } from '../UI/Typography';
+import { Icon } from './Icon';
+import { Typography } from './Typography';
 
 export interface ExplanationRowProps {
   icon: IconName;

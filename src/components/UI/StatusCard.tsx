@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Card } from '../../../components/UI/Card';
-import { Icon } from '../../../components/UI/Icon';
-import { Stack } from '../../../components/UI/Stack';
-import { Typography } from '../../../components/UI/Typography';
-import type { IconName } from '../../../theme/icons';
-import { cornerRadius, space } from '../../../theme/measurements';
-import { usePalette } from '../../../theme/theme';
+import { Card } from './Card';
+import { Icon } from './Icon';
+import { Stack } from './Stack';
+import { Typography } from './Typography';
+import type { IconName } from '../../theme/icons';
+import { cornerRadius, space } from '../../theme/measurements';
+import { usePalette } from '../../theme/theme';
 
 export interface StatusCardProps {
   icon: IconName;
