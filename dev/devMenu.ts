@@ -3,8 +3,8 @@ import { SCENARIOS, type DevOptions } from './options';
 
 const FAILURE_CHOICES = [
   '',
-  ...['calendar', 'health', 'weather', 'assistant', 'cloud', 'quotes'].flatMap((service) =>
-    ['slow', 'hang', 'error'].map((mode) => `${service}:${mode}`),
+  ...['database', 'calendar', 'health', 'mail', 'weather', 'assistant', 'cloud', 'quotes'].flatMap(
+    (service) => ['slow', 'hang', 'error'].map((mode) => `${service}:${mode}`),
   ),
   'cloud:refuse',
   'cloud:quota',

@@ -17,6 +17,11 @@ export function hasSampleData({ scenario }: Pick<DevEnvironment, 'scenario'>): b
   return scenario !== 'fresh' && scenario !== 'empty';
 }
 
+/** Reads the preview's `fail` option, such as `weather:error,calendar:hang`. */
+export function parseFailureModes(text: string): DevEnvironment['failureModes'] {
+  return Object.fromEntries(text.split(',').map((entry) => entry.split(':')));
+}
+
 /** Each fake awaits this first. */
 export async function simulateFailure({ failureModes }: DevEnvironment, serviceName: string): Promise<void> {
   const mode = failureModes[serviceName];

@@ -8,6 +8,8 @@ import { deviceHaptics, deviceLinks } from '../src/platform/system';
 import { getRuntime } from '../src/services/getRuntime';
 import { updatePreferences } from '../src/services/preferences';
 import type { Services } from '../src/services/services';
+import { parseFailureModes, type DevEnvironment } from './environment';
+import { addReadFailures } from './failingDatabase';
 import { createFakeServices } from './fakeServices';
 import { devOptionsSchema, REGIONS, type DevOptions } from './options';
 import { seedScenario } from './sample/seedScenario';
@@ -33,12 +35,13 @@ async function createDevApp(): Promise<ReactElement> {
     typeof document === 'undefined' ? await import('./phoneHost') : await import('./browserHost');
   const { options, ...hostServices } = createHost();
   const { scenario, language, region = language === 'es' ? 'ES' : 'US' } = options;
-  const failureModes = Object.fromEntries(options.fail.split(',').map((entry) => entry.split(':')));
   const getNow = () => new Date(Date.now() + options.clockOffsetMs);
-  const environment = { scenario, language, getNow, failureModes };
+  const { database: databaseFailureMode, ...failureModes } = parseFailureModes(options.fail);
+  const environment: DevEnvironment = { scenario, language, getNow, failureModes };
   const services: Services = {
     ...createFakeServices(environment),
     ...hostServices,
+    openDatabase: async () => addReadFailures(await hostServices.openDatabase(), environment),
     getRegion: () => ({ ...REGIONS[region], language }),
     createId: randomUUID,
     lifecycle: deviceLifecycle,
@@ -48,7 +51,11 @@ async function createDevApp(): Promise<ReactElement> {
   await applyOptions(services, options);
   // The interface benchmark times the launch from here, after any seeding.
   performance.mark('services-ready');
-  return options.frame === 'tv' ? createTvPreview(services, environment) : <App services={services} />;
+  const app =
+    options.frame === 'tv' ? await createTvPreview(services, environment) : <App services={services} />;
+  // Set last, so that a failing database has been opened and seeded.
+  environment.failureModes.database = databaseFailureMode;
+  return app;
 }
 
 const appPromise = createDevApp();

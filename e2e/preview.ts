@@ -13,13 +13,18 @@ export async function openPreview(
   await page.locator('#root [role]').first().waitFor({ state: 'attached', timeout: 120_000 });
 }
 
+/** Runs `runTest` with `page`, and fails when the page logs an error meanwhile. */
+export async function runWithErrorCheck(page, runTest) {
+  const errors = [];
+  const recordException = (error) => errors.push(error.message);
+  const recordMessage = (message) => message.type() === 'error' && errors.push(message.text());
+  page.on('pageerror', recordException).on('console', recordMessage);
+  await runTest(page);
+  page.off('pageerror', recordException).off('console', recordMessage);
+  expect(errors).toEqual([]);
+}
+
 /** Playwright's `test`, failing when the page logs an error. */
 export const test = baseTest.extend({
-  page: async ({ page }, runTest) => {
-    const errors = [];
-    page.on('pageerror', (error) => errors.push(error.message));
-    page.on('console', (message) => message.type() === 'error' && errors.push(message.text()));
-    await runTest(page);
-    expect(errors).toEqual([]);
-  },
+  page: ({ page }, runTest) => runWithErrorCheck(page, runTest),
 });

@@ -6,6 +6,7 @@ import type { KeyValueStore, LifecycleState } from '../../src/services/device';
 import type { Services } from '../../src/services/services';
 import { createEmitter } from '../../src/utils/emitter';
 import type { DevEnvironment } from '../environment';
+import { addReadFailures } from '../failingDatabase';
 import { createFakeServices } from '../fakeServices';
 import { REGIONS, type Scenario } from '../options';
 import { openNodeDatabase } from './nodeDatabase';
@@ -58,7 +59,7 @@ export function createNodeServices({
     ...createFakeServices(environment),
     getRegion: () => ({ ...REGIONS[region], language }),
     createId: (): string => randomUUID(),
-    openDatabase: async () => database,
+    openDatabase: async () => addReadFailures(database, environment),
     keyValueStore: createMemoryStore(),
     lifecycle: createEmitter<LifecycleState>(),
     links: {

@@ -1,8 +1,8 @@
 import AxeBuilder from '@axe-core/playwright';
-import { expect } from '@playwright/test';
+import { test as baseTest, expect } from '@playwright/test';
 
 import { getTranslator } from '../../src/services/localization';
-import { openPreview, test } from '../preview';
+import { openPreview, runWithErrorCheck } from '../preview';
 
 const VARIANTS = [
   {
@@ -31,6 +31,27 @@ const VARIANTS = [
 ];
 const SETTLE_MS = 400;
 
+/**
+ * Each worker keeps one page, which starts the app three times as fast as a new one because the bundle
+ * stays compiled. Every state still reloads the page and seeds its scenario afresh.
+ */
+const test = baseTest.extend({
+  workerPage: [
+    async ({ browser }, runWorker, { project }) => {
+      const { baseURL, timezoneId, reducedMotion } = project.use;
+      const context = await browser.newContext({ baseURL, timezoneId, reducedMotion });
+      await runWorker(await context.newPage());
+      await context.close();
+    },
+    { scope: 'worker' },
+  ],
+  async page({ workerPage }, runTest) {
+    // The pointer of the previous state would hover over a control.
+    await workerPage.mouse.move(-1, -1);
+    await runWithErrorCheck(workerPage, runTest);
+  },
+});
+
 /** A page renders its body after its header, and then its queries and animations run. */
 async function waitUntilSettled(page) {
   const waitUntilIdle = () =>
@@ -41,7 +62,9 @@ async function waitUntilSettled(page) {
 }
 
 async function listSeriousViolations(page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
+  // Legacy mode scans inside the page instead of opening a second one. The app has no frames.
+  const scan = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] });
+  const { violations } = await scan.analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`));
