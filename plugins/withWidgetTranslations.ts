@@ -6,8 +6,8 @@ import englishCore from '../src/locales/en/core.json';
 import englishWidget from '../src/locales/en/widget.json';
 import spanishCore from '../src/locales/es/core.json';
 import spanishWidget from '../src/locales/es/widget.json';
+import { WIDGET_TARGET_NAME } from './identifiers';
 
-const IOS_TARGET_NAME = 'ExpoWidgetsTarget';
 const STRING_CATALOG_NAME = 'Localizable.xcstrings';
 const RESOURCE_GROUP_NAME = 'WidgetResources';
 export const ANDROID_DESCRIPTION_RESOURCE = 'widget_description';
@@ -40,13 +40,13 @@ function buildStringCatalog() {
 const withIosTranslations: ConfigPlugin = (config) =>
   withXcodeProject(config, (modConfig) => {
     const project = modConfig.modResults;
-    const catalogPath = path.join(IOS_TARGET_NAME, STRING_CATALOG_NAME);
+    const catalogPath = path.join(WIDGET_TARGET_NAME, STRING_CATALOG_NAME);
     writeFileSync(
       path.join(modConfig.modRequest.platformProjectRoot, catalogPath),
       JSON.stringify(buildStringCatalog(), null, 2),
     );
     if (!project.hasFile(catalogPath)) {
-      const [targetUuid] = IOSConfig.Target.findNativeTargetByName(project, IOS_TARGET_NAME);
+      const [targetUuid] = IOSConfig.Target.findNativeTargetByName(project, WIDGET_TARGET_NAME);
       IOSConfig.XcodeUtils.ensureGroupRecursively(project, RESOURCE_GROUP_NAME);
       project.addBuildPhase([], 'PBXResourcesBuildPhase', 'Resources', targetUuid);
       IOSConfig.XcodeUtils.addResourceFileToGroup({

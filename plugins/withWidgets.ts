@@ -4,6 +4,7 @@ import type { WithAndroidWidgetsParams } from 'react-native-android-widget';
 import { WIDGET_CONTENTS } from '../src/domain/widget/snapshot';
 import { WIDGET_NAME } from '../src/platform/widget/widgetName';
 import { APP_GROUP_ID, APPLICATION_ID } from './identifiers';
+import { withWidgetQueue } from './withWidgetQueue';
 import { ANDROID_DESCRIPTION_RESOURCE, WIDGET_TEXT, withWidgetTranslations } from './withWidgetTranslations';
 
 const iosOptions = {
@@ -66,7 +67,8 @@ const androidOptions: Pick<WithAndroidWidgetsParams, 'widgets'> & { fonts: strin
 
 const withWidgets: ConfigPlugin = (config) =>
   withPlugins(config, [
-    // Listed first, so that it is applied after expo-widgets has created the extension's target.
+    // Listed first, so that they are applied after expo-widgets has created the extension's target.
+    withWidgetQueue,
     withWidgetTranslations,
     ['expo-widgets', iosOptions],
     ['react-native-android-widget', androidOptions],

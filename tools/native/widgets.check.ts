@@ -25,9 +25,36 @@ function listTargetFiles(phaseType) {
     .sort();
 }
 
-test('the widget extension compiles the widget and its bundle', () => {
-  assert.deepEqual(listTargetFiles('PBXSourcesBuildPhase'), ['MiradorWidget.swift', 'index.swift']);
+test('the widget extension compiles the queue, the widget and its bundle', () => {
+  assert.deepEqual(listTargetFiles('PBXSourcesBuildPhase'), [
+    'CheckOffQueue.swift',
+    'MiradorWidget.swift',
+    'index.swift',
+  ]);
 });
+
+test('the widget extension observes presses from its start', () => {
+  assert.match(
+    readOutputFile(`${EXTENSION_DIRECTORY}/index.swift`),
+    /@main\nstruct \w+: WidgetBundle \{\n {2}init\(\) \{ CheckOffQueue\.shared\.observePresses\(\) \}/,
+  );
+});
+
+test('the widget extension passes the queue to the layout', () => {
+  assert.match(widgetSource, /env\["checkOffJsons"\] = CheckOffQueue\.shared\.listCheckOffs\(\)/);
+});
+
+// CheckOffQueue.swift depends on these, and no compiler checks them.
+for (const [file, expectedCode] of [
+  ['WidgetsModule.swift', 'let onUserInteraction = "onExpoWidgetsUserInteraction"'],
+  ['WidgetsEvents.swift', 'let userInfo = ["eventData": eventData]'],
+  ['Widgets/AppIntent.swift', '"target": target as Any'],
+  ['WidgetsStorage.swift', 'forInfoDictionaryKey: "ExpoWidgetsAppGroupIdentifier"'],
+]) {
+  test(`expo-widgets' ${file} holds ${expectedCode}`, () => {
+    assert.ok(readOutputFile(`node_modules/expo-widgets/ios/${file}`).includes(expectedCode));
+  });
+}
 
 test('the widget extension bundles its translations', () => {
   assert.deepEqual(listTargetFiles('PBXResourcesBuildPhase'), ['Localizable.xcstrings']);

@@ -34,8 +34,9 @@ import type { WidgetArrangement } from '../../../domain/widget/arrangeWidget';
 import type { CheckOff, WidgetContent, WidgetRow, WidgetSection } from '../../../domain/widget/snapshot';
 import type { WidgetEntry, WidgetProps } from './timeline';
 
-export interface WidgetConfiguration {
-  content: WidgetContent;
+interface QueueEnvironment extends WidgetEnvironment<{ content: WidgetContent }> {
+  /** The queued `CheckOff`s of every day. plugins/withWidgetQueue.ts adds them. */
+  checkOffJsons?: string[];
 }
 
 /**
@@ -43,7 +44,7 @@ export interface WidgetConfiguration {
  * arguments and the exports of @expo/ui, so its parts are nested, and it avoids syntax that needs a
  * Babel helper, such as spread.
  */
-export function WidgetLayout(props: WidgetProps, environment: WidgetEnvironment<WidgetConfiguration>) {
+export function WidgetLayout(props: WidgetProps, environment: QueueEnvironment) {
   'widget';
   const transparentBackground = containerBackground('#00000000', 'widget');
   if (!props.entryJson)
@@ -56,11 +57,17 @@ export function WidgetLayout(props: WidgetProps, environment: WidgetEnvironment<
   const content = entry.contents[environment.configuration.content];
   const sections = day.sections.filter((section) => content.sectionKeys.includes(section.key));
   const checkOffJsons = props.checkOffJsons || [];
-  // Compared by occurrence: a check-off that was carried over from an earlier snapshot has another ID.
-  const queuedCompletions = checkOffJsons.map((json) => JSON.stringify(JSON.parse(json).completion));
+  const queuedCheckOffs: CheckOff[] = checkOffJsons
+    .concat(environment.checkOffJsons || [])
+    .map((json) => JSON.parse(json));
 
-  const isQueued = (row: WidgetRow) =>
-    !!row.checkOff && queuedCompletions.includes(JSON.stringify(row.checkOff.completion));
+  // Compared by occurrence: a check-off that was made on an earlier snapshot has another ID.
+  const findQueued = (row: WidgetRow) =>
+    queuedCheckOffs.find(
+      ({ completion }) => JSON.stringify(completion) === JSON.stringify(row.checkOff?.completion),
+    );
+  const isQueued = (row: WidgetRow) => !!findQueued(row);
+  const isCheckedEarlier = (row: WidgetRow) => (findQueued(row)?.shownOn || day.date) < day.date;
   const isDone = (row: WidgetRow) => row.isDone || isQueued(row);
   const countQueued = (section?: WidgetSection) => (section ? section.rows.filter(isQueued).length : 0);
   const countOpen = (section: WidgetSection) => section.openCount - countQueued(section);
@@ -143,7 +150,7 @@ export function WidgetLayout(props: WidgetProps, environment: WidgetEnvironment<
     }
     return (
       <Button
-        target={checkOff.id}
+        target={JSON.stringify(checkOff)}
         onPress={() => queueCheckOff(checkOff)}
         modifiers={[buttonStyle('plain'), accessibilityLabel(labels.checkOff + ': ' + row.title)]}
       >
@@ -192,7 +199,10 @@ export function WidgetLayout(props: WidgetProps, environment: WidgetEnvironment<
     );
   }
 
-  function renderColumns({ columns }: WidgetArrangement) {
+  function renderColumns(arrangement: WidgetArrangement) {
+    const columns = arrangement.columns
+      .map((rows) => rows.filter((row) => !isCheckedEarlier(row)))
+      .filter((rows) => rows.length > 0);
     const hasDividers = family === 'systemLarge' || family === 'systemExtraLarge';
     const fill = (alignment: 'center' | 'topLeading') =>
       frame({ maxWidth: Infinity, maxHeight: Infinity, alignment });
@@ -218,7 +228,10 @@ export function WidgetLayout(props: WidgetProps, environment: WidgetEnvironment<
       <HStack alignment="top" spacing={24}>
         {columns.map((rows, index) => (
           <VStack key={index} alignment="leading" spacing={0} modifiers={[fill('topLeading')]}>
-            {rows.map((row) => [hasDividers && row.hasDivider && <Divider key="divider" />, renderRow(row)])}
+            {rows.map((row, rowIndex) => [
+              hasDividers && row.hasDivider && rowIndex > 0 && <Divider key="divider" />,
+              renderRow(row),
+            ])}
           </VStack>
         ))}
       </HStack>

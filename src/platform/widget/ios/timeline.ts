@@ -10,9 +10,7 @@ import {
 } from '../../../domain/widget/arrangeWidget';
 import { CAPTURE_URL } from '../../../domain/widget/links';
 import {
-  checkOffSchema,
   WIDGET_CONTENTS,
-  type CheckOff,
   type WidgetContent,
   type WidgetDay,
   type WidgetSectionKey,
@@ -85,13 +83,10 @@ function buildEntry(snapshot: WidgetSnapshot, day: WidgetDay, emptyText: string)
   };
 }
 
-/**
- * One entry from each midnight, and a last one that asks the user to open the app. A press changes only
- * the entry on screen, so a second entry within a day would show a checked row as open again.
- */
+/** One entry from each midnight, and a last one that asks the user to open the app. */
 export function buildTimeline(
   snapshot: WidgetSnapshot,
-  queuedCheckOffs: readonly CheckOff[],
+  checkOffJsons: string[],
 ): WidgetTimelineEntry<WidgetProps>[] {
   const entries = snapshot.days.map((day) => buildEntry(snapshot, day, snapshot.labels.empty));
   const lastDay = snapshot.days.at(-1);
@@ -99,15 +94,8 @@ export function buildTimeline(
     const expiredDay = { date: addDays(lastDay.date, 1), longDate: '', shortDate: '', sections: [] };
     entries.push(buildEntry(snapshot, expiredDay, snapshot.labels.expired));
   }
-  const checkOffJsons = queuedCheckOffs.map((checkOff) => JSON.stringify(checkOff));
   return entries.map((entry) => ({
     date: toDate(entry.day.date, '00:00'),
     props: { entryJson: JSON.stringify(entry), checkOffJsons },
   }));
-}
-
-/** The check-offs of all entries, past ones included, each once. */
-export function listQueuedCheckOffs(timeline: readonly WidgetTimelineEntry<WidgetProps>[]): CheckOff[] {
-  const checkOffJsons = new Set(timeline.flatMap(({ props }) => props.checkOffJsons ?? []));
-  return [...checkOffJsons].flatMap((json) => checkOffSchema.safeParse(JSON.parse(json)).data ?? []);
 }
