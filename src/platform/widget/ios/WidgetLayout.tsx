@@ -126,7 +126,8 @@ export function WidgetLayout(props: WidgetProps, environment: QueueEnvironment) 
 
   function renderMarker(row: WidgetRow) {
     const { checkOff } = row;
-    const bounds = frame({ width: 28, height: 26, alignment: 'leading' });
+    // The height is flexible, so that nine rows fit the smallest iPad.
+    const bounds = frame({ minWidth: 28, maxWidth: 28, maxHeight: 31, alignment: 'leading' });
     if (isDone(row)) {
       return (
         <Image
@@ -244,7 +245,7 @@ export function WidgetLayout(props: WidgetProps, environment: QueueEnvironment) 
       <VStack alignment="leading" spacing={0}>
         {date !== '' && <Text modifiers={styleText(12, palette.secondaryText)}>{date}</Text>}
         <HStack alignment="firstTextBaseline" spacing={5}>
-          <Text modifiers={styleText(size, palette.text, 'bold').concat(minimumScaleFactor(0.6))}>
+          <Text modifiers={styleText(size, palette.text, 'bold').concat(minimumScaleFactor(0.5))}>
             {title}
           </Text>
           {count > 0 && <Text modifiers={styleText(13, palette.secondaryText, 'semibold')}>{count}</Text>}
