@@ -48,7 +48,11 @@ test.each([
   'How much did I get paid last month?',
   'How much do I owe Ana?',
   'How much am I owed?',
-  'How much did I spend on the car this year?',
+  'How much did the car cost me?',
+  'How many km did the car do in May?',
+  'How far did I run last week?',
+  'Where is the passport?',
+  'Where is the lamp?',
   'How much did the sofa cost?',
   'What do I owe in two weeks?',
   '¿Cuánto me han pagado este mes?',
@@ -73,7 +77,7 @@ test.each([
   '¿Cuánto pagué en verano?',
   '¿Cuánto me deben?',
   '¿Cuánto le debo a Ana?',
-  '¿Qué paquetes llegaron ayer?',
+  '¿Cuándo tengo que correr?',
   '¿Cuántos pasos dio Lucía?',
   '¿Cuándo toca el próximo cambio de aceite?',
   '¿Qué tiempo hace en Roma?',
@@ -88,6 +92,13 @@ test('states the period, what is overdue and what falls during a trip', async ()
   expect((await answerBuiltInQuestion(contexts.en, 'What do I owe this week?')).text).toBe(
     '3 bills to pay from 7 June to 13 June, €526.20 in all. That includes one that is overdue. One falls during your Lisbon trip.',
   );
+});
+
+test.each([
+  ['Did I pack my shoes?', 'Packed for Lisbon: Shoes.'],
+  ['Have I packed the hat?', 'Not packed yet for Lisbon: Hat.'],
+])('answers %j with the state of the item', async (question, expectedText) => {
+  expect((await answerBuiltInQuestion(contexts.en, question)).text).toBe(expectedText);
 });
 
 test('answers a Spanish question while the app is in English', async () => {

@@ -4,24 +4,30 @@ import type { Answer } from './answer';
 import { parsePeriod } from './period';
 import { createPattern, type Question, type QuestionTopic } from './questionTopic';
 import { agendaTopic, overdueTopic, pastAgendaTopic } from './topics/agenda';
-import { birthdayListTopic, birthdayTopic } from './topics/birthdays';
+import { ageTopic, birthdayListTopic, birthdayTopic } from './topics/birthdays';
 import { lastContactTopic, reconnectTopic } from './topics/contact';
 import { countdownTopic } from './topics/countdowns';
-import { deliveriesTopic } from './topics/deliveries';
-import { economyTopic, fuelSpendTopic, lastServiceTopic } from './topics/garage';
+import { arrivalsTopic, deliveriesTopic, deliveryStatusTopic } from './topics/deliveries';
+import { economyTopic, fuelSpendTopic, lastFillTopic } from './topics/fuel';
+import { lastServiceTopic, mileageTopic, vehicleSpendTopic } from './topics/garage';
 import { sleepTopic, stepsTopic } from './topics/health';
+import { itemDateTopic } from './topics/itemDate';
+import { journalTopic } from './topics/journal';
 import { notesTopic } from './topics/notes';
 import { billAmountTopic, owedTopic } from './topics/owed';
 import { paidTopic, pastCostTopic } from './topics/paid';
-import { streakTopic } from './topics/routines';
-import { nextTripTopic, packingTopic } from './topics/travel';
+import { routineLogTopic, streakTopic } from './topics/routines';
+import { nextTripTopic, tripsInPeriodTopic } from './topics/travel';
+import { packedItemsTopic, packingTopic, tripTodosTopic } from './topics/tripLists';
 import { weatherTopic } from './topics/weather';
 import { listContentWords } from './vocabulary';
 
 /** The first topic that explains every word answers. Those with the most specific triggers come first. */
 const TOPICS: readonly QuestionTopic[] = [
+  journalTopic,
   notesTopic,
   birthdayTopic,
+  ageTopic,
   birthdayListTopic,
   reconnectTopic,
   lastContactTopic,
@@ -29,18 +35,28 @@ const TOPICS: readonly QuestionTopic[] = [
   sleepTopic,
   stepsTopic,
   weatherTopic,
+  packedItemsTopic,
   packingTopic,
+  tripTodosTopic,
   nextTripTopic,
+  tripsInPeriodTopic,
   economyTopic,
+  mileageTopic,
   paidTopic,
   fuelSpendTopic,
+  lastFillTopic,
+  vehicleSpendTopic,
   owedTopic,
   pastCostTopic,
   deliveriesTopic,
+  deliveryStatusTopic,
+  arrivalsTopic,
   overdueTopic,
   lastServiceTopic,
+  routineLogTopic,
   countdownTopic,
   billAmountTopic,
+  itemDateTopic,
   pastAgendaTopic,
   agendaTopic,
 ];

@@ -43,8 +43,13 @@ test.each([
 test('says so when no record is relevant', async () => {
   const assistant = createAssistant({ text: 'Canberra.', citedNumbers: [1] });
   expect((await getAnswer(assistant, 'What is the capital of Australia?')).text).toMatch(
-    /^I couldn’t find anything/,
+    /^I couldn’t answer that/,
   );
+});
+
+test('does not correct a short word into the name of an unrelated record', async () => {
+  const assistant = createAssistant({ text: '', citedNumbers: [] });
+  expect((await getAnswer(assistant, 'Who sent the flowers?')).citedIds).toEqual([]);
 });
 
 test('never lets the model supply the figure of a built-in question', async () => {

@@ -11,6 +11,8 @@ import { ASSISTANT_TIMEOUT_MS, type Assistant } from './assistant';
 
 export const MAX_QUESTION_LENGTH = 300;
 const RETRIEVED_RECORD_COUNT = 6;
+// A question is full of short, correctly spelled words that no record has, such as "than" and "most".
+const MIN_CORRECTED_TERM_LENGTH = 5;
 
 interface Retrieval {
   question: string;
@@ -19,7 +21,11 @@ interface Retrieval {
 }
 
 async function retrieveRecords({ search, reader }: QueryContext, question: string): Promise<Retrieval> {
-  const termGroups = await Promise.all(listSearchTerms(question).map((term) => correctTerm(search, term)));
+  const termGroups = await Promise.all(
+    listSearchTerms(question).map(async (term) =>
+      term.length < MIN_CORRECTED_TERM_LENGTH ? [term] : correctTerm(search, term),
+    ),
+  );
   const terms = termGroups.flat();
   const hits = await loadSearchHits(reader, await search.findRelatedIds(terms, RETRIEVED_RECORD_COUNT));
   return { question, terms, hits };

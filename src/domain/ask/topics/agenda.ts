@@ -11,9 +11,9 @@ import { describePeriod } from '../period';
 const MAX_DAY_COUNT = 366;
 
 const TASK_WORDS = 'tasks?|to ?dos|reminders?|tareas?|recordatorios?';
-const EVENT_WORDS = 'events?|meetings?|appointments?|eventos?|reunion(?:es)?|citas?';
-const TASK_KINDS: readonly AgendaKind[] = ['task', 'reminder'];
-const EVENT_KINDS: readonly AgendaKind[] = ['event', 'appointment'];
+export const EVENT_WORDS = 'events?|meetings?|appointments?|eventos?|reunion(?:es)?|citas?';
+export const TASK_KINDS: readonly AgendaKind[] = ['task', 'reminder'];
+export const EVENT_KINDS: readonly AgendaKind[] = ['event', 'appointment'];
 
 export function describeFailedAreas({ t, formatter }: QueryContext, failedAreas: readonly AreaKey[]): string {
   if (failedAreas.length === 0) return '';

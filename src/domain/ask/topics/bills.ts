@@ -6,7 +6,7 @@ import { sumByCurrency } from '../../numbers/money';
 import { citeRecord, type Citation } from '../answer';
 import { createPattern } from '../questionTopic';
 import { filterBySubject } from '../subject';
-import { VEHICLE_WORDS } from './garage';
+import { VEHICLE_WORDS } from './vehicle';
 
 export const BILL_WORDS = 'bills?|payments?|facturas?|recibos?|pagos?';
 export const MONEY_WORDS = 'money|amount|sum|adds?|during|over|dinero|importe|suman?|durante';

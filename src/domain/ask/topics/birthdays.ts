@@ -15,7 +15,7 @@ import { describePeriod } from '../period';
 import { createPattern, type QuestionTopic } from '../questionTopic';
 import { answerAboutPerson } from './person';
 
-const BIRTHDAY_WORDS = 'birthdays?|b ?days?|cumpleanos|cumples?|cumplen';
+export const BIRTHDAY_WORDS = 'birthdays?|b ?days?|cumpleanos|cumples?|cumplen';
 const NEXT_WORDS = 'next|upcoming|coming|soon|proxim[oa]s?|siguientes?|pronto|acercan?|vienen?';
 
 function answerBirthday(context: QueryContext, person: Person): Answer {
@@ -44,6 +44,27 @@ export const birthdayTopic: QuestionTopic = {
   ),
   answer: (context, { subject }) =>
     answerAboutPerson(context, subject, (person) => answerBirthday(context, person)),
+};
+
+/** Without a year of birth, the answer is the birthday. */
+function answerAge(context: QueryContext, person: Person): Answer {
+  const birthday = findNextBirthday(person, context.today);
+  if (!birthday?.yearCount) return answerBirthday(context, person);
+  const count = birthday.date === context.today ? birthday.yearCount : birthday.yearCount - 1;
+  const figure = context.t('ask.counts.years', { count });
+  return createAnswer(
+    context.t('ask.birthday.currentAge', { name: person.name, figure }),
+    [citeRecord(context, person)],
+    figure,
+  );
+}
+
+export const ageTopic: QuestionTopic = {
+  triggers: [createPattern('how old is|age', 'cuantos anos tiene|edad')],
+  vocabulary: createPattern('today', 'hoy'),
+  hasBroadTriggers: true,
+  answer: (context, { subject }) =>
+    answerAboutPerson(context, subject, (person) => answerAge(context, person)),
 };
 
 async function answerNextBirthday(context: QueryContext): Promise<Answer> {
@@ -87,7 +108,7 @@ export const birthdayListTopic: QuestionTopic = {
     if (items.length === 0) return createAnswer(t('ask.birthday.none', { period: periodText }));
     const figure = t('ask.counts.birthdays', { count: items.length });
     return createListAnswer(
-      t('ask.agenda.some', { figure, period: periodText }),
+      t('ask.birthday.some', { count: items.length, figure, period: periodText }),
       items,
       (item) => citeAgendaItem(context, item),
       figure,

@@ -30,8 +30,8 @@ export const countdownTopic: QuestionTopic = {
     ),
   ],
   vocabulary: createPattern(
-    'left|before|away|off|remain(?:s|ing)?|more|time|next|longer',
-    'tiempo|hasta|proxim[oa]',
+    'left|before|away|off|remain(?:s|ing)?|more|time|next|longer|weeks|sleeps',
+    'tiempo|semanas|hasta|proxim[oa]',
   ),
   hasBroadTriggers: true,
   async answer(context, question) {

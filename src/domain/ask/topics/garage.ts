@@ -1,92 +1,58 @@
-import { loadFuelEconomy } from '../../areas/garage/economy';
-import { formatDistance, formatEconomy } from '../../areas/garage/format';
-import { getLogCost, listVehicles, loadFuelSpend, type Vehicle } from '../../areas/garage/logs';
-import { findMainVehicle, loadVehicleOverview } from '../../areas/garage/queries';
-import type { QueryContext } from '../../context';
-import { getMonthRange } from '../../dates/localDate';
-import { splitWords } from '../../search/words';
+import { formatDistance } from '../../areas/garage/format';
+import { getLogCost, loadMileage } from '../../areas/garage/logs';
+import { findMainVehicle } from '../../areas/garage/queries';
+import { sumByCurrency } from '../../numbers/money';
 import { citeRecord, createAnswer, createListAnswer } from '../answer';
 import { describePeriod } from '../period';
 import { createPattern, type QuestionTopic } from '../questionTopic';
 import { filterBySubject } from '../subject';
+import { findNamedVehicle, VEHICLE_WORDS } from './vehicle';
 
-export const VEHICLE_WORDS = 'car|vehicle|coche|vehiculo|auto|carro';
-const FUEL_WORDS = 'fuel|gas|gasoline|petrol|diesel|gasolina|gasoil|gasoleo|combustible|carburante';
 const SERVICE_WORDS = 'serviced?|maintenance|mechanic|garage|revision|revise|mantenimiento|taller';
 
-/** Splits `subject` into the vehicle that it names and its other words. Null when it fits several. */
-async function findNamedVehicle(context: QueryContext, subject: readonly string[]) {
-  const vehicles = await listVehicles(context);
-  const nameWords = subject.filter((word) => vehicles.some(({ name }) => splitWords(name).includes(word)));
-  const matches = nameWords.length > 0 ? filterBySubject(vehicles, nameWords, ({ name }) => name) : [];
-  if (nameWords.length > 0 && matches.length !== 1) return null;
-  const vehicle: Vehicle | undefined = matches[0];
-  return { vehicle, otherWords: subject.filter((word) => !nameWords.includes(word)) };
-}
-
-export const fuelSpendTopic: QuestionTopic = {
-  triggers: [
-    createPattern(
-      FUEL_WORDS,
-      'fill(?:ing)? ?ups?|refuel(?:l?ing)?|pump',
-      'repost(?:ar|ando|ajes?)|gasolinera',
-    ),
-    createPattern(
-      'spen[dt]|spending|costs?|pa(?:y|id)|expenses?|bill|how much (?:on|for|in)',
-      'gast(?:e|o|os|ado|amos)|cost(?:o|e|ado)|pag(?:ue|ado)|ido|fue|dejado|eche|echado|cuanto (?:llevo )?(?:en|de)',
-    ),
-  ],
-  vocabulary: createPattern(VEHICLE_WORDS, 'money|during|over|dinero|llevo|durante|sido'),
-  direction: 'past',
-  async answer(context, { text, period, subject }) {
-    const { t, formatter, today } = context;
-    const named = await findNamedVehicle(context, subject);
-    const range = period ?? getMonthRange(today);
-    // "The gas bill" is a household bill.
-    if (!named || named.otherWords.length > 0 || range.from > today || text.includes('gas bill')) return null;
-    const { logs, totals } = await loadFuelSpend(context, range, named.vehicle?.id);
-    const periodText = describePeriod(context, range);
-    if (logs.length === 0) return createAnswer(t('ask.fuel.none', { period: periodText }));
-    const figure = formatter.formatTotals(totals);
-    return createListAnswer(
-      t('ask.fuel.spend', { count: logs.length, figure, period: periodText }),
-      logs,
-      (log) => citeRecord(context, log),
-      figure,
-    );
-  },
-};
-
-export const economyTopic: QuestionTopic = {
-  triggers: [
-    createPattern(
-      'economy|economical|efficien(?:cy|t)|consumption|consumes?|mpg|gas mileage|mileage(?=.* get)|(?:per|to the) (?:gallon|100 ?(?:km)?)',
-      'consumo|consumiendo|consumido|consumio|gasta|(?:a los|cada|por) (?:100|cien) ?(?:km)?',
-    ),
-  ],
-  vocabulary: createPattern(
-    VEHICLE_WORDS,
-    FUEL_WORDS,
-    'average|averaging|getting|miles|lit(?:re|er)s|uses?|current|doing|good|lately',
-    'medio|media|promedio|litros|kilometros|actual|hace|tenido|tuvo',
-  ),
-  direction: 'past',
-  async answer(context, { period, subject }) {
+/** A distance is the odometer only when the question names a vehicle: "how many miles" may be about a walk. */
+export const mileageTopic: QuestionTopic = {
+  triggers: [createPattern('mileage|odometer|kms?|kilomet(?:re|er)s|miles', 'kilometraje|kilometros|millas')],
+  vocabulary: createPattern(VEHICLE_WORDS, 'done|current|reading|clock', 'lleva|actual|marca'),
+  hasBroadTriggers: true,
+  async answer(context, { text, subject }) {
     const { t } = context;
     const named = await findNamedVehicle(context, subject);
     if (!named || named.otherWords.length > 0) return null;
+    if (!named.vehicle && !createPattern(VEHICLE_WORDS, 'mileage|odometer|kilometraje').test(text))
+      return null;
     const vehicle = named.vehicle ?? (await findMainVehicle(context));
     if (!vehicle) return createAnswer(t('ask.fuel.noVehicle'));
-    const economy = period
-      ? await loadFuelEconomy(context, vehicle, period)
-      : (await loadVehicleOverview(context, vehicle)).economy;
+    const mileage = await loadMileage(context, vehicle.id);
     const citations = [citeRecord(context, vehicle)];
-    if (economy === null) return createAnswer(t('ask.fuel.noEconomy', { name: vehicle.name }), citations);
-    const figure = formatEconomy(context, economy, vehicle);
-    const periodText = period ? describePeriod(context, period) : t('ask.fuel.recentFills');
-    return createAnswer(
-      t('ask.fuel.economy', { name: vehicle.name, figure, period: periodText }),
-      citations,
+    if (mileage === null) return createAnswer(t('ask.mileage.none', { name: vehicle.name }), citations);
+    const figure = formatDistance(context, mileage, vehicle);
+    return createAnswer(t('ask.mileage.current', { name: vehicle.name, figure }), citations, figure);
+  },
+};
+
+export const vehicleSpendTopic: QuestionTopic = {
+  triggers: [createPattern('spen[dt]|spending|cost me', 'gast(?:e|os|ado|amos)|me (?:ha )?cost(?:o|ado)')],
+  vocabulary: createPattern(VEHICLE_WORDS, 'money|during', 'dinero|llevo|durante'),
+  direction: 'past',
+  hasBroadTriggers: true,
+  async answer(context, { text, period, subject }) {
+    const { t, formatter, reader, today } = context;
+    const named = await findNamedVehicle(context, subject);
+    if (!named || named.otherWords.length > 0 || !period || period.from > today) return null;
+    if (!named.vehicle && !createPattern(VEHICLE_WORDS).test(text)) return null;
+    const filter = { ...period, parentId: named.vehicle?.id };
+    const logs = [
+      ...(await reader.listRecords('serviceLog', filter)),
+      ...(await reader.listRecords('fuelLog', filter)),
+    ];
+    const periodText = describePeriod(context, period);
+    if (logs.length === 0) return createAnswer(t('ask.vehicleSpend.none', { period: periodText }));
+    const figure = formatter.formatTotals(sumByCurrency(logs.map(getLogCost)));
+    return createListAnswer(
+      t('ask.vehicleSpend.some', { figure, period: periodText }),
+      logs,
+      (log) => citeRecord(context, log),
       figure,
     );
   },
@@ -95,7 +61,8 @@ export const economyTopic: QuestionTopic = {
 export const lastServiceTopic: QuestionTopic = {
   triggers: [
     createPattern(
-      'last|latest|most recent(?:ly)?|when (?:did|was|were)|since|ago',
+      'last|latest|most recent(?:ly)?|(?:when|how much) (?:did|was|were)|since|ago',
+      'cuanto (?:me )?cost(?:o|aron)',
       'ultim[oa]s?|hace|cuando (?:se |le |les )*(?:fue|cambi(?:e|o|aron|amos)|hi(?:ce|zo|cieron)|pas[eo]|lleve|puse|revis(?:e|aron))',
     ),
   ],

@@ -40,9 +40,8 @@ async function answerMeasurement(
   const sum = sumBy(values, (value) => value);
   const total = formatValue(sum);
   if (range.from === range.to) {
-    const key =
-      metric === 'sleep' && range.to === today ? 'ask.sleep.lastNight' : (`ask.${metric}.day` as const);
-    return createAnswer(t(key, { figure: total, period }), citations, total);
+    const day = range.to === today ? 'today' : 'day';
+    return createAnswer(t(`ask.${metric}.${day}`, { figure: total, period }), citations, total);
   }
   const average = formatValue(sum / values.length);
   const isAverageAsked =

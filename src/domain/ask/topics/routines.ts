@@ -1,5 +1,6 @@
 import { describeStreak, loadRoutineHistory } from '../../areas/routines/queries';
 import { citeRecord, createAnswer } from '../answer';
+import { describePeriod } from '../period';
 import { createPattern, type QuestionTopic } from '../questionTopic';
 import { findBySubject } from '../subject';
 
@@ -30,5 +31,49 @@ export const streakTopic: QuestionTopic = {
       citations,
       first.subtitle,
     );
+  },
+};
+
+const COUNT_WORDS = 'how many (?:times|days)|how often|cuantas veces|cuantos dias';
+
+/** Anchored to the start, because "how far did I run?" asks for something that a log does not hold. */
+export const routineLogTopic: QuestionTopic = {
+  triggers: [
+    createPattern(
+      COUNT_WORDS,
+      '^(?:when )?(?:did|have) i|^when was',
+      '^(?:ya )?he|^cuando(?=.* (?:ultima vez|sali|fui|hice))',
+    ),
+  ],
+  vocabulary: createPattern(
+    'last|time|done|gone|went|routine',
+    'ultima vez|salido|sali|ido|fui|hecho|hice|rutina',
+  ),
+  direction: 'past',
+  hasBroadTriggers: true,
+  async answer(context, { text, period, subject }) {
+    const { t, formatter, reader, today } = context;
+    if (subject.length === 0 || (period && period.from > today)) return null;
+    const [routine, ...others] = findBySubject(
+      await reader.listRecords('routine'),
+      subject,
+      ({ title }) => title,
+    );
+    if (!routine || others.length > 0) return null;
+    const { id: parentId, title } = routine;
+    const citations = [citeRecord(context, routine)];
+    if (period) {
+      const count = await reader.countRecords('routineLog', { parentId, ...period });
+      const values = { title, period: describePeriod(context, period) };
+      if (count === 0) return createAnswer(t('ask.routineLog.none', values), citations);
+      const figure = t('ask.counts.times', { count });
+      return createAnswer(t('ask.routineLog.some', { ...values, figure }), citations, figure);
+    }
+    if (createPattern(COUNT_WORDS).test(text)) return null;
+    const [date] = await reader.listDates('routineLog', { parentId, order: 'desc', limit: 1 });
+    if (!date) return createAnswer(t('ask.routineLog.never', { title }), citations);
+    const figure = formatter.formatCalendarDate(date);
+    const distance = formatter.formatDayDistance(date);
+    return createAnswer(t('ask.routineLog.last', { title, figure, distance }), citations, figure);
   },
 };

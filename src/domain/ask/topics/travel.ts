@@ -1,17 +1,15 @@
 import type { Trip } from '../../areas/travel/commands';
-import {
-  getPackingProgress,
-  getTripRange,
-  getTripStatus,
-  listUpcomingTrips,
-} from '../../areas/travel/queries';
+import { getTripRange, getTripStatus, listUpcomingTrips } from '../../areas/travel/queries';
 import type { QueryContext } from '../../context';
-import { citeRecord, createAnswer, type Answer } from '../answer';
+import { countDaysBetween } from '../../dates/localDate';
+import { citeRecord, createAnswer, createListAnswer, type Answer } from '../answer';
+import { describePeriod } from '../period';
 import { createPattern, PAST_TENSE, type Question, type QuestionTopic } from '../questionTopic';
 import { filterBySubject } from '../subject';
 
-const TRIP_WORDS = 'trip|vacation|holiday|getaway|travel(?:l?ing)?|viaje|viajo|viajar|vacaciones|escapada';
-const NEXT_WORDS = 'next|upcoming|coming|proxim[oa]s?|siguientes?';
+export const TRIP_WORDS =
+  'trip|vacation|holiday|getaway|travel(?:l?ing)?|viaje|viajo|viajar|vacaciones|escapada';
+export const NEXT_WORDS = 'next|upcoming|coming|proxim[oa]s?|siguientes?';
 
 /** The soonest current or future trip that the question names. "Next" skips one that is under way. */
 export async function findAskedTrip(
@@ -33,12 +31,13 @@ export function answerTripDates(context: QueryContext, trip: Trip): Answer {
   const text = t(getTripStatus(trip, today) === 'active' ? 'ask.trip.active' : 'ask.trip.planned', {
     name: trip.name,
     figure,
+    length: t('ask.counts.days', { count: countDaysBetween(trip.startDate, trip.endDate) + 1 }),
     distance: formatter.formatDayDistance(trip.startDate),
   });
   return createAnswer(text, [citeRecord(context, trip)], figure);
 }
 
-function answerWithoutTrip({ t }: QueryContext, { subject }: Question): Answer | null {
+export function answerWithoutTrip({ t }: QueryContext, { subject }: Question): Answer | null {
   return subject.length > 0 ? null : createAnswer(t('ask.trip.none'));
 }
 
@@ -46,14 +45,14 @@ export const nextTripTopic: QuestionTopic = {
   triggers: [
     createPattern(
       TRIP_WORDS,
-      'trips|viajes|(?:leave|leaving|go|going|fly|flying|off) (?:to|for|away)',
-      '(?:voy|vamos|salgo|salimos) (?:a|para|hacia)',
+      'trips|viajes|(?:leave|leaving|go|going|fly|flying|off) (?:to|for|away)|(?:back|return|home) from',
+      '(?:voy|vamos|salgo|salimos) (?:a|para|hacia)|(?:vuelvo|volvemos|regreso) de',
     ),
   ],
   vocabulary: createPattern(
     NEXT_WORDS,
-    'planned|booked|starts?|begins?|leave|dates?|days?|long|until|till|before|left|away|soon',
-    '(?:previst|planead)[oa]s?|empieza|empiezan|comienza|salgo|fechas?|dias?|faltan?|quedan?|adonde|pronto|tiempo',
+    'planned|booked|starts?|begins?|leave|dates?|days?|long|until|till|before|left|away|soon|come|ends?',
+    '(?:previst|planead)[oa]s?|empieza|empiezan|comienza|salgo|fechas?|dias?|faltan?|quedan?|adonde|pronto|tiempo|dura|acaba|termina',
   ),
   hasBroadTriggers: true,
   async answer(context, question) {
@@ -67,37 +66,24 @@ export const nextTripTopic: QuestionTopic = {
   },
 };
 
-export const packingTopic: QuestionTopic = {
-  triggers: [
-    createPattern(
-      'pack|packing|unpacked|suitcase|luggage|packed (?:everything|it all)|(?:t|not|all|everything|am i)(?: i| yet| been)* packed',
-      'maletas?|equipaje|empacar|preparar para el viaje',
-    ),
-  ],
-  vocabulary: createPattern(
-    TRIP_WORDS,
-    NEXT_WORDS,
-    'left|needs?|else|remain(?:s|ing)|missing|items?|should|must|haven|isn|bags?|finished|done|put|forgetting|before',
-    'faltan?|quedan?|meter|hacer|llevar|guardar|poner|preparar|pendientes?|debo|no he metido|mas|hecha',
-  ),
-  async answer(context, question) {
-    const { t, reader } = context;
-    const trip = await findAskedTrip(context, question);
-    if (!trip) return answerWithoutTrip(context, question);
-    const [items, { totalCount }] = await Promise.all([
-      reader.listRecords('tripItem', { parentId: trip.id, isActive: true, where: { list: 'packing' } }),
-      getPackingProgress(context, trip.id),
-    ]);
-    const citations = [trip, ...items].map((record) => citeRecord(context, record));
-    if (items.length === 0)
-      return createAnswer(
-        t(totalCount > 0 ? 'ask.packing.done' : 'ask.packing.empty', { name: trip.name }),
-        citations,
-      );
-    const figure = t('ask.counts.things', { count: items.length });
-    return createAnswer(
-      t('ask.packing.left', { count: items.length, figure, name: trip.name }),
-      citations,
+export const tripsInPeriodTopic: QuestionTopic = {
+  triggers: [createPattern(TRIP_WORDS, 'trips|away|viajes|fuera')],
+  vocabulary: createPattern('planned|booked|during|anywhere', '(?:previst|planead)[oa]s?|durante'),
+  direction: 'future',
+  hasBroadTriggers: true,
+  async answer(context, { text, period, subject }) {
+    const { t } = context;
+    if (!period || subject.length > 0 || PAST_TENSE.test(text)) return null;
+    const trips = (await listUpcomingTrips(context, period.from)).filter(
+      (trip) => trip.startDate <= period.to,
+    );
+    const periodText = describePeriod(context, period);
+    if (trips.length === 0) return createAnswer(t('ask.trip.noneInPeriod', { period: periodText }));
+    const figure = t('ask.counts.trips', { count: trips.length });
+    return createListAnswer(
+      t('ask.agenda.some', { figure, period: periodText }),
+      trips,
+      (trip) => citeRecord(context, trip),
       figure,
     );
   },
