@@ -1,4 +1,4 @@
-/* global jest */
+/* global afterEach, jest */
 // The Jest set-up that each native library documents.
 require('react-native-gesture-handler/jestSetup');
 require('react-native-reanimated').setUpTests();
@@ -17,14 +17,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 56 }),
 }));
 
+// The automatic cleanup yields to the event loop before it unmounts, which lets the app's pending timers
+// update it outside `act`. This hook is registered first, and unmounts without yielding.
+afterEach(require('@testing-library/react-native/pure').cleanup);
+
 // The first render of a screen also loads its modules, which can exceed the default of one second.
 require('@testing-library/react-native').configure({ asyncUtilTimeout: 10_000 });
-
-// These library components update from their own timers, which no test can wrap in `act`.
-const TIMER_DRIVEN_COMPONENTS = ['BottomTabView', 'ForwardRef(FlashList)', 'ViewHolderCollection'];
-const logError = console.error;
-console.error = (message, ...values) => {
-  const isLibraryTimer =
-    String(message).includes('not wrapped in act') && TIMER_DRIVEN_COMPONENTS.includes(values[0]);
-  if (!isLibraryTimer) logError(message, ...values);
-};

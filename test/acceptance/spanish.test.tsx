@@ -53,11 +53,6 @@ async function collectTexts() {
   return [...new Set(texts)];
 }
 
-/** Leaves out React's `act` warning, which is about the timing of a test and not about the app. */
-function listConsoleErrors() {
-  return console.error.mock.calls.filter(([message]) => !String(message).includes('not wrapped in act'));
-}
-
 beforeEach(() => jest.spyOn(console, 'error').mockImplementation(() => undefined));
 afterEach(() => jest.restoreAllMocks());
 
@@ -70,7 +65,7 @@ test.each([
   await renderApp({ scenario: 'sample', language: 'es', path });
   await screen.findByTestId('tab-bar');
   expect((await collectTexts()).filter(isDefective)).toEqual([]);
-  expect(listConsoleErrors()).toEqual([]);
+  expect(console.error).not.toHaveBeenCalled();
 });
 
 // A screen opens inside a tab. The Ask tab has the smallest first screen, which stays mounted beneath.
@@ -91,7 +86,7 @@ test.each([
       await fireEvent.press(screen.getAllByLabelText(EXIT_LABEL)[0]);
     }
     expect(defects).toEqual([]);
-    expect(listConsoleErrors()).toEqual([]);
+    expect(console.error).not.toHaveBeenCalled();
   },
   180_000,
 );
