@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { AgendaItem } from '../../domain/agenda/agendaItem';
@@ -10,6 +9,7 @@ import { agendaIcons } from '../../theme/icons';
 import { joinDetails } from '../../utils/text';
 import { Button } from '../UI/Button';
 import { CheckOffRow } from '../UI/CheckOffRow';
+import { memoByValue } from '../UI/memoByValue';
 import { Row, type RowProps } from '../UI/Row';
 
 export interface AgendaRowProps {
@@ -18,7 +18,7 @@ export interface AgendaRowProps {
   emphasis?: 'attention' | 'date' | 'none';
 }
 
-export const AgendaRow = memo(function AgendaRow({ item, emphasis = 'none' }: AgendaRowProps) {
+export const AgendaRow = memoByValue(function AgendaRow({ item, emphasis = 'none' }: AgendaRowProps) {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const openDestination = useOpenDestination();

@@ -11,6 +11,7 @@ import { useEnvironment } from '../../hooks/useEnvironment';
 import { useOpenDestination } from '../../hooks/useOpenDestination';
 import { joinDetails } from '../../utils/text';
 import { CheckOffRow } from '../UI/CheckOffRow';
+import { memoByValue } from '../UI/memoByValue';
 import { Row } from '../UI/Row';
 import { CalendarMark } from './CalendarMark';
 
@@ -21,7 +22,13 @@ function describeEnd(event: ShownEvent, date: LocalDate, { t, formatter }: Local
 }
 
 /** `event` as it falls on `date`. */
-export function EventRow({ event, date }: { event: ShownEvent; date: LocalDate }) {
+export const EventRow = memoByValue(function EventRow({
+  event,
+  date,
+}: {
+  event: ShownEvent;
+  date: LocalDate;
+}) {
   const environment = useEnvironment();
   const { t, formatter } = environment;
   const openDestination = useOpenDestination();
@@ -37,9 +44,9 @@ export function EventRow({ event, date }: { event: ShownEvent; date: LocalDate }
       onPress={() => openDestination(getEventDestination(event))}
     />
   );
-}
+});
 
-export function ReminderRow({ reminder }: { reminder: DeviceReminder }) {
+export const ReminderRow = memoByValue(function ReminderRow({ reminder }: { reminder: DeviceReminder }) {
   const { t } = useTranslation();
   const checkOff = useCheckOff();
   const openDestination = useOpenDestination();
@@ -52,4 +59,4 @@ export function ReminderRow({ reminder }: { reminder: DeviceReminder }) {
       onPress={() => openDestination({ type: 'reminder', id: reminder.id })}
     />
   );
-}
+});

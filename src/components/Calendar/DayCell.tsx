@@ -2,10 +2,11 @@ import { createContext, useContext } from 'react';
 import { View } from 'react-native';
 import type { DateData } from 'react-native-calendars';
 
-import type { LocalDate } from '../../domain/dates/localDate';
+import { splitLocalDate, type LocalDate } from '../../domain/dates/localDate';
 import { useEnvironment } from '../../hooks/useEnvironment';
 import { cornerRadius } from '../../theme/measurements';
 import { createStyleHook, usePalette } from '../../theme/theme';
+import { memoByValue } from '../UI/memoByValue';
 import { Touchable } from '../UI/Touchable';
 import { Typography } from '../UI/Typography';
 
@@ -24,15 +25,16 @@ export interface DaySelection {
 /** The library memoizes its cells and passes them no custom props, so they read their state from here. */
 export const DaySelectionContext = createContext<DaySelection | null>(null);
 
-export function DayCell({ date: dateData }: { date?: DateData }) {
+interface DayButtonProps extends Pick<DaySelection, 'onSelect'> {
+  date: LocalDate;
+  colors: readonly string[];
+  isSelected: boolean;
+}
+
+const DayButton = memoByValue(function DayButton({ date, colors, isSelected, onSelect }: DayButtonProps) {
   const { t, formatter, today } = useEnvironment();
   const styles = useStyles();
   const palette = usePalette();
-  const selection = useContext(DaySelectionContext);
-  if (!selection || !dateData) return null;
-  const date = dateData.dateString;
-  const colors = selection.colorsByDate.get(date) ?? [];
-  const isSelected = date === selection.selectedDate;
   const isToday = date === today;
   const labelParts = [
     isToday && formatter.formatDay(date),
@@ -44,7 +46,7 @@ export function DayCell({ date: dateData }: { date?: DateData }) {
       role="radio"
       aria-checked={isSelected}
       aria-label={labelParts.filter(Boolean).join(', ')}
-      onPress={() => selection.onSelect(date)}
+      onPress={() => onSelect(date)}
       style={styles.target}
     >
       <View style={[styles.cell, isToday && styles.today, isSelected && styles.selected]}>
@@ -54,7 +56,7 @@ export function DayCell({ date: dateData }: { date?: DateData }) {
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           isTabular
         >
-          {dateData.day}
+          {splitLocalDate(date).day}
         </Typography>
         <View style={styles.dots}>
           {[...new Set(colors)].slice(0, MAX_DOT_COUNT).map((color) => (
@@ -66,6 +68,20 @@ export function DayCell({ date: dateData }: { date?: DateData }) {
         </View>
       </View>
     </Touchable>
+  );
+});
+
+export function DayCell({ date: dateData }: { date?: DateData }) {
+  const selection = useContext(DaySelectionContext);
+  if (!selection || !dateData) return null;
+  const date = dateData.dateString;
+  return (
+    <DayButton
+      date={date}
+      colors={selection.colorsByDate.get(date) ?? []}
+      isSelected={date === selection.selectedDate}
+      onSelect={selection.onSelect}
+    />
   );
 }
 

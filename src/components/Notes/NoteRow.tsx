@@ -1,5 +1,3 @@
-import { memo } from 'react';
-
 import type { Note } from '../../domain/areas/notes/queries';
 import type { NoteKind } from '../../domain/areas/notes/schema';
 import { useDeleteRecord } from '../../hooks/useDeleteRecord';
@@ -7,6 +5,7 @@ import { useEnvironment } from '../../hooks/useEnvironment';
 import { useOpenRecord } from '../../hooks/useOpenDestination';
 import type { IconName } from '../../theme/icons';
 import { joinDetails, truncateText } from '../../utils/text';
+import { memoByValue } from '../UI/memoByValue';
 import { Row } from '../UI/Row';
 import { SwipeActions } from '../UI/SwipeActions';
 
@@ -18,7 +17,7 @@ export const noteIcons: Record<NoteKind, IconName> = {
   quote: 'chatbox-ellipses-outline',
 };
 
-export const NoteRow = memo(function NoteRow({ note }: { note: Note }) {
+export const NoteRow = memoByValue(function NoteRow({ note }: { note: Note }) {
   const { t } = useEnvironment();
   const openRecord = useOpenRecord();
   const deleteRecord = useDeleteRecord();

@@ -7,12 +7,13 @@ import { agendaIcons } from '../../theme/icons';
 import { joinDetails } from '../../utils/text';
 import { RowAction } from '../Records/RowAction';
 import { IconTile } from '../UI/IconTile';
+import { memoByValue } from '../UI/memoByValue';
 import { Row } from '../UI/Row';
 import { SwipeActions } from '../UI/SwipeActions';
 import { PersonAvatar } from './PersonAvatar';
 import { getPersonDeletionText, useLogInteraction } from './personActions';
 
-export function PersonRow({ status }: { status: ContactStatus }) {
+export const PersonRow = memoByValue(function PersonRow({ status }: { status: ContactStatus }) {
   const environment = useEnvironment();
   const openRecord = useOpenRecord();
   const deleteRecord = useDeleteRecord();
@@ -33,9 +34,9 @@ export function PersonRow({ status }: { status: ContactStatus }) {
       />
     </SwipeActions>
   );
-}
+});
 
-export function ReconnectRow({ status }: { status: ContactStatus }) {
+export const ReconnectRow = memoByValue(function ReconnectRow({ status }: { status: ContactStatus }) {
   const environment = useEnvironment();
   const { t } = environment;
   const openRecord = useOpenRecord();
@@ -58,7 +59,7 @@ export function ReconnectRow({ status }: { status: ContactStatus }) {
       }
     />
   );
-}
+});
 
 export function UpcomingDateRow({ occurrence }: { occurrence: PersonDateOccurrence }) {
   const environment = useEnvironment();

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { View } from 'react-native';
 
 import { describeStreak, type RoutineHistory } from '../../domain/areas/routines/queries';
@@ -10,6 +9,7 @@ import { cornerRadius } from '../../theme/measurements';
 import { tintColor } from '../../theme/palettes';
 import { createStyleHook } from '../../theme/theme';
 import { CheckCircle } from '../UI/CheckCircle';
+import { memoByValue } from '../UI/memoByValue';
 import { Row } from '../UI/Row';
 import { SwipeActions } from '../UI/SwipeActions';
 import { Typography } from '../UI/Typography';
@@ -38,7 +38,7 @@ function WeekStrip({ logDates }: { logDates: readonly LocalDate[] }) {
   );
 }
 
-export const RoutineRow = memo(function RoutineRow({ routine, logDates, streaks }: RoutineHistory) {
+export const RoutineRow = memoByValue(function RoutineRow({ routine, logDates, streaks }: RoutineHistory) {
   const environment = useEnvironment();
   const { t, today } = environment;
   const openRecord = useOpenRecord();

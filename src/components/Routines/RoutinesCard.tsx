@@ -7,13 +7,14 @@ import { useEnvironment } from '../../hooks/useEnvironment';
 import { AreaCard, NothingYet } from '../Areas/AreaCard';
 import { CheckCircle } from '../UI/CheckCircle';
 import { InlineNotice } from '../UI/InlineNotice';
+import { memoByValue } from '../UI/memoByValue';
 import { QueryContent } from '../UI/QueryContent';
 import { Typography } from '../UI/Typography';
 import { useRoutineLog } from './routineHooks';
 
 const MAX_ROUTINE_COUNT = 3;
 
-function RoutineCheck({ routine, isDone }: DueRoutine) {
+const RoutineCheck = memoByValue(function RoutineCheck({ routine, isDone }: DueRoutine) {
   const { today } = useEnvironment();
   const setLogged = useRoutineLog(routine);
   return (
@@ -28,7 +29,7 @@ function RoutineCheck({ routine, isDone }: DueRoutine) {
       </View>
     </View>
   );
-}
+});
 
 function RoutineChecks({ dueRoutines }: { dueRoutines: DueRoutine[] }) {
   const { t } = useEnvironment();

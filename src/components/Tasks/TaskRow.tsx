@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getTaskCompletion, reopenTask, type Task } from '../../domain/areas/tasks/commands';
@@ -10,6 +9,7 @@ import { useOpenRecord } from '../../hooks/useOpenDestination';
 import { joinDetails } from '../../utils/text';
 import { CheckCircle } from '../UI/CheckCircle';
 import { CheckOffRow } from '../UI/CheckOffRow';
+import { memoByValue } from '../UI/memoByValue';
 import { Row } from '../UI/Row';
 import { SwipeActions } from '../UI/SwipeActions';
 
@@ -34,7 +34,7 @@ function DoneTaskRow({ task, doneAt }: { task: Task; doneAt: string }) {
   );
 }
 
-export function OpenTaskRow({ task }: { task: Task }) {
+export const OpenTaskRow = memoByValue(function OpenTaskRow({ task }: { task: Task }) {
   const { t, formatter, today } = useEnvironment();
   const checkOff = useCheckOff();
   const openRecord = useOpenRecord();
@@ -52,10 +52,10 @@ export function OpenTaskRow({ task }: { task: Task }) {
       onPress={() => openRecord(task)}
     />
   );
-}
+});
 
 /** A task in any list, open or done. Swipe right completes it and swipe left deletes it. */
-export const TaskRow = memo(function TaskRow({ task }: { task: Task }) {
+export const TaskRow = memoByValue(function TaskRow({ task }: { task: Task }) {
   const { t } = useTranslation();
   const checkOff = useCheckOff();
   const deleteRecord = useDeleteRecord();

@@ -3,6 +3,7 @@ import { Profiler } from 'react';
 
 import { createTestRuntime } from '../../../test/createTestRuntime';
 import { renderApp } from '../../../test/renderApp';
+import { trackTextRenders } from '../../../test/trackTextRenders';
 import { putRecord } from '../../domain/records/changes';
 import { startTimerTracking } from '../../services/timers/startTimerTracking';
 import { RuntimeProvider } from '../Startup/RuntimeProvider';
@@ -44,16 +45,14 @@ test('re-renders the digits and the ring on a tick, but not their content or ano
   await waitFor(() => expect([...updatedIds].sort()).toEqual(['digits', 'ring']));
 });
 
-// A `Profiler` cannot be placed inside a screen. Text that renders again receives a new style array.
 test.each(['area/timers', 'record/timer/rice'])('re-renders no other text of %s on a tick', async (path) => {
   const records = [putRecord('timer', 'rice', runningTimer), putRecord('timer', 'tea', pausedTimer)];
   const { clock } = await renderApp({ records, path });
   await screen.findByRole('button', { name: 'Pause: Rice' });
   clock.advanceBy(1000);
   await screen.findByText('9:59');
-  const stylesByText = new Map(screen.getAllByText(/./).map((text) => [text, text.props.style]));
+  const listRerenderedTexts = trackTextRenders();
   clock.advanceBy(1000);
   await screen.findByText('9:58');
-  const updatedTexts = [...stylesByText].filter(([text, style]) => text.props.style !== style);
-  expect(updatedTexts.map(([text]) => text.props.children)).toEqual(['9:58']);
+  expect(listRerenderedTexts()).toEqual(['9:58']);
 });

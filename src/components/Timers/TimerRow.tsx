@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Timer } from '../../domain/areas/timers/commands';
@@ -10,6 +9,7 @@ import { useOpenRecord } from '../../hooks/useOpenDestination';
 import { space } from '../../theme/measurements';
 import { joinDetails } from '../../utils/text';
 import { IconButton } from '../UI/IconButton';
+import { memoByValue } from '../UI/memoByValue';
 import { Row } from '../UI/Row';
 import { SwipeActions } from '../UI/SwipeActions';
 import { Touchable } from '../UI/Touchable';
@@ -57,7 +57,7 @@ function StoppedTimerRow({ timer }: { timer: Timer }) {
   );
 }
 
-export const TimerRow = memo(function TimerRow({ timer }: { timer: Timer }) {
+export const TimerRow = memoByValue(function TimerRow({ timer }: { timer: Timer }) {
   const { t } = useEnvironment();
   const deleteRecord = useDeleteRecord();
   return (

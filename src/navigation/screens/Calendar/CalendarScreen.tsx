@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { z } from 'zod';
 
 import { AgendaFailure } from '../../../components/Agenda/AgendaFailure';
@@ -41,6 +41,10 @@ export function CalendarScreen() {
   // Null follows today, also across midnight.
   const [pickedDate, setPickedDate] = useState<LocalDate | null>(null);
   const date = pickedDate ?? today;
+  const selectDate = useCallback(
+    (nextDate: LocalDate) => setPickedDate(nextDate === today ? null : nextDate),
+    [today],
+  );
   const { colorsByDate, entries, isLoading, eventsQuery, dayAgenda } = useCalendarPage(
     getVisibleRange(mode, date, firstWeekday),
     date,
@@ -91,12 +95,7 @@ export function CalendarScreen() {
       <RecordList<CalendarEntry>
         header={
           <>
-            <DateGrid
-              mode={mode}
-              selectedDate={date}
-              colorsByDate={colorsByDate}
-              onSelect={(nextDate) => setPickedDate(nextDate === today ? null : nextDate)}
-            />
+            <DateGrid mode={mode} selectedDate={date} colorsByDate={colorsByDate} onSelect={selectDate} />
             <CalendarPermissionPrompt kind="event" />
             <AgendaFailure agenda={{ ...dayAgenda, retry: reloadPage }} />
           </>
