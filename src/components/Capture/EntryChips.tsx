@@ -57,17 +57,31 @@ function DeliveryChips({ entry, onChange }: EntryChipsProps<'delivery'>) {
   );
 }
 
+function QuoteChips({ entry, onChange }: EntryChipsProps<'quote'>) {
+  const { t } = useEnvironment();
+  return (
+    <TextChip
+      label={t('capture.fields.author')}
+      icon="person-outline"
+      value={entry.body}
+      onChange={(body) => onChange({ body })}
+    />
+  );
+}
+
 interface AnyEntryChipsProps {
   entry: CaptureEntry;
   known: KnownRecords;
   onChange(changes: Partial<CaptureEntry>): void;
 }
 
-/** The editable values of `entry`. Notes, ideas and quotes have none. */
+/** The editable values of `entry`. Notes and ideas have none. */
 export function EntryChips({ entry, ...props }: AnyEntryChipsProps) {
   switch (entry.target) {
     case 'task':
       return <TaskChips entry={entry} {...props} />;
+    case 'quote':
+      return <QuoteChips entry={entry} {...props} />;
     case 'person':
       return <PersonChips entry={entry} {...props} />;
     case 'interaction':

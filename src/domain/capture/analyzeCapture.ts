@@ -4,7 +4,7 @@ import { buildCaptureInput, type CaptureEnvironment, type CaptureInput } from '.
 import { readDelivery } from './entries/deliveryEntry';
 import { readBill, readFuel } from './entries/moneyEntries';
 import { readBirthday, readInteraction, readPerson } from './entries/peopleEntries';
-import { readNote, readTask } from './entries/textEntries';
+import { readNote, readQuote, readTask } from './entries/textEntries';
 import { readTimer } from './entries/timerEntry';
 import { readPackingItem, readTrip } from './entries/travelEntries';
 import { classifyByRules, isConfident, type Classification } from './kinds/classifyByRules';
@@ -79,5 +79,6 @@ export function readEntry({ input, areaEntry }: CaptureAnalysis, target: Capture
   if (areaEntry?.target === target) return areaEntry;
   if (target === 'task') return readTask(input);
   if (target === 'person') return readPerson(input);
-  return readNote(input, target === 'idea' || target === 'quote' ? target : 'note');
+  if (target === 'quote') return readQuote(input);
+  return readNote(input, target === 'idea' ? 'idea' : 'note');
 }

@@ -16,8 +16,8 @@ interface TaskEntry {
   personId: string | null;
 }
 
-interface NoteEntry {
-  target: FieldsOf<'note'>['kind'];
+interface NoteEntry<Kind extends FieldsOf<'note'>['kind']> {
+  target: Kind;
   title: string;
   body: string;
   tags: string[];
@@ -96,7 +96,8 @@ interface DeliveryEntry {
 /** A record as read from the text, before it is saved. */
 export type CaptureEntry =
   | TaskEntry
-  | NoteEntry
+  | NoteEntry<'note' | 'idea'>
+  | NoteEntry<'quote'>
   | PersonEntry
   | InteractionEntry
   | FuelEntry

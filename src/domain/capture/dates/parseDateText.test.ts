@@ -38,6 +38,8 @@ test.each([
   ['cena el sábado a las nueve menos cuarto de la noche', '2027-01-16', '20:45'],
   ['bins out at 7am', '2027-01-13', '07:00'],
   ['bins out at 8', '2027-01-12', '20:00'],
+  ['cena el viernes a las 9', '2027-01-15', '21:00'],
+  ['book dinner tomorrow at 9am', '2027-01-13', '09:00'],
   ['taxi tonight at 1', '2027-01-13', '01:00'],
   ['oven off in an hour and a half', '2027-01-12', '11:30'],
   ['chase them three days before March 1st', '2027-02-26', null],

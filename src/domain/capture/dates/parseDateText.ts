@@ -11,7 +11,7 @@ import { holidayParsers } from './holidayParsers';
 import { getEndIndex, refiners } from './refiners';
 import { relativeParsers } from './relativeParsers';
 import { hasDateParts, resolveDate, resolveDateTime, type DateDirection } from './resolveParts';
-import { timeParsers } from './timeParsers';
+import { MERIDIEM, timeParsers } from './timeParsers';
 
 export interface DateTextOptions {
   now: Date;
@@ -38,6 +38,8 @@ const MONTH_FIRST_LOCALE = /-(?:US|PH|PR|GU|AS|VI)$/;
 const RANGE_CONNECTOR = /^ ?(?:[–—-]|to|until|till|through|al?|hasta)? ?(?:the |el )?$/;
 const INTRODUCTION =
   /(?:\b(?:on|by|at|for|due|before|until|from|around|this|next|the|el|del?|este|proximo|para|antes|hasta|desde|al?|en|dia) ){1,3}$/;
+
+const EVENING_EVENT = /\b(?:dinner|supper|drinks|concert|cena|cenar|cenamos|copas|concierto)\b/;
 
 const getChrono = memoizeByKey((order: 'dayFirst' | 'monthFirst') => {
   const isDayFirst = order === 'dayFirst';
@@ -87,6 +89,8 @@ export function parseDateText(
       result?.start.isCertain('hour') && (result === dateResult || !hasDateParts(getParts(result.start))),
   );
   const parts = {
+    // A written am, pm or part of the day replaces this.
+    ...(EVENING_EVENT.test(canonical.text) && { meridiem: MERIDIEM.pm }),
     ...(dateResult && getParts(dateResult.start)),
     ...(timeResult && getParts(timeResult.start)),
   };

@@ -9,14 +9,20 @@ const NUMBER = '(?<![\\d.,])\\d(?:[\\d.,]{0,14}\\d)?';
 const MONEY = new RegExp(
   `[$€£] ?${NUMBER}(?![\\d.,]*\\/[lg])|${NUMBER} ?(?:[$€£]|(?:euros?|eur|dollars?|dolares|usd|pounds|gbp|pesos)\\b)(?! ?\\/ ?[lg])`,
 );
+/** A price with no currency has two decimals and no unit. */
+const BARE_PRICE =
+  /(?<=^| )\d[\d.,]{0,8}[.,]\d\d(?=,?(?:$| (?!(?:l|lts?|lit[a-z]+|gal[a-z]*|kms?|mi|miles|millas)\b)))/;
+/** A whole number is an amount only at the end of a bill's name: "rent 1450". */
+const BARE_WHOLE_AMOUNT = /(?<=[a-z] )(?:\d{2,4}|\d{1,2}[.,]\d{3})(?=$| (?:due|vence)$)/;
 const VOLUME = new RegExp(`${NUMBER} ?(?:l|lts?|litros?|litres?|liters?|gal|gallons?|galones)\\b`);
 const DISTANCE = new RegExp(
   `${NUMBER} ?(?:kms?|kilometros|mi|miles|millas)\\b|\\b(?:odo|odometer|mileage|km):? ${NUMBER}`,
 );
 const FUEL_WORD =
   /\b(?:fuel(?:led|ed)?|gas|petrol|diesel|fill(?:ed)?[ -]up|gasolina|gasoil|gasoleo|nafta|combustible|repost[a-z]+)\b/;
-const BILL_WORD =
-  /\b(?:bill|rent|mortgage|insurance|subscription|due|factura|recibo|alquiler|renta|hipoteca|seguro|cuota|suscripcion|vence)\b/;
+const BILL_NOUN =
+  /\b(?:bill|rent|mortgage|insurance|subscription|factura|recibo|alquiler|renta|hipoteca|seguro|cuota|suscripcion)\b/;
+const DUE_WORD = /\b(?:due|vence)\b/;
 const BILL_FILLER = /^(?:pay|pagar)(?: the| my| el| la)? |(?: (?:is|of|due|de|es|son|vence))+$/g;
 const NOT_A_BILL = new RegExp(
   `\\b(?:paid|was|went|pague|pagad[oa]|fue|subio)\\b|^(?!pay |pagar )(?:${ENGLISH_ACTION}|${SPANISH_INFINITIVE}) (?!bill\\b|[$€£\\d])`,
@@ -40,6 +46,8 @@ const DOLLAR_SIGN_CURRENCIES = [
 const getSpanText = (text: string, span: TextSpan | null) => (span ? text.slice(span.start, span.end) : '');
 const getDigits = (text: string) => /\d[\d.,]*/.exec(text)?.[0] ?? '';
 
+const findPrice = (plainText: string) => findSpan(plainText, MONEY) ?? findSpan(plainText, BARE_PRICE);
+
 /** For prices and odometers, where three digits after a separator are thousands in every region. */
 function parseGroupedNumber(text: string, locale: string): number | null {
   const digits = getDigits(text);
@@ -62,7 +70,7 @@ function readMoney(moneyText: string, { settings, locale }: CaptureInput) {
 /** "Gasolina 38,5 L 61,20 € 50.420 km": a fuel word and any two of the three figures. */
 export function readFuel(input: CaptureInput): EntryOf<'fuel'> | null {
   const { line, plainLine, known, settings, today, locale } = input;
-  const spans = [VOLUME, MONEY, DISTANCE].map((pattern) => findSpan(plainLine, pattern));
+  const spans = [findSpan(plainLine, VOLUME), findPrice(plainLine), findSpan(plainLine, DISTANCE)];
   const foundSpans = spans.filter((span) => span !== null);
   if (foundSpans.length + Number(FUEL_WORD.test(plainLine)) < 3) return null;
 
@@ -97,10 +105,12 @@ export function readBill(input: CaptureInput): EntryOf<'bill'> | null {
   const { subject, plainLine, schedule, today } = input;
   const repeat = input.repeat?.rule ?? 'none';
   const plainSubject = foldText(subject);
-  const moneySpan = findSpan(plainSubject, MONEY);
+  const hasBillNoun = BILL_NOUN.test(plainLine);
+  const moneySpan =
+    findPrice(plainSubject) ?? (hasBillNoun ? findSpan(plainSubject, BARE_WHOLE_AMOUNT) : null);
   if (!moneySpan || NOT_A_BILL.test(plainLine)) return null;
   if (repeat !== 'monthly' && repeat !== 'yearly' && repeat !== 'none') return null;
-  if (repeat === 'none' && !(schedule && BILL_WORD.test(plainLine))) return null;
+  if (repeat === 'none' && !(schedule && (hasBillNoun || DUE_WORD.test(plainLine)))) return null;
 
   const words = removeSpans(subject, [moneySpan]);
   const fillerSpans = [...foldText(words).matchAll(BILL_FILLER)].map(({ 0: filler, index }) => ({

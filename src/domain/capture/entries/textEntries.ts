@@ -2,13 +2,15 @@ import { capitalizeText, truncateText } from '../../../utils/text';
 import { parseTags } from '../../areas/notes/tags';
 import { addDays } from '../../dates/localDate';
 import { findOccurrence } from '../../dates/recurrence';
-import type { CaptureEntry, EntryOf } from '../captureEntry';
+import type { EntryOf } from '../captureEntry';
+import { splitQuote } from '../splitQuote';
 import { foldText, type CaptureInput } from './captureInput';
 
 const TASK_OPENING =
-  /^(?:please )?(?:(?:to ?-?do|task|tarea|pendiente|reminder|recordatorio): ?|(?:remind me|remember|(?:don't|do not) forget|i need|i have|need) to |(?:recuerdame|acordarme de|no olvidar|tengo que|hay que) )/;
+  /^(?:please )?(?:(?:to ?-?do|task|tarea|pendiente|reminder|recordatorio): ?|(?:remind me|remember|(?:don'?t|do not) forget|i need|i have|need) to |(?:i )?gotta |(?:recuerdame|avisame de|acordarme de|no olvidar|(?:tengo|hay) q(?:ue)?) )/;
 const NOTE_LABEL = /^(?:note|nota|idea|quote|cita|frase): ?/;
 const HASHTAG = /(?<=^|\s)#[A-Za-zÀ-ž][\wÀ-ž-]*/g;
+const TRAILING_HASHTAGS = /(?: #[A-Za-zÀ-ž][\wÀ-ž-]*)+$/;
 const MAX_NOTE_TITLE_LENGTH = 140;
 const SHORTENED_TITLE_LENGTH = 60;
 
@@ -43,15 +45,27 @@ export function readTask({
   };
 }
 
+const readTags = (text: string) => parseTags((text.match(HASHTAG) ?? []).join(''));
+const removeLabelAndTags = (text: string) => removeOpening(text.replace(TRAILING_HASHTAGS, ''), NOTE_LABEL);
+
+/** Without its label, "Idea: a podcast" would start in lower case. */
+const buildNoteTitle = (words: string, text: string) =>
+  text.startsWith(words) ? words : capitalizeText(words);
+
 /** The first line is the title. A long one is shortened, and the body then holds the whole text. */
 export function readNote(
   { text, line, details }: CaptureInput,
-  target: 'note' | 'idea' | 'quote',
-): CaptureEntry {
-  const title = removeOpening(line.replace(/(?: #[A-Za-zÀ-ž][\wÀ-ž-]*)+$/, ''), NOTE_LABEL);
-  const tags = parseTags((text.match(HASHTAG) ?? []).join(''));
-  if (title.length > MAX_NOTE_TITLE_LENGTH && target !== 'quote')
-    return { target, title: truncateText(title, SHORTENED_TITLE_LENGTH), body: text, tags };
-  // Without its label, "Idea: a podcast" would start in lower case.
-  return { target, title: line.startsWith(title) ? title : capitalizeText(title), body: details, tags };
+  target: 'note' | 'idea',
+): EntryOf<'note' | 'idea'> {
+  const title = buildNoteTitle(removeLabelAndTags(line), line);
+  const tags = readTags(text);
+  return title.length > MAX_NOTE_TITLE_LENGTH
+    ? { target, title: truncateText(title, SHORTENED_TITLE_LENGTH), body: text, tags }
+    : { target, title, body: details, tags };
+}
+
+/** The title holds every line of the quotation, and the body its author. */
+export function readQuote({ text }: CaptureInput): EntryOf<'quote'> {
+  const { words, author } = splitQuote(removeLabelAndTags(text));
+  return { target: 'quote', title: buildNoteTitle(words, text), body: author, tags: readTags(text) };
 }

@@ -4,13 +4,20 @@ import { countWords, foldText, type CaptureInput } from './captureInput';
 
 const TRIP_OPENING =
   /^(?:(?:work|business|road|family|weekend) )?(?:trip|travel|holiday|vacation|viaje|vacaciones|escapada) (?:to|in|a|al|en) /;
+/** "Going to" also opens an errand, so it needs a capitalized destination and a range of dates. */
+const TRAVEL_VERB_OPENING = /^(?:(?:i'm |we're )?(?:going|flying|off) to|(?:me |nos )?(?:voy|vamos) a) /;
 const MAX_DESTINATION_WORDS = 4;
 
 /** "Trip to Lisbon 9–12 June". */
 export function readTrip({ subject, schedule }: CaptureInput): EntryOf<'trip'> | null {
-  const opening = TRIP_OPENING.exec(foldText(subject));
-  if (!opening || !schedule) return null;
-  const destination = capitalizeText(subject.slice(opening[0].length));
+  if (!schedule) return null;
+  const plainSubject = foldText(subject);
+  const verbOpening = schedule.endDate ? TRAVEL_VERB_OPENING.exec(plainSubject) : null;
+  const opening = TRIP_OPENING.exec(plainSubject) ?? verbOpening;
+  if (!opening) return null;
+  const typedDestination = subject.slice(opening[0].length);
+  const destination = capitalizeText(typedDestination);
+  if (verbOpening && typedDestination !== destination) return null;
   if (countWords(destination) > MAX_DESTINATION_WORDS) return null;
   return {
     target: 'trip',

@@ -1,6 +1,6 @@
 import type { TextFeatures } from './textFeatures';
 
-type Predicate = (text: TextFeatures) => boolean;
+export type Predicate = (text: TextFeatures) => boolean;
 
 /** Evidence for a kind, counted when every condition holds. A weight of 1 is a hint, 3 usually decides, 8 is explicit. */
 export type Cue = readonly [weight: number, ...conditions: Predicate[]];

@@ -102,6 +102,12 @@ export const INVENTION = buildWordPattern(`
   novela cuento relato articulo red canal curso taller tienda mapa sistema funcion modo boletin corto
 `);
 
+/** What has a name without being a person. */
+export const NAMED_THING = buildWordPattern(`
+  restaurant bar cafe hotel shop place street village beach book film movie series show song album band wine app brand
+  restaurante sitio tienda calle pueblo playa libro pelicula peli serie cancion disco grupo vino aplicacion marca
+`);
+
 /** What is said of a person: tastes, work, family, health. */
 export const PERSONAL_PREDICATE = buildWordPattern(`
   likes loves hates prefers enjoys collects plays speaks knows supports drinks eats teaches studies works lives runs

@@ -1,7 +1,14 @@
-import { matchLabel, matchOpening, matchWords, type Cue } from './cue';
+import { matchLabel, matchOpening, matchPlain, matchWords, type Cue } from './cue';
+import { NAMED_THING } from './lexicon';
 
 export const noteCues: Cue[] = [
   [8, matchLabel('note|nota|fyi|apunte')],
+  [8, matchPlain('^(?:https?://|www\\.)\\S+$')],
+  [
+    6,
+    matchOpening(`(?:the|that|el|la|ese|esa) (?:[a-z]+ )?${NAMED_THING}`),
+    matchWords('(?:is|was) called|se llama(?:ba)?'),
+  ],
   [3, matchOpening('turns out|apparently|til|fyi|resulta que|ojo|al parecer|parece que')],
   [2.25, matchWords('[a-z]+days|weekends|los (?:lunes|martes|miercoles|jueves|viernes|sabados|domingos)')],
   [

@@ -1,7 +1,24 @@
-import { isGeneralProse, matchLabel, matchOpening, matchOriginal, matchWords, type Cue } from './cue';
+import {
+  isGeneralProse,
+  matchLabel,
+  matchOpening,
+  matchOriginal,
+  matchWords,
+  type Cue,
+  type Predicate,
+} from './cue';
 
-const ATTRIBUTION =
-  /\S+ \S+ \S+ ?(?: -{1,2}|[–—~]) ?[A-ZÁÉÍÓÚ][^\s\d]*(?: (?:[A-ZÁÉÍÓÚ][^\s\d]*|de|la|del|von|van|da|y|the|of|proverb|chino|popular)){0,5}$/;
+/** Words that address anybody, at any time. */
+const hasGeneralWording = matchWords(
+  'you|your(?:self)?|never|always|nothing|every(?:thing|one|body)|nunca|siempre|nada|nadie|quien|como si|no es',
+);
+const hasTwoClauses = matchOriginal(/^[^,;]+ [^,;]+[,;] [^,;]+ [^,;]+$/);
+
+/** "Follow your bliss — Joseph Campbell", as opposed to "Send the contract - John Smith". */
+const isAttributedSaying: Predicate = (text) =>
+  text.hasAttribution &&
+  !text.hasDigit &&
+  (text.hasAbstractNoun || (!text.hasEverydayNoun && (hasGeneralWording(text) || hasTwoClauses(text))));
 
 export const quoteCues: Cue[] = [
   // Advice has the grammar of an errand, but names nothing to act on.
@@ -19,8 +36,15 @@ export const quoteCues: Cue[] = [
   ],
   [8, matchLabel('quote|frase|refran|proverb|proverbio|dicho|saying')],
   [8, matchOriginal(/^["“«‘'].{6,}["”»’']\.?(?: ?[–—(-].{2,60})?$/)],
-  [7, matchOriginal(ATTRIBUTION), (text) => /[.!?"”»] ?[–—~-]/.test(text.original) || !text.opensWithAction],
-  [5, matchOriginal(/["“«]\S+(?: \S+){3,}["”»]/)],
+  [7, (text) => text.hasAttribution, matchOriginal(/[.!?"”»] ?[–—~-]/)],
+  [
+    4,
+    (text) => text.hasAttribution && !text.opensWithAction && !text.hasDate && !text.hasDigit,
+    matchOriginal(/ -|[–—~]/),
+  ],
+  [6, isAttributedSaying],
+  // After a verb such as "read" or "watch", quotation marks enclose a title.
+  [5, matchOriginal(/["“«]\S+(?: \S+){3,}["”»]/), (text) => !text.opensWithAction],
   [4, matchWords('(?:this|that) line|(?<!the |a )quote|overheard|(?:always|once) (?:said|says)|used to say')],
   [4, matchWords('como (?:dice|decia|dijo)|siempre (?:dice|decia)|refran|frase')],
   [2, matchWords('said|wrote|dijo|decia|escribio'), (text) => text.hasLaterName && !text.hasDigit],

@@ -24,14 +24,18 @@ export const taskCues: Cue[] = [
   ],
   [
     6,
-    matchWords('recuerdame|recordarme|acordarme|no (?:te )?olvid[a-z]+|que no se me'),
+    matchWords('recuerdame|avisame|recordarme|acordarme|no (?:te )?olvid[a-z]+|que no se me'),
     (text) => !isMaxim(text),
   ],
-  [4, matchWords('remember to|forget (?:to|the)'), (text) => !text.isProse || text.wordCount < 9],
+  [
+    4,
+    matchWords("remember to|forget (?:to|the)|^(?:don'?t|do not) forget"),
+    (text) => !text.isProse || text.wordCount < 9,
+  ],
   [
     3,
     matchWords(
-      'needs? to|needs (?:an?|[a-z]+ing)|(?:have|got) to|gotta|(?:tengo|hay|tenemos) que|necesito|me toca|pendiente',
+      'needs? to|needs (?:an?|[a-z]+ing)|(?:have|got) to|gotta|(?:tengo|hay|tenemos) q(?:ue)?|necesito|me toca|pendiente',
     ),
     (text) => !isMaxim(text),
   ],

@@ -52,6 +52,14 @@ test('returns the date words to the title when the date is removed', async () =>
   expect(await reader.listRecords('task')).toMatchObject([{ title: 'Watch Freaky Friday', dueDate: null }]);
 });
 
+test('saves the author that the user adds to a quote', async () => {
+  const { reader } = await openCapture('“Well begun is half done”');
+  await pressButton('Author: None');
+  await fillField('Author', 'Aristotle');
+  await saveCapture();
+  expect(await reader.listRecords('note')).toMatchObject([{ kind: 'quote', body: 'Aristotle' }]);
+});
+
 test('unlinks a person whose chip is removed', async () => {
   const { reader } = await openCapture('Call Ana', { records });
   await pressButton('Clear Person');
