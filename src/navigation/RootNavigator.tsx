@@ -1,4 +1,4 @@
-import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { DarkTheme, DefaultTheme, NavigationContainer, useIsFocused } from '@react-navigation/native';
 import {
   createNativeStackNavigator,
   type NativeStackNavigationOptions,
@@ -13,6 +13,7 @@ import { sheetRoutes } from './routes';
 import { NotificationTapHandler } from './screens/Notifications/NotificationTapHandler';
 import { SystemEntryHandler } from './screens/Voice/SystemEntryHandler';
 import { TabNavigator } from './TabNavigator';
+import { TouchBlocker } from './TouchBlocker';
 
 const RootStack = createNativeStackNavigator();
 
@@ -22,8 +23,18 @@ const SHEET_OPTIONS: NativeStackNavigationOptions = {
   contentStyle: { backgroundColor: 'transparent' },
 };
 
+/** A route gains the focus when a sheet opens or closes, and when onboarding ends. */
+function FocusTouchBlocker() {
+  return useIsFocused() ? <TouchBlocker /> : null;
+}
+
 function renderScreenLayout({ children }: { children: ReactElement }) {
-  return <ConfirmationProvider>{children}</ConfirmationProvider>;
+  return (
+    <ConfirmationProvider>
+      {children}
+      <FocusTouchBlocker />
+    </ConfirmationProvider>
+  );
 }
 
 export function RootNavigator() {

@@ -8,6 +8,7 @@ import { Typography } from '../../../components/UI/Typography';
 import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { cornerRadius, MOTION_DURATION_MS, space } from '../../../theme/measurements';
 import { createStyleHook } from '../../../theme/theme';
+import { TouchBlocker } from '../../TouchBlocker';
 
 export interface OnboardingPageProps {
   stepIndex: number;
@@ -76,6 +77,7 @@ export function OnboardingPage({
         </Animated.View>
       </ScrollView>
       <View style={[styles.column, styles.buttons]}>{buttons}</View>
+      <TouchBlocker key={stepIndex} />
     </View>
   );
 }
