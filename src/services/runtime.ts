@@ -7,6 +7,7 @@ import { resolveSettings } from '../domain/settings';
 import { openLocalRepository, type LocalRepository } from '../storage/localRepository';
 import { createEmitter, type Emitter } from '../utils/emitter';
 import { memoizeByKey } from '../utils/memoize';
+import type { ProgressListener } from '../utils/progress';
 import { createCalendarReader } from './calendar/calendarReader';
 import { writeChanges } from './commitChanges';
 import { describeLocalWrite, type DataChange } from './dataChange';
@@ -28,8 +29,14 @@ export interface Runtime {
   writeLock: Mutex;
   /** A snapshot of the clock and the settings, with access to the data. */
   createContext(): CommandContext;
-  /** The one write path for local edits. Resolves to the changes that undo the commit. */
-  commitChanges(command: Command | readonly RecordChange[]): Promise<RecordChange[]>;
+  /**
+   * The one write path for local edits. Resolves to the changes that undo the commit.
+   * Rejects, with nothing written, when `onProgress` throws.
+   */
+  commitChanges(
+    command: Command | readonly RecordChange[],
+    onProgress?: ProgressListener,
+  ): Promise<RecordChange[]>;
 }
 
 export type SourceDependencies = Pick<Runtime, 'services' | 'deviceValues'>;
@@ -69,10 +76,13 @@ export async function openRuntime(services: Services): Promise<Runtime> {
     };
   }
 
-  async function commitChanges(command: Command | readonly RecordChange[]): Promise<RecordChange[]> {
+  async function commitChanges(
+    command: Command | readonly RecordChange[],
+    onProgress?: ProgressListener,
+  ): Promise<RecordChange[]> {
     const { records, inverseChanges } = await writeLock.runExclusive(async () => {
       const changes = typeof command === 'function' ? await command(createContext()) : command;
-      return writeChanges(repository, changes, services.getNow());
+      return writeChanges(repository, changes, services.getNow(), onProgress);
     });
     if (records.length > 0) dataChanges.emit(describeLocalWrite(records));
     return inverseChanges;

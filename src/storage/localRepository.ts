@@ -1,6 +1,7 @@
 import type { RecordReader } from '../domain/records/recordReader';
 import type { StoredRecord } from '../domain/records/storedRecord';
 import type { SearchReader } from '../domain/search/searchReader';
+import type { ProgressListener } from '../utils/progress';
 import { cacheRecordLists } from './cacheRecordLists';
 import { createConnection } from './connection';
 import { eraseRecords } from './eraseRecords';
@@ -18,6 +19,8 @@ export interface LocalRepository extends Repository {
   reader: RecordReader;
   search: SearchReader;
   syncStore: SyncStore;
+  /** One transaction, which is rolled back when `onProgress` throws. */
+  saveRecords(records: readonly StoredRecord[], onProgress?: ProgressListener): Promise<void>;
   /** The stored form of these records by ID, tombstones and unreadable records included. */
   getStoredRecords(ids: readonly string[]): Promise<Map<string, StoredRecord>>;
   /** IDs of the records that queries have left out because they fail their schema. They stay stored. */
@@ -48,13 +51,13 @@ export async function openLocalRepository(database: SqlDatabase): Promise<LocalR
       return new Map(rows.map((row) => [row.id, toStoredRecord(row)]));
     },
 
-    saveRecords(records) {
+    saveRecords(records, onProgress) {
       const versions = records.map((record) => ({
         ...record,
         versionVector: { [syncStore.getDeviceId()]: record.updatedAt },
       }));
       return connection.runTransaction((transaction) =>
-        writeRecordRows(transaction, versions, { syncState: 'pending', unreadableRecordIds }),
+        writeRecordRows(transaction, versions, { syncState: 'pending', unreadableRecordIds, onProgress }),
       );
     },
 

@@ -2,6 +2,7 @@ import { getCollectionDefinition, isCollectionName } from '../domain/records/col
 import { parseStoredRecord, type StoredRecord } from '../domain/records/storedRecord';
 import type { VersionedRecord } from '../domain/sync/versionedRecord';
 import { splitIntoChunks } from '../utils/collections';
+import type { ProgressListener } from '../utils/progress';
 import { yieldToEventLoop } from '../utils/timeout';
 import { writeSearchEntries } from './searchIndex';
 import type { SqlDatabase } from './sqlDatabase';
@@ -80,13 +81,15 @@ export interface WriteOptions {
   syncState: Exclude<SyncState, 'unconfirmed'>;
   /** Kept up to date with the records that are written. */
   unreadableRecordIds: Set<string>;
+  /** Called after each batch. */
+  onProgress?: ProgressListener;
 }
 
 /** Writes the records, their indexed columns and their search rows. Call inside a transaction, with distinct IDs. */
 export async function writeRecordRows(
   database: SqlDatabase,
   records: readonly VersionedRecord[],
-  { syncState, unreadableRecordIds }: WriteOptions,
+  { syncState, unreadableRecordIds, onProgress }: WriteOptions,
 ): Promise<void> {
   for (const [index, batch] of splitIntoChunks(records, WRITE_BATCH_SIZE).entries()) {
     if (index > 0) await yieldToEventLoop();
@@ -97,5 +100,6 @@ export async function writeRecordRows(
       if (isUnreadable) unreadableRecordIds.add(id);
       else unreadableRecordIds.delete(id);
     }
+    onProgress?.((index * WRITE_BATCH_SIZE + batch.length) / records.length);
   }
 }

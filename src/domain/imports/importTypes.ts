@@ -1,3 +1,4 @@
+import type { ProgressListener } from '../../utils/progress';
 import type { QueryContext } from '../context';
 import type { LocalDate } from '../dates/localDate';
 import type { CollectionName, FieldsOf, InputOf } from '../records/collections';
@@ -14,9 +15,6 @@ export interface Notation {
   dateOrder?: DateOrder;
   decimalSeparator?: DecimalSeparator;
 }
-
-/** `progress` runs from 0 to 1. */
-export type ProgressListener = (progress: number) => void;
 
 export interface ParseContext extends Pick<QueryContext, 'now' | 'today' | 't'> {
   notation: Notation;

@@ -1,6 +1,6 @@
+import type { ProgressListener } from '../../utils/progress';
 import { yieldToEventLoop } from '../../utils/timeout';
 import { RowError, type SkippedRow } from './importErrors';
-import type { ProgressListener } from './importTypes';
 
 const ROWS_PER_YIELD = 250;
 

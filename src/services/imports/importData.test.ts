@@ -18,9 +18,13 @@ const FILES = {
   fuelLog: buildFuellyFile('2026-03-14,8120,6.25,1.6'),
 };
 
+function buildGuestCards(count) {
+  return Array.from({ length: count }, (_, index) => buildCard(`FN:Guest ${index}`)).join('');
+}
+
 test('the same 400 contacts imported twice are 400 people', async () => {
   const { runtime, reader } = await createTestRuntime();
-  const file = Array.from({ length: 400 }, (_, index) => buildCard(`FN:Guest ${index}`)).join('');
+  const file = buildGuestCards(400);
   await importFile(runtime, file);
   await importFile(runtime, file);
   expect(await reader.countRecords('person')).toBe(400);
@@ -76,6 +80,30 @@ test('an undone import can be repeated', async () => {
   await runtime.commitChanges((await importFile(runtime, FILES.fuelLog)).inverseChanges);
   await importFile(runtime, FILES.fuelLog);
   expect([await reader.countRecords('vehicle'), await reader.countRecords('fuelLog')]).toEqual([1, 1]);
+});
+
+describe('an import of 2,000 people', () => {
+  async function prepareImport() {
+    const app = await createTestRuntime();
+    const { batch } = await previewImport(app.runtime, createFileSource(buildGuestCards(2000)));
+    return { ...app, batch };
+  }
+
+  test('reports progress up to 1 in steps of at most 0.1', async () => {
+    const { runtime, batch } = await prepareImport();
+    const values = [0];
+    await commitImport(runtime, batch, (progress) => values.push(progress));
+    const steps = [...values.slice(1), 1].map((value, index) => Math.abs(value - values[index]));
+    expect(Math.max(...steps)).toBeLessThanOrEqual(0.1);
+  });
+
+  test.each([0.1, 0.3, 0.7, 1])('writes nothing when it is cancelled at progress %d', async (cancelAt) => {
+    const { runtime, batch } = await prepareImport();
+    await commitImport(runtime, batch, (progress) => {
+      if (progress >= cancelAt) throw new Error('Cancelled');
+    }).catch(() => undefined);
+    expect((await runtime.repository.listChanges(null)).records).toEqual([]);
+  });
 });
 
 test('a file over 50 MB is refused before it is read', async () => {

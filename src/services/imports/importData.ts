@@ -1,6 +1,7 @@
 import { ImportError, MAX_IMPORT_MEGABYTES } from '../../domain/imports/importErrors';
-import type { ImportBatch, ImportPlan, Notation, ProgressListener } from '../../domain/imports/importTypes';
+import type { ImportBatch, ImportPlan, Notation } from '../../domain/imports/importTypes';
 import type { RecordChange } from '../../domain/records/changes';
+import { ignoreProgress, scaleProgress, type ProgressListener } from '../../utils/progress';
 import type { PickedFile } from '../backup/fileService';
 import type { Runtime } from '../runtime';
 
@@ -21,7 +22,8 @@ export interface ImportResult {
 // The parsing libraries stay out of start-up.
 const loadImporters = () => import('../../domain/imports/importers');
 
-function ignoreProgress() {}
+/** The part of an import's duration that planning takes. */
+const PLANNING_SHARE = 0.25;
 
 export async function readPickedFile(file: Pick<PickedFile, 'sizeBytes' | 'readBytes'>): Promise<Uint8Array> {
   if (file.sizeBytes > MAX_IMPORT_MEGABYTES * 1e6) throw new ImportError('tooLarge');
@@ -49,16 +51,16 @@ export async function previewImport(
       : await parseImportFile(source.bytes, {
           ...context,
           notation: source.notation,
-          onProgress: (progress) => onProgress(progress / 2),
+          onProgress: scaleProgress(onProgress, 0, 0.5),
         });
-  const plan = await planImport(
-    { ...context, onProgress: (progress) => onProgress((1 + progress) / 2) },
-    batch,
-  );
+  const plan = await planImport({ ...context, onProgress: scaleProgress(onProgress, 0.5, 1) }, batch);
   return { batch, plan };
 }
 
-/** Writes `batch` in one transaction. It plans again under the write lock, so records added since the preview are kept. */
+/**
+ * Writes `batch` in one transaction, or nothing when `onProgress` throws. It plans again under the write lock,
+ * so records added since the preview are kept.
+ */
 export async function commitImport(
   runtime: Runtime,
   batch: ImportBatch,
@@ -66,10 +68,15 @@ export async function commitImport(
 ): Promise<ImportResult> {
   const { planImport } = await loadImporters();
   let plan: ImportPlan = { newRecords: [], skippedRows: [] };
-  const inverseChanges = await runtime.commitChanges(async (context) => {
-    // The write takes about as long as the planning, and reports no progress.
-    plan = await planImport({ ...context, onProgress: (progress) => onProgress(progress / 2) }, batch);
-    return plan.newRecords.map(({ collection, id, fields }) => ({ type: 'put', collection, id, fields }));
-  });
+  const inverseChanges = await runtime.commitChanges(
+    async (context) => {
+      plan = await planImport(
+        { ...context, onProgress: scaleProgress(onProgress, 0, PLANNING_SHARE) },
+        batch,
+      );
+      return plan.newRecords.map(({ collection, id, fields }) => ({ type: 'put', collection, id, fields }));
+    },
+    scaleProgress(onProgress, PLANNING_SHARE, 1),
+  );
   return { plan, inverseChanges };
 }

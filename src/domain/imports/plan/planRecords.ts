@@ -1,12 +1,13 @@
 import type { z } from 'zod';
 
 import { splitIntoChunks } from '../../../utils/collections';
+import type { ProgressListener } from '../../../utils/progress';
 import { yieldToEventLoop } from '../../../utils/timeout';
 import type { QueryContext } from '../../context';
 import type { CollectionName, RecordOf } from '../../records/collections';
 import type { RecordFilter } from '../../records/recordReader';
 import { RowError, type SkippedRow } from '../importErrors';
-import type { NewRecord, Numbered, ProgressListener } from '../importTypes';
+import type { NewRecord, Numbered } from '../importTypes';
 import { visitRows } from '../visitRows';
 
 const RECORDS_PER_PAGE = 500;

@@ -7,24 +7,31 @@ import { Page, PageScroll } from '../../../components/UI/Page';
 import { ProgressBar } from '../../../components/UI/ProgressBar';
 import { usePalette } from '../../../theme/theme';
 import { StatusCard } from '../../../components/UI/StatusCard';
+import { TouchBlocker } from '../../TouchBlocker';
 import { ImportFailure } from './ImportFailure';
 import { PreviewSummary, ResultSummary } from './ImportSummaries';
-import { useImportFlow } from './useImportFlow';
+import { useImportFlow, type ImportFlow } from './useImportFlow';
 
-function ProgressCard({ name, progress }: { name: 'reading' | 'saving'; progress: number }) {
+interface ProgressCardProps {
+  name: 'reading' | 'saving';
+  progress: number;
+  onCancel(): void;
+}
+
+function ProgressCard({ name, progress, onCancel }: ProgressCardProps) {
   const { t } = useTranslation();
   const palette = usePalette();
   const title = t(`imports.progress.${name}`);
   return (
     <StatusCard icon="hourglass-outline" title={title} message={t(`imports.progress.${name}Detail`)}>
       <ProgressBar progress={progress} color={palette.text} accessibilityLabel={title} />
+      <Button label={t('common.cancel')} variant="muted" onPress={onCancel} />
     </StatusCard>
   );
 }
 
-function ImportContent() {
+function ImportContent({ flow }: { flow: ImportFlow }) {
   const { t } = useTranslation();
-  const flow = useImportFlow();
   const { step } = flow;
   switch (step.name) {
     case 'sources':
@@ -40,7 +47,7 @@ function ImportContent() {
     case 'saving':
       return (
         <PageScroll>
-          <ProgressCard {...step} />
+          <ProgressCard {...step} onCancel={flow.cancelJob} />
         </PageScroll>
       );
     case 'failed':
@@ -79,9 +86,11 @@ function ImportContent() {
 
 export function ImportScreen() {
   const { t } = useTranslation();
+  const flow = useImportFlow();
   return (
     <Page title={t('imports.title')}>
-      <ImportContent />
+      <ImportContent flow={flow} />
+      <TouchBlocker key={flow.step.name} />
     </Page>
   );
 }

@@ -4,6 +4,7 @@ import { Button } from '../../../components/UI/Button';
 import type { AreaKey } from '../../../domain/areas/areaKeys';
 import type { ImportBatch, ImportPlan } from '../../../domain/imports/importTypes';
 import type { Localizer } from '../../../domain/records/defineCollection';
+import { useDoubleTapGuard } from '../../../hooks/useDoubleTapGuard';
 import { useEnvironment } from '../../../hooks/useEnvironment';
 import { useOpenDestination } from '../../../hooks/useOpenDestination';
 import type { ImportPreview } from '../../../services/imports/importData';
@@ -35,6 +36,7 @@ interface PreviewSummaryProps {
 export function PreviewSummary({ preview, onConfirm, onClose }: PreviewSummaryProps) {
   const environment = useEnvironment();
   const { t, settings } = environment;
+  const confirmOnce = useDoubleTapGuard(onConfirm);
   if (preview.plan.newRecords.length === 0) {
     return (
       <StatusCard
@@ -54,7 +56,7 @@ export function PreviewSummary({ preview, onConfirm, onClose }: PreviewSummaryPr
       title={t('imports.preview.title', { items: describeCount(environment, preview) })}
       message={t(`imports.preview.${messageKey}`, { currency: settings.currency })}
     >
-      <Button label={t('imports.preview.confirm')} onPress={onConfirm} />
+      <Button label={t('imports.preview.confirm')} onPress={confirmOnce} />
       <Button label={t('common.cancel')} variant="muted" onPress={onClose} />
     </StatusCard>
   );

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createPickedFile } from '../../../../dev/fakeFiles';
 import { buildCard, buildFuellyFile } from '../../../../test/importFixtures';
@@ -27,12 +27,42 @@ test('imports a file whose name has no extension', async () => {
   expect(await reader.listRecords('person')).toMatchObject([{ name: 'Noor' }]);
 });
 
+test('imports once on a double tap', async () => {
+  const { runtime } = await pickFile(buildCard('FN:Noor'));
+  const commitChanges = jest.spyOn(runtime, 'commitChanges');
+  const button = await screen.findByRole('button', { name: 'Import' });
+  await act(async () => {
+    await fireEvent.press(button);
+    await fireEvent.press(button);
+  });
+  await screen.findByText('Added 1 person');
+  expect(commitChanges).toHaveBeenCalledTimes(1);
+});
+
 test('Undo removes what the import added', async () => {
   const { reader } = await pickFile(buildCard('FN:Noor'));
   await pressButton('Import');
   await pressButton('Undo import');
   await screen.findByText('Import undone');
   expect(await reader.countRecords('person')).toBe(0);
+});
+
+test('Cancel adds nothing while the import is being saved', async () => {
+  const { reader, runtime } = await pickFile(buildCard('FN:Noor'));
+  const releaseLock = await runtime.writeLock.acquire();
+  await pressButton('Import');
+  await pressButton('Cancel');
+  releaseLock();
+  await screen.findByText('Import cancelled. Nothing was added.');
+  expect(await reader.countRecords('person')).toBe(0);
+});
+
+test('Cancel leaves a source that does not answer', async () => {
+  const { environment } = await renderApp({ path: 'settings/import' });
+  environment.failureModes.contacts = 'hang';
+  await pressButton(/^Contacts/);
+  await pressButton('Cancel');
+  expect(screen.getByText('From this device')).toBeOnTheScreen();
 });
 
 test('says when there is nothing new', async () => {

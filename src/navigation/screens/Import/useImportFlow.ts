@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { showToast } from '../../../hooks/toast';
@@ -26,40 +26,65 @@ export function useImportFlow() {
   const runtime = useRuntime();
   const commit = useCommit();
   const [step, setStep] = useState<ImportStep>({ name: 'sources' });
+  const controller = useRef<AbortController>(null);
   const reset = () => setStep({ name: 'sources' });
 
-  async function readSource(source: ImportSource) {
-    const reportProgress = (progress: number) => setStep({ name: 'reading', progress });
+  /** Shows the progress step. Once the job is cancelled, its `reportProgress` throws, which stops the work. */
+  function startJob(name: 'reading' | 'saving') {
+    controller.current = new AbortController();
+    const { signal } = controller.current;
+    function reportProgress(progress: number) {
+      if (signal.aborted) throw new Error(`The import was cancelled in step "${name}"`);
+      setStep({ name, progress });
+    }
     reportProgress(0);
+    return { signal, reportProgress };
+  }
+
+  /** `loadSource` is part of the job, because reading a file can take long too. */
+  async function loadPreview(loadSource: () => Promise<ImportSource>) {
+    const { signal, reportProgress } = startJob('reading');
+    let source: ImportSource | null = null;
     try {
-      setStep({ name: 'preview', ...(await previewImport(runtime, source, reportProgress)) });
+      source = await loadSource();
+      const preview = await previewImport(runtime, source, reportProgress);
+      if (!signal.aborted) setStep({ name: 'preview', ...preview });
     } catch (error) {
-      setStep({ name: 'failed', source, error });
+      if (!signal.aborted) setStep({ name: 'failed', source, error });
     }
   }
+
+  const readSource = (source: ImportSource) => loadPreview(async () => source);
 
   async function pickFile() {
     try {
       const file = await runtime.services.files.pickFile();
       if (!file) return;
-      setStep({ name: 'reading', progress: 0 });
-      const bytes = await readPickedFile(file).finally(file.release);
-      await readSource({ type: 'file', bytes, notation: {} });
+      await loadPreview(async () => ({
+        type: 'file',
+        bytes: await readPickedFile(file).finally(file.release),
+        notation: {},
+      }));
     } catch (error) {
       setStep({ name: 'failed', source: null, error });
     }
   }
 
   async function confirmImport({ batch, plan }: ImportPreview) {
-    const reportProgress = (progress: number) => setStep({ name: 'saving', progress });
-    reportProgress(0);
+    const { signal, reportProgress } = startJob('saving');
     try {
       setStep({ name: 'imported', batch, ...(await commitImport(runtime, batch, reportProgress)) });
       runtime.services.haptics.playSuccess();
     } catch {
       setStep({ name: 'preview', batch, plan });
-      showToast(t('common.saveFailed'));
+      showToast(t(signal.aborted ? 'imports.progress.cancelled' : 'common.saveFailed'));
     }
+  }
+
+  /** A save leaves its step by itself: rolled back, or imported with Undo when the commit had already begun. */
+  function cancelJob() {
+    controller.current?.abort();
+    if (step.name === 'reading') reset();
   }
 
   async function undoImport({ inverseChanges }: ImportResult) {
@@ -68,7 +93,7 @@ export function useImportFlow() {
     showToast(t('imports.result.undone'));
   }
 
-  return { step, reset, readSource, pickFile, confirmImport, undoImport };
+  return { step, reset, readSource, pickFile, confirmImport, cancelJob, undoImport };
 }
 
 export type ImportFlow = ReturnType<typeof useImportFlow>;
