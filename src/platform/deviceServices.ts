@@ -8,6 +8,7 @@ import { createDeviceFiles } from './backup/deviceFiles';
 import { createDeviceCalendar } from './calendar/deviceCalendar';
 import { createDeviceClassifier } from './capture/deviceClassifier';
 import { createDeviceDictation } from './capture/deviceDictation';
+import { createDeviceClock } from './clock';
 import { openDeviceDatabase } from './database';
 import { createDeviceHealth } from './health/deviceHealth';
 import { createDeviceContacts } from './imports/deviceContacts';
@@ -31,7 +32,7 @@ import { createDeviceWidgets } from './widget/deviceWidgets';
 export function createDeviceServices(): Services {
   return {
     appVersion: Constants.expoConfig?.version ?? '',
-    getNow: () => new Date(),
+    getNow: createDeviceClock(),
     getRegion: getDeviceRegion,
     createId: randomUUID,
     openDatabase: () => openDeviceDatabase('mirador.db'),
