@@ -53,7 +53,7 @@ export function createDeviceServices(): Services {
     assistant: createDeviceAssistant(),
     cloud: createDeviceCloud(),
     lock: createDeviceLock(),
-    files: createDeviceFiles(),
+    files: createDeviceFiles(deviceLifecycle),
     contacts: createDeviceContacts(),
     widgets: createDeviceWidgets(),
     liveTimers: createDeviceLiveTimers(),

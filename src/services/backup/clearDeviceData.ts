@@ -2,12 +2,13 @@ import { preferencesSchema } from '../../domain/settings';
 import { preferencesValue } from '../preferences';
 import type { Runtime } from '../runtime';
 
-async function dismissNotifications({ services }: Runtime): Promise<void> {
-  try {
-    await services.notifications.dismissDelivered();
-  } catch {
-    // A TV has no notifications, and the erasure itself has already succeeded.
-  }
+/** Never rejects: a TV has neither service, and the erasure itself has already succeeded. */
+async function removeExternalCopies({ services }: Runtime): Promise<void> {
+  const removals = [
+    () => services.notifications.dismissDelivered(),
+    () => services.files.deleteSharedFiles?.(),
+  ];
+  await Promise.allSettled(removals.map(async (remove) => remove()));
 }
 
 /** Follows an erasure of the records: drops caches, drafts and history, and has every surface republish. */
@@ -19,6 +20,6 @@ export async function clearDeviceData(runtime: Runtime): Promise<void> {
     await deviceValues.set(preferencesValue, preferencesSchema.parse({ language, isOnboarded }));
   } finally {
     dataChanges.emit({ origin: 'local', topics: 'all', isErasure: true });
-    await dismissNotifications(runtime);
+    await removeExternalCopies(runtime);
   }
 }

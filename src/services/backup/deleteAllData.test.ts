@@ -68,6 +68,13 @@ describe('with a notification for a timed task', () => {
   });
 });
 
+test('deletes an export that is kept for the app that it was shared with', async () => {
+  const { runtime, services } = await createDevice();
+  services.files.deleteSharedFiles = jest.fn();
+  await deleteAllData(runtime, 'device');
+  expect(services.files.deleteSharedFiles).toHaveBeenCalledTimes(1);
+});
+
 test('announces that everything changed', async () => {
   const { runtime } = await createDevice();
   const listener = jest.fn();

@@ -18,8 +18,10 @@ export interface PickedFile {
 }
 
 export interface FileService {
-  /** Opens the share sheet and resolves when it closes. No copy remains on the device. */
+  /** Opens the share sheet and resolves when it closes. */
   shareFile(file: SharedFile): Promise<void>;
+  /** Present where a shared file outlives the share sheet. Removes those copies now. */
+  deleteSharedFiles?(): void;
   /** Null when the user cancels. */
   pickFile(): Promise<PickedFile | null>;
 }
