@@ -1,10 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { render, screen, userEvent, waitFor } from '@testing-library/react-native';
-import { AppRegistry, NativeModules } from 'react-native';
+import { AppRegistry, NativeModules, PixelRatio } from 'react-native';
 
 import { createTestRuntime } from '../../../test/createTestRuntime';
 import { putRecord } from '../../domain/records/changes';
 import { updateNotifications } from '../../services/notifications/updateNotifications';
+import { receiveCheckOffs } from '../../services/widget/updateWidgets';
 import { createDeviceWidgets } from './deviceWidgets.android';
 import { registerWidgets } from './registerWidgets.android';
 
@@ -39,12 +40,14 @@ const records = [
 const listNodes = (node) => [node, ...node.children.flatMap(listNodes)];
 const getDrawing = () => nativeModule.drawWidgetById.mock.lastCall[0];
 const listProps = () => listNodes(getDrawing().light).map(({ props }) => props);
-const listTexts = () => listProps().flatMap(({ text }) => text || []);
+const listLines = () => listProps().filter(({ text, fontFamily }) => text && fontFamily !== 'Ionicons');
+const listTexts = () => listLines().map(({ text }) => text);
 
-async function createWidgetApp(options = {}) {
+async function createWidgetApp({ fontScale = 1, ...options } = {}) {
   jest.clearAllMocks();
   await AsyncStorage.clear();
-  nativeModule.getWidgetInfo.mockResolvedValue([widgetInfo, { ...widgetInfo, widgetId: 8 }]);
+  jest.spyOn(PixelRatio, 'getFontScale').mockReturnValue(fontScale);
+  nativeModule.getWidgetInfo.mockResolvedValue([widgetInfo]);
   const registerTask = jest.spyOn(AppRegistry, 'registerHeadlessTask').mockImplementation();
   const registerComponent = jest.spyOn(AppRegistry, 'registerComponent').mockImplementation();
   const app = await createTestRuntime({ records, services: { widgets: createDeviceWidgets() }, ...options });
@@ -92,8 +95,19 @@ test('draws a light and a dark version', async () => {
 
 test('drops rows and details that do not fit after a resize', async () => {
   const { runTask } = await createWidgetApp();
-  await runTask('WIDGET_RESIZED', { width: 150, height: 110 });
+  nativeModule.getWidgetInfo.mockResolvedValue([{ ...widgetInfo, width: 150, height: 110 }]);
+  await runTask('WIDGET_RESIZED');
   expect(listTexts()).toEqual(['Tue, Jan 12', 'Today', '1', 'Send the lease']);
+});
+
+test("follows the system's text size up to 150%", async () => {
+  await createWidgetApp({ fontScale: 2 });
+  expect(listLines().find(({ text }) => text === 'Send the lease').fontSize).toBe(21);
+});
+
+test('leaves no text or icon to be scaled by the system', async () => {
+  await createWidgetApp();
+  expect(listProps().filter(({ icon, allowFontScaling }) => icon || allowFontScaling)).toEqual([]);
 });
 
 test('links the heading, the capture button and each row', async () => {
@@ -112,8 +126,45 @@ test('a click on a check control reaches the database', async () => {
   expect((await reader.getRecord('task', 'lease')).doneAt).toBe('2027-01-12T15:00:00.000Z');
 });
 
+test('a click that cannot open the database is applied when the app next runs', async () => {
+  const { click, services, runtime, reader } = await createWidgetApp();
+  registerWidgets({ ...services, openDatabase: () => Promise.reject(new Error('database is locked')) });
+  await expect(click('Check off: Send the lease')).rejects.toThrow('database is locked');
+  await receiveCheckOffs(runtime);
+  expect((await reader.getRecord('task', 'lease')).doneAt).toBe('2027-01-12T15:00:00.000Z');
+});
+
+test('a click whose write fails is applied by the next update', async () => {
+  const { click, runTask, runtime, reader } = await createWidgetApp();
+  const commitChanges = jest.spyOn(runtime, 'commitChanges').mockRejectedValue(new Error('disk is full'));
+  await click('Check off: Send the lease');
+  commitChanges.mockRestore();
+  await runTask('WIDGET_UPDATE');
+  expect((await reader.getRecord('task', 'lease')).doneAt).toBe('2027-01-12T15:00:00.000Z');
+});
+
+test('two concurrent clicks are both applied', async () => {
+  const { click } = await createWidgetApp();
+  await Promise.all([click('Check off: Send the lease'), click('Check off: Stretch')]);
+  expect(listProps().filter(({ clickAction }) => clickAction === 'CHECK_OFF')).toEqual([]);
+});
+
+test('a double click advances a repeating task once', async () => {
+  const task = putRecord('task', 'plants', { title: 'Water', dueDate: '2027-01-12', repeat: 'daily' });
+  const { click, reader } = await createWidgetApp({ records: [task] });
+  await Promise.all([click('Check off: Water'), click('Check off: Water')]);
+  expect((await reader.getRecord('task', 'plants')).dueDate).toBe('2027-01-13');
+});
+
+test('an applied click leaves the queue', async () => {
+  const { click, services } = await createWidgetApp();
+  await click('Check off: Stretch');
+  expect(await services.widgets.listCheckOffs()).toEqual([]);
+});
+
 test('a click redraws every widget', async () => {
   const { click } = await createWidgetApp();
+  nativeModule.getWidgetInfo.mockResolvedValue([widgetInfo, { ...widgetInfo, widgetId: 8 }]);
   await click('Check off: Stretch');
   expect(nativeModule.drawWidgetById.mock.calls.slice(1).map(([, , widgetId]) => widgetId)).toEqual([7, 8]);
 });
@@ -155,6 +206,7 @@ describe('configuration', () => {
 
   test('leaves other widgets as they were', async () => {
     const { runTask } = await configureRoutines();
+    nativeModule.getWidgetInfo.mockResolvedValue([widgetInfo, { ...widgetInfo, widgetId: 8 }]);
     await runTask('WIDGET_UPDATE', { widgetId: 8 });
     expect(listTexts()).toContain('Today');
   });
@@ -170,8 +222,20 @@ test('sets an alarm for the next midnight on each update', async () => {
   const { clock, runTask } = await createWidgetApp();
   clock.setLocalTime('2027-01-13T00:00');
   await runTask('WIDGET_UPDATE');
-  expect(mockAlarmModule.scheduleUpdate).toHaveBeenLastCalledWith(
-    'MiradorWidget',
-    Date.parse('2027-01-14T05:00:00Z'),
-  );
+  expect(mockAlarmModule.scheduleUpdate).toHaveBeenLastCalledWith(Date.parse('2027-01-14T05:00:00Z'));
+});
+
+test('moves the alarm to the midnight of a new time zone', async () => {
+  const { runTask } = await createWidgetApp();
+  setTimeZone('Europe/Madrid');
+  await runTask('WIDGET_UPDATE');
+  expect(mockAlarmModule.scheduleUpdate).toHaveBeenLastCalledWith(Date.parse('2027-01-12T23:00:00Z'));
+});
+
+test('sets no alarm without a widget', async () => {
+  const { runTask } = await createWidgetApp();
+  mockAlarmModule.scheduleUpdate.mockClear();
+  nativeModule.getWidgetInfo.mockResolvedValue([]);
+  await runTask('WIDGET_UPDATE');
+  expect(mockAlarmModule.scheduleUpdate).not.toHaveBeenCalled();
 });

@@ -1,11 +1,6 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import {
-  FlexWidget,
-  IconWidget,
-  TextWidget,
-  type ClickActionProps,
-  type HexColor,
-} from 'react-native-android-widget';
+import { PixelRatio } from 'react-native';
+import { FlexWidget, TextWidget, type ClickActionProps, type HexColor } from 'react-native-android-widget';
 
 import type { ArrangedRow, WidgetArrangement } from '../../../domain/widget/arrangeWidget';
 import { CAPTURE_URL } from '../../../domain/widget/links';
@@ -17,8 +12,20 @@ import { joinDetails } from '../../../utils/text';
 
 export const CHECK_OFF_ACTION = 'CHECK_OFF';
 export const ROW_HEIGHT = 36;
-export const HEADER_HEIGHT = 44;
 export const PADDING = 12;
+const HEADER_HEIGHT = 44;
+
+// The largest scale at which a line still fits in a row.
+const MAX_FONT_SCALE = 1.5;
+
+/** The widget is a bitmap with fixed row heights, so the system's unlimited text scaling would clip it. */
+function getFontScale(): number {
+  return Math.min(PixelRatio.getFontScale(), MAX_FONT_SCALE);
+}
+
+export function getHeaderHeight(): number {
+  return Math.ceil(HEADER_HEIGHT * Math.max(1, getFontScale()));
+}
 
 // The library calls these components as plain functions, so they cannot use hooks or fragments.
 export interface WidgetLayoutProps {
@@ -36,7 +43,9 @@ function buildLinkProps(uri: string, accessibilityLabel: string): ClickActionPro
 
 function Glyph({ name, size, color }: { name: IconName; size: number; color: string }) {
   const icon = String.fromCodePoint(Number(Ionicons.glyphMap[name]));
-  return <IconWidget font="Ionicons" icon={icon} size={size} style={{ color: color as HexColor }} />;
+  // Not an IconWidget, which always grows with the system's text size.
+  const style = { fontFamily: 'Ionicons', fontSize: size, color: color as HexColor };
+  return <TextWidget text={icon} allowFontScaling={false} style={style} />;
 }
 
 function Line({
@@ -55,8 +64,9 @@ function Line({
       text={text}
       maxLines={1}
       truncate="END"
+      allowFontScaling={false}
       style={{
-        fontSize: size,
+        fontSize: size * getFontScale(),
         color: color as HexColor,
         fontFamily: isBold ? fontFamilies.bold : fontFamilies.regular,
         fontWeight: isBold ? '700' : '400',
@@ -129,7 +139,7 @@ function Row(props: WidgetLayoutProps & { row: ArrangedRow }) {
 function Header({ arrangement: { title, url, openCount }, date, labels, palette }: WidgetLayoutProps) {
   return (
     <FlexWidget
-      style={{ width: 'match_parent', height: HEADER_HEIGHT, flexDirection: 'row', alignItems: 'center' }}
+      style={{ width: 'match_parent', height: getHeaderHeight(), flexDirection: 'row', alignItems: 'center' }}
     >
       <FlexWidget
         style={{ flex: 1, width: 0, marginLeft: 6 }}

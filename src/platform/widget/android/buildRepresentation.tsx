@@ -4,7 +4,7 @@ import { arrangeWidget } from '../../../domain/widget/arrangeWidget';
 import type { WidgetSnapshot } from '../../../domain/widget/snapshot';
 import { palettes } from '../../../theme/palettes';
 import { readWidgetContent } from './widgetContents';
-import { HEADER_HEIGHT, PADDING, ROW_HEIGHT, WidgetLayout } from './WidgetLayout';
+import { getHeaderHeight, PADDING, ROW_HEIGHT, WidgetLayout } from './WidgetLayout';
 
 const MIN_DETAIL_WIDTH = 230;
 const MIN_TWO_COLUMN_WIDTH = 540;
@@ -19,7 +19,7 @@ export async function buildRepresentation(
   const isNarrow = width < MIN_DETAIL_WIDTH;
   const arrangement = arrangeWidget(snapshot, day, await readWidgetContent(widgetId), {
     columnCount: width < MIN_TWO_COLUMN_WIDTH ? 1 : 2,
-    rowsPerColumn: Math.max(1, Math.floor((height - HEADER_HEIGHT - 2 * PADDING) / ROW_HEIGHT)),
+    rowsPerColumn: Math.max(1, Math.floor((height - getHeaderHeight() - 2 * PADDING) / ROW_HEIGHT)),
   });
   const props = {
     arrangement,
