@@ -53,6 +53,8 @@ const androidOptions: Pick<WithAndroidWidgetsParams, 'widgets'> & { fonts: strin
       label: 'Mirador',
       // The library marks its own string untranslatable, so that string refers to a translated one.
       description: `@string/${ANDROID_DESCRIPTION_RESOURCE}`,
+      // Drawn by tools/renderWidgetPreview.ts.
+      previewImage: './assets/widget-preview.png',
       minWidth: '140dp',
       minHeight: '110dp',
       targetCellWidth: 4,
