@@ -6,7 +6,7 @@ import { CloudError, type CloudService } from '../../services/sync/cloudService'
 import { createDirectoryRepository } from '../../services/sync/directoryRepository';
 import { memoizeByKey } from '../../utils/memoize';
 import { getDeviceId } from './deviceId';
-import { createDocumentDirectory } from './documentDirectory';
+import { createDocumentDirectory, getDocumentName } from './documentDirectory';
 
 // Not a device value: "delete everywhere" clears those, and sync continues afterwards.
 const DIRECTORY_URI_KEY = 'syncDirectoryUri';
@@ -30,8 +30,7 @@ export function createDeviceCloud(): CloudService {
       const directory = new Directory(uri);
       // A missing directory or a revoked grant lists as empty, which must not pass for a successful sync.
       if (!directory.exists) throw new CloudError('refused');
-      // The last path segment is a document ID such as "primary:Mirador".
-      return { id: uri, name: directory.name.split(':').at(-1) ?? null, repository: getRepository(uri) };
+      return { id: uri, name: getDocumentName(directory), repository: getRepository(uri) };
     },
 
     async pickDirectory() {

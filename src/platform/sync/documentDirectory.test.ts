@@ -1,9 +1,15 @@
+import { Directory } from 'expo-file-system';
+import { StorageAccessFramework } from 'expo-file-system/legacy';
+
 import { createDocumentDirectory } from './documentDirectory';
+
+jest.mock('expo-file-system/legacy', () => ({ StorageAccessFramework: { readDirectoryAsync: jest.fn() } }));
 
 /** An expo-file-system `Directory` whose provider uses opaque document IDs. */
 function createProviderDirectory() {
   const files = [];
   return {
+    uri: 'content://provider/tree/1/',
     list: () => [...files],
     info: jest.fn(() => ({ exists: true, files: files.map(({ displayName }) => displayName) })),
     createFile(displayName) {
@@ -42,4 +48,13 @@ test('refuses to pair names with a listing that changed meanwhile', async () => 
   provider.createFile('first.jsonl');
   provider.info.mockImplementation(() => ({ files: [provider.createFile('other.txt').displayName] }));
   await expect(createDocumentDirectory(provider).listFileNames()).rejects.toThrow('changed while');
+});
+
+test.each([
+  ['primary%3ADocuments%2FMirador', 'primary%3ADocuments%2FMirador%2Ffirst.jsonl'],
+  ['1A2B-3C4D%3A', '1A2B-3C4D%3Afirst.jsonl'],
+])("lists %s in the device's storage with one asynchronous call", async (treeId, documentId) => {
+  const treeUri = `content://com.android.externalstorage.documents/tree/${treeId}`;
+  StorageAccessFramework.readDirectoryAsync.mockResolvedValue([`${treeUri}/document/${documentId}`]);
+  expect(await createDocumentDirectory(new Directory(treeUri)).listFileNames()).toEqual(['first.jsonl']);
 });

@@ -1,9 +1,18 @@
-import type { Directory, File } from 'expo-file-system';
+import { File, type Directory } from 'expo-file-system';
+import { StorageAccessFramework } from 'expo-file-system/legacy';
 
 import type { SyncDirectory } from '../../services/sync/directoryRepository';
 
 // With any other type, Android appends that type's extension to the name.
 const MIME_TYPE = 'application/octet-stream';
+
+/** The provider of the device's own storage, whose document IDs are paths such as "primary:Mirador/a.txt". */
+const DEVICE_STORAGE_URI_PREFIX = 'content://com.android.externalstorage.documents/';
+
+/** The display name of an entry in the device's storage. Another provider's entry gives part of its ID. */
+export function getDocumentName({ name }: File | Directory): string {
+  return name.slice(name.lastIndexOf(':') + 1);
+}
 
 function joinUris(entries: readonly (File | Directory)[]): string {
   return entries.map(({ uri }) => uri).join();
@@ -23,6 +32,18 @@ export function createDocumentDirectory(directory: Directory): SyncDirectory {
     entries.forEach(({ uri }, index) => namesByUri.set(uri, names[index] ?? ''));
   }
 
+  async function listNamedEntries(): Promise<[string, File | Directory][]> {
+    // `list` and `info` block JavaScript for several provider queries per file, and `info` walks every
+    // subdirectory. The legacy call runs on another thread, but it accepts only the device's storage.
+    if (directory.uri.startsWith(DEVICE_STORAGE_URI_PREFIX)) {
+      const uris = await StorageAccessFramework.readDirectoryAsync(directory.uri);
+      return uris.map((uri) => new File(uri)).map((file) => [getDocumentName(file), file]);
+    }
+    const entries = directory.list();
+    if (entries.some(({ uri }) => !namesByUri.has(uri))) loadNames(entries);
+    return entries.map((entry) => [namesByUri.get(entry.uri) ?? '', entry]);
+  }
+
   function getFile(name: string): File {
     const entry = entriesByName.get(name);
     if (entry && 'text' in entry) return entry;
@@ -31,9 +52,7 @@ export function createDocumentDirectory(directory: Directory): SyncDirectory {
 
   return {
     async listFileNames() {
-      const entries = directory.list();
-      if (entries.some(({ uri }) => !namesByUri.has(uri))) loadNames(entries);
-      entriesByName = new Map(entries.map((entry) => [namesByUri.get(entry.uri) ?? '', entry]));
+      entriesByName = new Map(await listNamedEntries());
       return [...entriesByName.keys()];
     },
     readFile: async (name) => getFile(name).text(),
