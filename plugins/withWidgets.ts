@@ -53,7 +53,7 @@ const androidOptions: Pick<WithAndroidWidgetsParams, 'widgets'> & { fonts: strin
       label: 'Mirador',
       // The library marks its own string untranslatable, so that string refers to a translated one.
       description: `@string/${ANDROID_DESCRIPTION_RESOURCE}`,
-      // Drawn by tools/renderWidgetPreview.ts.
+      // Drawn by `npm run icons`.
       previewImage: './assets/widget-preview.png',
       minWidth: '140dp',
       minHeight: '110dp',

@@ -2,6 +2,7 @@
 import { chromium } from '@playwright/test';
 
 import { findChromium } from './findChromium';
+import { renderWidgetPreview } from './renderWidgetPreview';
 
 const MARK = `
   <g fill="none" stroke="currentColor" stroke-width="6" stroke-linecap="round">
@@ -51,6 +52,7 @@ async function renderIcons() {
     );
     await page.screenshot({ path: `assets/${name}.png`, omitBackground: true });
   }
+  await renderWidgetPreview(browser);
   await browser.close();
 }
 

@@ -1,9 +1,8 @@
 // Draws the Android widget as the launcher's picker shows it. One image serves both languages, so rows are bars.
-import { chromium } from '@playwright/test';
+import type { Browser } from '@playwright/test';
 import { readFileSync } from 'node:fs';
 
 import { palettes } from '../src/theme/palettes';
-import { findChromium } from './findChromium';
 
 const VIEWPORT = { width: 320, height: 180 };
 const FONT_PATHS = {
@@ -58,12 +57,8 @@ const PAGE = `
     ${ROWS.map(drawRow).join('')}
   </svg>`;
 
-async function renderWidgetPreview() {
-  const browser = await chromium.launch({ executablePath: findChromium() });
+export async function renderWidgetPreview(browser: Browser): Promise<void> {
   const page = await browser.newPage({ viewport: VIEWPORT, deviceScaleFactor: 2 });
   await page.setContent(PAGE);
   await page.screenshot({ path: 'assets/widget-preview.png', omitBackground: true });
-  await browser.close();
 }
-
-void renderWidgetPreview();
