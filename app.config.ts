@@ -94,6 +94,7 @@ const config: ExpoConfig = {
     'expo-speech-recognition',
     'expo-sqlite',
     'react-native-health-connect',
+    './plugins/withLaunchIntents.ts',
     './plugins/withVoice.ts',
     './plugins/withWidgets.ts',
     './plugins/withWatch.ts',
