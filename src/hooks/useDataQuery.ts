@@ -40,13 +40,22 @@ export function useDataQueryOptions() {
   });
 }
 
+// By default a query renders only for the properties that have been read so far. A page's body renders
+// after its header, so it would miss a failure that arrives before it first reads `isError`.
+const OBSERVED_PROPERTIES = ['data', 'isError', 'isPending', 'isPlaceholderData'] as const;
+
+export type DataQuery<Data> = Pick<UseQueryResult<Data>, (typeof OBSERVED_PROPERTIES)[number] | 'refetch'>;
+
 /** Runs a domain query, and runs it again whenever anything that it read changes. */
 export function useDataQuery<Data>(
   key: DataKey,
   load: (context: QueryContext) => Promise<Data>,
-): UseQueryResult<Data> {
+): DataQuery<Data> {
   const buildOptions = useDataQueryOptions();
-  return useQuery(buildOptions<Data, never>(key, (context) => load(context)));
+  return useQuery<Data, Error, Data, DataKey>({
+    ...buildOptions<Data, never>(key, (context) => load(context)),
+    notifyOnChangeProps: [...OBSERVED_PROPERTIES],
+  });
 }
 
 export interface PagedQuery<Item> extends Loadable<Item[]> {

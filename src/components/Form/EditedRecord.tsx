@@ -7,6 +7,7 @@ import type { CollectionName, RecordOf } from '../../domain/records/collections'
 import { useRuntime } from '../../hooks/useRuntime';
 import { InlineNotice } from '../UI/InlineNotice';
 import { SheetPanel } from '../UI/SheetPanel';
+import { PendingSheet } from './PendingSheet';
 
 export interface EditedRecordProps<Name extends CollectionName> {
   collection: Name;
@@ -24,7 +25,7 @@ export function EditedRecord<Name extends CollectionName>({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { repository } = useRuntime();
-  const { data: record, isPending } = useQuery({
+  const query = useQuery({
     queryKey: ['editedRecord', collection, id],
     queryFn: () => (id === undefined ? null : repository.reader.getRecord(collection, id)),
     gcTime: 0,
@@ -32,8 +33,8 @@ export function EditedRecord<Name extends CollectionName>({
   });
 
   if (id === undefined) return children(undefined);
-  if (isPending) return null;
-  if (record) return children(record);
+  if (query.data === undefined) return <PendingSheet query={query} />;
+  if (query.data) return children(query.data);
   return (
     <SheetPanel title={t('record.missingTitle')} onClose={navigation.goBack}>
       <InlineNotice message={t('record.missingMessage')} />

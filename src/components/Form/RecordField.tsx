@@ -5,8 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { describeRecord, type AnyRecord, type CollectionName } from '../../domain/records/collections';
 import type { RecordFilter } from '../../domain/records/recordReader';
 import { useDataQuery } from '../../hooks/useDataQuery';
+import { LoadFailure } from '../UI/QueryContent';
 import { ChoiceField } from './ChoiceFields';
-import type { FieldProps } from './FieldFrame';
+import { FieldFrame, type FieldProps } from './FieldFrame';
 
 export interface RecordFieldProps<
   Values extends FieldValues,
@@ -29,18 +30,22 @@ export function RecordField<Values extends FieldValues, Output, Name extends Col
   const { t } = useTranslation();
   // The record that is already linked stays a choice even when `filter` excludes it.
   const [initialId] = useState<unknown>(useWatch({ control: fieldProps.control, name: fieldProps.name }));
-  const { data: entries = [] } = useDataQuery(
-    ['recordChoices', collection, filter, initialId],
-    async (context) => {
-      const linkedRecords = typeof initialId === 'string' ? await context.reader.getRecords([initialId]) : [];
-      const records = [
-        ...linkedRecords,
-        ...((await context.reader.listRecords(collection, filter)) as AnyRecord[]),
-      ];
-      return records.map((record) => [record.id, describeRecord(record, context)?.title ?? ''] as const);
-    },
-  );
-  const titles = new Map(entries);
+  const query = useDataQuery(['recordChoices', collection, filter, initialId], async (context) => {
+    const linkedRecords = typeof initialId === 'string' ? await context.reader.getRecords([initialId]) : [];
+    const records = [
+      ...linkedRecords,
+      ...((await context.reader.listRecords(collection, filter)) as AnyRecord[]),
+    ];
+    return records.map((record) => [record.id, describeRecord(record, context)?.title ?? ''] as const);
+  });
+  if (query.isError) {
+    return (
+      <FieldFrame label={fieldProps.label}>
+        <LoadFailure variant="inline" onRetry={() => query.refetch()} />
+      </FieldFrame>
+    );
+  }
+  const titles = new Map(query.data);
   if (titles.size === 0) return null;
   return (
     <ChoiceField

@@ -35,9 +35,10 @@ export function AreaListPage<Item>({
   ...listProps
 }: AreaListPageProps<Item>) {
   const { t } = useTranslation();
+  const skeletonVariant = renderHeader ? 'page' : (listProps.variant ?? 'rows');
   return (
     <Page title={t(`areas.${area}`)} actions={<AddButton {...addAction} />} toolbar={toolbar}>
-      <QueryContent query={query}>
+      <QueryContent query={query} variant={skeletonVariant}>
         {(items) => (
           <RecordList
             key={listKey}

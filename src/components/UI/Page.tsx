@@ -9,6 +9,7 @@ import { DetailPaneContext, useLeaveScreen } from '../../hooks/useSplitView';
 import { space } from '../../theme/measurements';
 import { createStyleHook } from '../../theme/theme';
 import { IconButton } from './IconButton';
+import { LoadFailureScope } from './LoadFailureScope';
 import { Typography } from './Typography';
 import { useRefreshControl } from './useRefreshControl';
 
@@ -75,7 +76,7 @@ export function Page({ title, eyebrow, isScrolled, actions, toolbar, isFullWidth
           {actions}
         </View>
         {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
-        {isBodyVisible && children}
+        <LoadFailureScope noticeStyle={styles.failure}>{isBodyVisible && children}</LoadFailureScope>
       </View>
     </View>
   );
@@ -114,6 +115,7 @@ const useStyles = createStyleHook((palette) => ({
   titles: { flex: 1, minHeight: 44, justifyContent: 'center' },
   largeTitles: { justifyContent: 'flex-end', minHeight: 0 },
   toolbar: { paddingHorizontal: space.lg, paddingBottom: space.sm, gap: space.sm },
+  failure: { marginHorizontal: space.lg, marginBottom: space.sm },
   content: {
     flexGrow: 1,
     gap: space.md,

@@ -70,6 +70,7 @@ export function RecordList<Item>({
   const styles = useStyles();
   const refreshControl = useRefreshControl(onRefresh);
   const entries = listEntries(sections, getKey);
+  const isEmptyPage = entries.length === 0 && !header;
   const selectedId = useContext(ListPaneContext)?.selectedId;
 
   function renderEntry({ item: entry }: { item: Entry<Item> }) {
@@ -99,9 +100,9 @@ export function RecordList<Item>({
       ListHeaderComponent={header ? <View style={[styles.block, styles.spaced]}>{header}</View> : null}
       ListFooterComponent={footer ? <View style={styles.block}>{footer}</View> : null}
       ListEmptyComponent={
-        empty ? <View style={[styles.spaced, !header && styles.emptyPage]}>{empty}</View> : null
+        empty ? <View style={[styles.spaced, isEmptyPage && styles.fill]}>{empty}</View> : null
       }
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, isEmptyPage && styles.fill]}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={{ disabled: true }}
@@ -116,7 +117,7 @@ export function RecordList<Item>({
 const useStyles = createStyleHook((palette) => ({
   content: { paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.xxl },
   block: { gap: space.md },
-  emptyPage: { paddingTop: 88 },
+  fill: { flexGrow: 1 },
   selection: { pointerEvents: 'none', backgroundColor: tintColor(palette.text, 0.06) },
   spaced: { paddingBottom: space.md },
   cell: {

@@ -10,6 +10,7 @@ import { useIsWide } from '../../hooks/useLayout';
 import { cornerRadius, MOTION_DURATION_MS, space } from '../../theme/measurements';
 import { createStyleHook } from '../../theme/theme';
 import { IconButton } from './IconButton';
+import { LoadFailureScope } from './LoadFailureScope';
 import { Typography } from './Typography';
 
 const RISE_DISTANCE = 240;
@@ -87,7 +88,7 @@ export function SheetPanel({ title, onClose, footer, children }: SheetPanelProps
           contentContainerStyle={styles.content}
           keyboardShouldPersistTaps="handled"
         >
-          {children}
+          <LoadFailureScope>{children}</LoadFailureScope>
         </ScrollView>
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </Animated.View>
