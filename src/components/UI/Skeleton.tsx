@@ -11,10 +11,10 @@ import { RowGroup } from './RowGroup';
 export interface SkeletonProps {
   /**
    * The body of a page: `page` is a summary card above rows, and `rows` and `cards` are a `RecordList`
-   * of that variant alone. `form` is the fields of a sheet, `inline` the text inside one card, and
-   * `caption` one line of small text inside a control.
+   * of that variant alone. `form` is the fields of a sheet, `row` one row of a list,
+   * `inline` the text inside one card, and `caption` one line of small text inside a control.
    */
-  variant?: 'page' | 'rows' | 'cards' | 'form' | 'inline' | 'caption';
+  variant?: 'page' | 'rows' | 'cards' | 'form' | 'row' | 'inline' | 'caption';
 }
 
 const TITLE_WIDTHS = ['62%', '45%', '70%', '52%'] as const;
@@ -43,18 +43,24 @@ function SummaryCard() {
   );
 }
 
-function RowsCard() {
+function TextRow({ titleWidth }: { titleWidth: DimensionValue }) {
   const styles = useStyles();
+  return (
+    <View style={styles.row}>
+      <View style={styles.tile} />
+      <View style={styles.rowText}>
+        <TextLine variant="body" width={titleWidth} />
+        <TextLine variant="caption" width="32%" />
+      </View>
+    </View>
+  );
+}
+
+function RowsCard() {
   return (
     <RowGroup>
       {TITLE_WIDTHS.map((width) => (
-        <View key={width} style={styles.row}>
-          <View style={styles.tile} />
-          <View style={styles.rowText}>
-            <TextLine variant="body" width={width} />
-            <TextLine variant="caption" width="32%" />
-          </View>
-        </View>
+        <TextRow key={width} titleWidth={width} />
       ))}
     </RowGroup>
   );
@@ -86,6 +92,7 @@ const SHAPES: Record<NonNullable<SkeletonProps['variant']>, ReactNode> = {
     </View>
   ),
   caption: <TextLine variant="caption" width="60%" />,
+  row: <TextRow titleWidth="62%" />,
   form: [0, 1, 2, 3].map((index) => <Field key={index} />),
 };
 
