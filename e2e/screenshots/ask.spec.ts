@@ -30,4 +30,6 @@ defineScreenshots('ask', {
   searchTypo: { path: 'search', prepare: fillSearch('lsibo') },
   searchCalendar: { path: 'search', prepare: fillSearch('sala goya') },
   searchNoResults: { path: 'search', prepare: fillSearch('zzzz') },
+  unsupportedStart: { path: 'ask', scenario: 'unsupported' },
+  noAnswer: { path: 'ask', prepare: (page, t) => submitQuestion(page, t, 'Zzzz?') },
 });

@@ -1,5 +1,6 @@
 import { getSampleId } from '../../dev/sample/sampleContext';
 import { clickButton, defineScreenshots } from './defineScreenshots';
+import { createRecord, LONG_NAME } from './longNames';
 
 const recordId = getSampleId('contentItem', 'newsletter');
 
@@ -11,5 +12,10 @@ defineScreenshots('content', {
   formError: {
     path: 'form/contentItem?title=Launch&status=scheduled',
     prepare: (page, t) => clickButton(page, t('common.save')),
+  },
+  longNames: {
+    path: 'area/content',
+    scenario: 'empty',
+    prepare: createRecord('content.add', { 'fields.title': LONG_NAME, 'content.channel': LONG_NAME }),
   },
 });

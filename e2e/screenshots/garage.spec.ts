@@ -1,5 +1,6 @@
 import { getSampleId } from '../../dev/sample/sampleContext';
 import { clickButton, defineScreenshots } from './defineScreenshots';
+import { createRecord, LONG_NAME } from './longNames';
 
 const vehicleId = getSampleId('vehicle', 'civic');
 
@@ -19,4 +20,9 @@ defineScreenshots('garage', {
   vehicleFormError: { path: 'form/vehicle', prepare: (page, t) => clickButton(page, t('common.save')) },
   fuelForm: { path: 'form/fuelLog?volume=42&cost=78.4&currency=CHF' },
   mileageForm: { path: `form/mileageLog?vehicleId=${vehicleId}` },
+  longNames: {
+    path: 'area/garage',
+    scenario: 'empty',
+    prepare: createRecord('garage.vehicle.add', { 'fields.name': LONG_NAME, 'garage.odometer': '1234567' }),
+  },
 });

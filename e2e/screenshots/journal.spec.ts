@@ -16,7 +16,7 @@ defineScreenshots('journal', {
   formError: {
     path: `form/journalEntry?id=${recordId}`,
     async prepare(page, t) {
-      await page.getByRole('textbox', { name: t('fields.title') }).fill('Title '.repeat(400));
+      await page.getByRole('textbox', { name: t('journal.body') }).fill('Lorem ipsum dolor. '.repeat(5300));
       await clickButton(page, t('common.done'));
     },
   },

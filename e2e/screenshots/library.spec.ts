@@ -1,5 +1,6 @@
 import { getSampleId } from '../../dev/sample/sampleContext';
 import { clickButton, defineScreenshots } from './defineScreenshots';
+import { createRecord, LONG_NAME } from './longNames';
 
 const recordId = getSampleId('libraryItem', 'disquiet');
 
@@ -11,4 +12,9 @@ defineScreenshots('library', {
   formError: { path: 'form/libraryItem', prepare: (page, t) => clickButton(page, t('common.save')) },
   finished: { path: 'area/library?section=finished' },
   finishedEmpty: { path: 'area/library?section=finished', scenario: 'empty' },
+  longNames: {
+    path: 'area/library',
+    scenario: 'empty',
+    prepare: createRecord('library.add', { 'fields.title': LONG_NAME, 'library.creator': LONG_NAME }),
+  },
 });

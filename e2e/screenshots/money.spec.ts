@@ -1,5 +1,6 @@
 import { getSampleId } from '../../dev/sample/sampleContext';
 import { clickButton, defineScreenshots } from './defineScreenshots';
+import { createRecord, LONG_NAME } from './longNames';
 
 const billId = getSampleId('bill', 'electricity');
 const watchItemId = getSampleId('watchItem', 'AAPL');
@@ -36,4 +37,19 @@ defineScreenshots('money', {
     },
   },
   watchItemFormError: { path: 'form/watchItem', prepare: submitForm },
+  longNames: {
+    path: 'area/money',
+    scenario: 'empty',
+    prepare: createRecord('money.bills.add', { 'fields.name': LONG_NAME, 'fields.amount': '1234567' }),
+  },
+  watchlistRefreshFailed: {
+    path: 'area/money?section=watchlist',
+    fail: 'quotes:error',
+    prepare: (page, t) => clickButton(page, t('money.refresh')),
+  },
+  paymentForm: {
+    path: `record/bill/${billId}`,
+    height: 1400,
+    prepare: (page) => page.getByRole('button', { name: /79[.,]45/ }).click(),
+  },
 });

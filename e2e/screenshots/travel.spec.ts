@@ -1,5 +1,6 @@
 import { getSampleId } from '../../dev/sample/sampleContext';
 import { clickButton, defineScreenshots } from './defineScreenshots';
+import { LONG_NAME } from './longNames';
 
 const tripId = getSampleId('trip', 'lisbon');
 
@@ -23,4 +24,8 @@ defineScreenshots('travel', {
     prepare: (page, t) => page.getByRole('tab', { name: t('travel.sections.todo') }).click(),
   },
   itemForm: { path: `form/tripItem?tripId=${tripId}` },
+  longNames: {
+    path: `form/trip?name=${LONG_NAME}&destination=Llanfairpwllgwyngyll, Anglesey&startDate=2027-12-27&endDate=2028-01-09`,
+    prepare: (page, t) => clickButton(page, t('common.save')),
+  },
 });

@@ -45,7 +45,14 @@ function SummaryText({ facts }: { facts: DailyFact[] }) {
   ));
 }
 
-export function DailySummary({ isExpanded, onToggle }: { isExpanded: boolean; onToggle(): void }) {
+interface DailySummaryProps {
+  /** Limits the height, so that the chat below stays in view. */
+  isPinned: boolean;
+  isExpanded: boolean;
+  onToggle(): void;
+}
+
+export function DailySummary({ isPinned, isExpanded, onToggle }: DailySummaryProps) {
   const { t } = useTranslation();
   const palette = usePalette();
   const { height } = useWindowDimensions();
@@ -67,7 +74,8 @@ export function DailySummary({ isExpanded, onToggle }: { isExpanded: boolean; on
       {isExpanded && (
         <ScrollView
           tabIndex={0}
-          style={{ maxHeight: height * MAX_HEIGHT_FRACTION }}
+          scrollEnabled={isPinned}
+          style={isPinned && { maxHeight: height * MAX_HEIGHT_FRACTION }}
           contentContainerStyle={styles.body}
         >
           <QueryContent query={query} variant="inline">

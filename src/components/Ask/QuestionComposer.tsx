@@ -67,7 +67,7 @@ export function QuestionComposer({ isPending, onSubmit, onCancel }: QuestionComp
         ) : (
           <IconButton
             icon="arrow-up"
-            variant="primary"
+            variant={question === '' ? 'outlined' : 'primary'}
             accessibilityLabel={t('ask.send')}
             isDisabled={question === ''}
             onPress={submitText}

@@ -32,6 +32,8 @@ export function SuggestionChips({ askedQuestions, onSelect }: SuggestionChipsPro
     .filter((question) => !askedQuestions.includes(question));
   return (
     <ScrollView
+      // Returns to the first suggestion once one has been asked.
+      key={questions.length}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

@@ -1,5 +1,3 @@
-import { memo } from 'react';
-
 import type { ContentItem } from '../../domain/areas/content/commands';
 import { describePublishDate, isContentLate } from '../../domain/areas/content/queries';
 import { useDeleteRecord } from '../../hooks/useDeleteRecord';
@@ -7,12 +5,13 @@ import { useEnvironment } from '../../hooks/useEnvironment';
 import { useOpenRecord } from '../../hooks/useOpenDestination';
 import { joinDetails } from '../../utils/text';
 import { RowAction } from '../Records/RowAction';
+import { memoByValue } from '../UI/memoByValue';
 import { Row } from '../UI/Row';
 import { SwipeActions } from '../UI/SwipeActions';
 import { contentIcons } from './contentIcons';
 import { useAdvanceContent } from './useAdvanceContent';
 
-export const ContentRow = memo(function ContentRow({ item }: { item: ContentItem }) {
+export const ContentRow = memoByValue(function ContentRow({ item }: { item: ContentItem }) {
   const environment = useEnvironment();
   const { t, today } = environment;
   const openRecord = useOpenRecord();
@@ -35,7 +34,6 @@ export const ContentRow = memo(function ContentRow({ item }: { item: ContentItem
               label={advanceAction.shortLabel}
               accessibilityLabel={`${advanceAction.shortLabel}: ${item.title}`}
               icon="arrow-forward"
-
               onPress={advanceAction.onPress}
             />
           )

@@ -6,6 +6,7 @@ import { useOpenRecord } from '../../hooks/useOpenDestination';
 import { truncateText } from '../../utils/text';
 import { CheckCircle } from '../UI/CheckCircle';
 import { CheckOffRow } from '../UI/CheckOffRow';
+import { memoByValue } from '../UI/memoByValue';
 import { Row } from '../UI/Row';
 import { SwipeActions } from '../UI/SwipeActions';
 import { useDeliveryActions } from './useDeliveryActions';
@@ -13,7 +14,7 @@ import { useDeliveryActions } from './useDeliveryActions';
 const MAX_CARRIER_LENGTH = 15;
 
 /** Swipe right marks it arrived and swipe left deletes it. */
-export function DeliveryRow({ delivery }: { delivery: Delivery }) {
+export const DeliveryRow = memoByValue(function DeliveryRow({ delivery }: { delivery: Delivery }) {
   const environment = useEnvironment();
   const openRecord = useOpenRecord();
   const deleteRecord = useDeleteRecord();
@@ -52,4 +53,4 @@ export function DeliveryRow({ delivery }: { delivery: Delivery }) {
       )}
     </SwipeActions>
   );
-}
+});

@@ -1,5 +1,4 @@
 import type { UnreadMail } from '../../domain/areas/email/types';
-import { useDataQuery } from '../../hooks/useDataQuery';
 import { useEnvironment } from '../../hooks/useEnvironment';
 import { useNow } from '../../hooks/useNow';
 import { joinDetails } from '../../utils/text';
@@ -7,10 +6,7 @@ import { AreaCard } from '../Areas/AreaCard';
 import { Figure } from '../UI/Figure';
 import { InlineNotice } from '../UI/InlineNotice';
 import { QueryContent } from '../UI/QueryContent';
-
-export function useUnreadMail() {
-  return useDataQuery(['email', 'unread'], ({ sources }) => sources.mail.getUnreadMail());
-}
+import { useUnreadMail } from './useUnreadMail';
 
 function UnreadFigure({ count, countedAt }: UnreadMail) {
   const { t, formatter } = useEnvironment();

@@ -7,10 +7,10 @@ import { useEnvironment } from '../../hooks/useEnvironment';
 import { space } from '../../theme/measurements';
 import { usePalette } from '../../theme/theme';
 import { sumBy } from '../../utils/collections';
+import { EmptyListCard } from '../Records/EmptyListCard';
 import { BarChart } from '../UI/BarChart';
 import { Card } from '../UI/Card';
 import { Figure } from '../UI/Figure';
-import { InlineNotice } from '../UI/InlineNotice';
 import { LineChart } from '../UI/LineChart';
 
 // The axis starts a little below the lowest tank, so that ordinary variation does not look like a collapse.
@@ -23,11 +23,7 @@ export function EconomyChart({ overview: { vehicle, economy, intervals } }: { ov
   const values = intervals.flatMap((interval) => calculateEconomy([interval], vehicle) ?? []);
   const lastValue = values.at(-1);
   if (economy === null || lastValue === undefined) {
-    return (
-      <Card variant="muted">
-        <InlineNotice message={t('garage.economy.empty')} />
-      </Card>
-    );
+    return <EmptyListCard message={t('garage.economy.empty')} />;
   }
   const formatValue = (value: number) => formatEconomy(environment, value, vehicle);
   const hasTrend = values.length > 1;

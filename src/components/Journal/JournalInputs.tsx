@@ -2,6 +2,7 @@ import { useRef, useState } from 'react';
 import { Keyboard, TextInput } from 'react-native';
 
 import type { JournalFields } from '../../domain/areas/journal/schema';
+import { MAX_TITLE_LENGTH } from '../../domain/records/fieldSchemas';
 import { useEnvironment } from '../../hooks/useEnvironment';
 import { MIN_TOUCH_SIZE, textStyles } from '../../theme/measurements';
 import { createStyleHook, useActiveScheme, usePalette } from '../../theme/theme';
@@ -61,6 +62,7 @@ export function JournalInputs({ fields, autoFocus, onChange }: JournalInputsProp
         accessibilityLabel={t('fields.title')}
         placeholder={t('journal.titlePlaceholder')}
         value={fields.title}
+        maxLength={MAX_TITLE_LENGTH}
         maxFontSizeMultiplier={1.6}
         returnKeyType="next"
         submitBehavior="submit"

@@ -1,5 +1,4 @@
-import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { JournalEntry } from '../../domain/areas/journal/commands';
 import { getExcerpt } from '../../domain/areas/journal/schema';
@@ -8,9 +7,12 @@ import { useDeleteRecord } from '../../hooks/useDeleteRecord';
 import { useEnvironment } from '../../hooks/useEnvironment';
 import { useOpenRecord } from '../../hooks/useOpenDestination';
 import { space } from '../../theme/measurements';
+import { memoByValue } from '../UI/memoByValue';
 import { SwipeActions } from '../UI/SwipeActions';
 import { Touchable } from '../UI/Touchable';
 import { Typography } from '../UI/Typography';
+
+const DATE_WIDTH = 32;
 
 export function EntryPreview({ entry: { title, body } }: { entry: JournalEntry }) {
   const excerpt = getExcerpt(body);
@@ -35,14 +37,15 @@ export function EntryPreview({ entry: { title, body } }: { entry: JournalEntry }
   );
 }
 
-export const JournalRow = memo(function JournalRow({ entry }: { entry: JournalEntry }) {
+export const JournalRow = memoByValue(function JournalRow({ entry }: { entry: JournalEntry }) {
   const { t, formatter } = useEnvironment();
   const openRecord = useOpenRecord();
   const deleteRecord = useDeleteRecord();
+  const { fontScale } = useWindowDimensions();
   return (
     <SwipeActions onDelete={() => deleteRecord(entry, { message: t('journal.deleted') })}>
       <Touchable onPress={() => openRecord(entry)} style={styles.row}>
-        <View style={styles.date}>
+        <View style={[styles.date, { minWidth: DATE_WIDTH * fontScale }]}>
           <Typography variant="micro" weight="medium" tone="secondaryText" style={styles.weekday}>
             {formatter.formatDate(entry.date, 'weekdayAbbreviation')}
           </Typography>
@@ -66,7 +69,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
   },
-  date: { minWidth: 32, alignItems: 'center' },
+  date: { alignItems: 'center' },
   weekday: { textTransform: 'uppercase' },
   text: { flex: 1, gap: 2 },
 });

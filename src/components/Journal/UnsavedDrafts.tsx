@@ -2,17 +2,14 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { isEntryBlank } from '../../domain/areas/journal/commands';
-import { getExcerpt } from '../../domain/areas/journal/schema';
-import { useDeviceValue } from '../../hooks/useDeviceValue';
-import { journalDraftsValue } from '../../services/journal/journalDrafts';
+import { getExcerpt, type JournalFields } from '../../domain/areas/journal/schema';
 import { Row } from '../UI/Row';
 import { RowGroup } from '../UI/RowGroup';
 
 /** Drafts that could not be written to their entry. A row reopens the editor, which tries again. */
-export function UnsavedDrafts() {
+export function UnsavedDrafts({ drafts }: { drafts: Record<string, JournalFields> }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [drafts] = useDeviceValue(journalDraftsValue);
   // While the editor covers this screen, its draft is only waiting for the next autosave.
   if (!useIsFocused()) return null;
   return (

@@ -1,17 +1,16 @@
-import { memo } from 'react';
-
 import type { LibraryItem } from '../../domain/areas/library/commands';
 import { useDeleteRecord } from '../../hooks/useDeleteRecord';
 import { useEnvironment } from '../../hooks/useEnvironment';
 import { useOpenRecord } from '../../hooks/useOpenDestination';
 import { joinDetails } from '../../utils/text';
 import { RowAction } from '../Records/RowAction';
+import { memoByValue } from '../UI/memoByValue';
 import { Row } from '../UI/Row';
 import { SwipeActions } from '../UI/SwipeActions';
 import { LibraryCover } from './LibraryCover';
 import { useAdvanceLibraryItem } from './useAdvanceLibraryItem';
 
-export const LibraryRow = memo(function LibraryRow({ item }: { item: LibraryItem }) {
+export const LibraryRow = memoByValue(function LibraryRow({ item }: { item: LibraryItem }) {
   const { t, formatter } = useEnvironment();
   const openRecord = useOpenRecord();
   const deleteRecord = useDeleteRecord();
@@ -29,8 +28,9 @@ export const LibraryRow = memo(function LibraryRow({ item }: { item: LibraryItem
         trailingControl={
           advanceAction && (
             <RowAction
-              {...advanceAction}
-              accessibilityLabel={`${advanceAction.label}: ${item.title}`}
+              label={advanceAction.shortLabel}
+              onPress={advanceAction.onPress}
+              accessibilityLabel={`${advanceAction.shortLabel}: ${item.title}`}
               icon={item.status === 'queued' ? 'play' : 'checkmark'}
             />
           )

@@ -4,7 +4,9 @@ import { setLibraryStatus, type LibraryItem } from '../../domain/areas/library/c
 import { useCommit } from '../../hooks/useCommit';
 
 /** Starts a queued item, or finishes one in progress. Null once it is finished. */
-export function useAdvanceLibraryItem(item: LibraryItem): { label: string; onPress(): void } | null {
+export function useAdvanceLibraryItem(
+  item: LibraryItem,
+): { label: string; shortLabel: string; onPress(): void } | null {
   const { t } = useTranslation();
   const commit = useCommit();
   if (item.status === 'finished') return null;
@@ -12,6 +14,7 @@ export function useAdvanceLibraryItem(item: LibraryItem): { label: string; onPre
   const message = t(`library.movedTo.${status}`, { title: item.title });
   return {
     label: t(`library.advanceTo.${status}`),
+    shortLabel: t(`library.advanceToShort.${status}`),
     onPress: () => void commit((context) => setLibraryStatus(context, item.id, status), message),
   };
 }

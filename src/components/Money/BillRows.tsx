@@ -15,6 +15,7 @@ import { useOpenRecord } from '../../hooks/useOpenDestination';
 import { joinDetails } from '../../utils/text';
 import { CheckCircle } from '../UI/CheckCircle';
 import { CheckOffRow } from '../UI/CheckOffRow';
+import { memoByValue } from '../UI/memoByValue';
 import { Row } from '../UI/Row';
 import { SwipeActions } from '../UI/SwipeActions';
 
@@ -61,7 +62,11 @@ export function OwedRow({ occurrence, variant = 'name' }: OwedRowProps) {
 }
 
 /** Swipe right pays the occurrence and swipe left deletes its bill. */
-export function SwipeableOwedRow({ occurrence }: { occurrence: BillOccurrence }) {
+export const SwipeableOwedRow = memoByValue(function SwipeableOwedRow({
+  occurrence,
+}: {
+  occurrence: BillOccurrence;
+}) {
   const { t } = useEnvironment();
   const checkOff = useCheckOff();
   const deleteRecord = useDeleteRecord();
@@ -74,10 +79,14 @@ export function SwipeableOwedRow({ occurrence }: { occurrence: BillOccurrence })
       <OwedRow occurrence={occurrence} />
     </SwipeActions>
   );
-}
+});
 
 /** A payment among those of every bill. It opens the bill. */
-export function PaidRow({ occurrence: { bill, payment, amount } }: { occurrence: PaidOccurrence }) {
+export const PaidRow = memoByValue(function PaidRow({
+  occurrence: { bill, payment, amount },
+}: {
+  occurrence: PaidOccurrence;
+}) {
   const { t, formatter } = useEnvironment();
   const openRecord = useOpenRecord();
   return (
@@ -90,7 +99,7 @@ export function PaidRow({ occurrence: { bill, payment, amount } }: { occurrence:
       onPress={() => openRecord(bill)}
     />
   );
-}
+});
 
 /** A payment in its bill's history. It opens the payment's form. */
 export function PaymentRow({ occurrence: { bill, payment, amount } }: { occurrence: PaidOccurrence }) {

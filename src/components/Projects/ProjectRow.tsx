@@ -1,5 +1,3 @@
-import { memo } from 'react';
-
 import {
   describeProgress,
   describeProjectDueDate,
@@ -12,12 +10,13 @@ import { useOpenRecord } from '../../hooks/useOpenDestination';
 import { usePalette } from '../../theme/theme';
 import { joinDetails } from '../../utils/text';
 import { Icon } from '../UI/Icon';
+import { memoByValue } from '../UI/memoByValue';
 import { ProgressRing } from '../UI/ProgressRing';
 import { Row } from '../UI/Row';
 import { SwipeActions } from '../UI/SwipeActions';
 import { useProjectDeletionText } from './useProjectDeletionText';
 
-export const ProjectRow = memo(function ProjectRow({ progress }: { progress: ProjectProgress }) {
+export const ProjectRow = memoByValue(function ProjectRow({ progress }: { progress: ProjectProgress }) {
   const environment = useEnvironment();
   const color = usePalette().areas.projects;
   const openRecord = useOpenRecord();

@@ -44,7 +44,7 @@ export function TripItemInput({ tripId, list }: { tripId: string; list: TripList
       </View>
       <IconButton
         icon="add"
-        variant="primary"
+        variant={isBlank ? 'outlined' : 'primary'}
         accessibilityLabel={t('common.add')}
         isDisabled={isBlank}
         onPress={addItem}

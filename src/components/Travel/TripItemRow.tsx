@@ -5,10 +5,11 @@ import { setTripItemDone, type TripItem } from '../../domain/areas/travel/comman
 import { useCommit } from '../../hooks/useCommit';
 import { useDeleteRecord } from '../../hooks/useDeleteRecord';
 import { CheckCircle } from '../UI/CheckCircle';
+import { memoByValue } from '../UI/memoByValue';
 import { Row } from '../UI/Row';
 import { SwipeActions } from '../UI/SwipeActions';
 
-export function TripItemRow({ item }: { item: TripItem }) {
+export const TripItemRow = memoByValue(function TripItemRow({ item }: { item: TripItem }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const commit = useCommit();
@@ -29,4 +30,4 @@ export function TripItemRow({ item }: { item: TripItem }) {
       />
     </SwipeActions>
   );
-}
+});

@@ -2,11 +2,11 @@ import type { Localizer } from '../../records/defineCollection';
 import type { Vehicle } from './logs';
 
 export function formatDistance({ formatter }: Localizer, distance: number, vehicle: Vehicle): string {
-  return `${formatter.formatNumber(distance)} ${vehicle.distanceUnit}`;
+  return `${formatter.formatNumber(distance)}\u00a0${vehicle.distanceUnit}`;
 }
 
 export function formatVolume({ formatter }: Localizer, volume: number, vehicle: Vehicle): string {
-  return `${formatter.formatNumber(volume, 2)} ${vehicle.volumeUnit}`;
+  return `${formatter.formatNumber(volume, 2)}\u00a0${vehicle.volumeUnit}`;
 }
 
 /** "5.8 L/100 km" or "41 mpg". */

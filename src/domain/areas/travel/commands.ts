@@ -1,10 +1,10 @@
 import { normalizeText } from '../../../utils/text';
-import type { CommandContext, QueryContext } from '../../context';
+import type { CommandContext } from '../../context';
 import { CommandError } from '../../errors';
 import { patchRecord, putRecord, type RecordChange } from '../../records/changes';
 import type { InputOf, RecordOf } from '../../records/collections';
 import { requireRecord } from '../../records/requireRecord';
-import type { TripList } from './schema';
+import { listTripItems } from './queries';
 
 export type Trip = RecordOf<'trip'>;
 export type TripItem = RecordOf<'tripItem'>;
@@ -31,15 +31,6 @@ export async function saveTripItem(
 
 export function setTripItemDone(id: string, isDone: boolean): RecordChange[] {
   return [patchRecord('tripItem', id, { isDone })];
-}
-
-/** In the order in which they were added. Without `list`, the items of both lists. */
-export function listTripItems(
-  { reader }: QueryContext,
-  tripId: string,
-  list?: TripList,
-): Promise<TripItem[]> {
-  return reader.listRecords('tripItem', { parentId: tripId, where: { list } });
 }
 
 /** Adds the packing items of `sourceTripId` that `tripId` lacks, all unpacked. */

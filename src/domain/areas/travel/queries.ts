@@ -8,7 +8,8 @@ import { prependToFirstPage } from '../../records/prependToFirstPage';
 import type { Page } from '../../records/recordReader';
 import type { AreaQueries } from '../areaQueryTypes';
 import type { Task } from '../tasks/commands';
-import type { Trip } from './commands';
+import type { Trip, TripItem } from './commands';
+import type { TripList } from './schema';
 
 export type TripStatus = 'planned' | 'active' | 'done';
 
@@ -66,6 +67,15 @@ function listPastTrips({ reader, today }: QueryContext, page: Page): Promise<Tri
 }
 
 export const listTrips = prependToFirstPage(listUpcomingTrips, listPastTrips);
+
+/** In the order in which they were added. Without `list`, the items of both lists. */
+export function listTripItems(
+  { reader }: QueryContext,
+  tripId: string,
+  list?: TripList,
+): Promise<TripItem[]> {
+  return reader.listRecords('tripItem', { parentId: tripId, where: { list } });
+}
 
 export function listTripTasks({ reader }: QueryContext, tripId: string): Promise<Task[]> {
   return reader.listRecords('task', { isActive: true, where: { tripId } });

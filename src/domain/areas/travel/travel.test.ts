@@ -1,8 +1,8 @@
 import { createTestRuntime } from '../../../../test/createTestRuntime';
 import { putRecord } from '../../records/changes';
 import { getAwayRange } from './awayAgenda';
-import { copyPackingList, listTripItems, saveTrip, saveTripItem } from './commands';
-import { getTripStatus, listTrips, loadTravelCard, travelQueries } from './queries';
+import { copyPackingList, saveTrip, saveTripItem } from './commands';
+import { getTripStatus, listTrips, loadTravelCard, travelQueries, listTripItems } from './queries';
 
 const putTrip = (name, startDate, endDate) =>
   putRecord('trip', name, { name, destination: name, startDate, endDate });

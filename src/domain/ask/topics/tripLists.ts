@@ -1,5 +1,4 @@
-import { listTripItems } from '../../areas/travel/commands';
-import { getPackingProgress, listTripTasks } from '../../areas/travel/queries';
+import { getPackingProgress, listTripItems, listTripTasks } from '../../areas/travel/queries';
 import { citeRecord, createAnswer } from '../answer';
 import { createPattern, type QuestionTopic } from '../questionTopic';
 import { findBySubject } from '../subject';

@@ -8,6 +8,7 @@ import { ExchangeList } from '../../../components/Ask/ExchangeList';
 import { QuestionComposer } from '../../../components/Ask/QuestionComposer';
 import { SuggestionChips } from '../../../components/Ask/SuggestionChips';
 import { UnsupportedNotice } from '../../../components/Ask/UnsupportedNotice';
+import { Footnote } from '../../../components/UI/Footnote';
 import { IconButton } from '../../../components/UI/IconButton';
 import { Notice } from '../../../components/UI/Notice';
 import { Page, PageScroll } from '../../../components/UI/Page';
@@ -29,8 +30,20 @@ export function AskScreen() {
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const [expansionChoice, setExpansionChoice] = useState<boolean | null>(null);
   const hasExchanges = exchanges.length > 0;
-  const hasRoomForSummary = !hasExchanges || height / fontScale >= MIN_HEIGHT_FOR_SUMMARY_AND_CHAT;
-  const isSummaryExpanded = !isKeyboardVisible && (expansionChoice ?? hasRoomForSummary);
+  const isShortWindow = height / fontScale < MIN_HEIGHT_FOR_SUMMARY_AND_CHAT;
+  const isCompact = hasExchanges && isShortWindow;
+  const isSummaryExpanded = !isKeyboardVisible && (expansionChoice ?? !isCompact);
+  // Pinned above a chat. Before the first question it scrolls with the page, at its full height.
+  const overview = (
+    <>
+      <DailySummary
+        isPinned={hasExchanges}
+        isExpanded={isSummaryExpanded}
+        onToggle={() => setExpansionChoice(!isSummaryExpanded)}
+      />
+      {!assistant.isAvailable() && !isKeyboardVisible && <UnsupportedNotice isCompact={isCompact} />}
+    </>
+  );
 
   async function confirmClear() {
     const isConfirmed = await confirm({
@@ -54,17 +67,7 @@ export function AskScreen() {
           />
         )
       }
-      toolbar={
-        <>
-          <DailySummary
-            isExpanded={isSummaryExpanded}
-            onToggle={() => setExpansionChoice(!isSummaryExpanded)}
-          />
-          {!assistant.isAvailable() && !isKeyboardVisible && (
-            <UnsupportedNotice isCompact={!hasRoomForSummary} />
-          )}
-        </>
-      }
+      toolbar={hasExchanges && overview}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.body}>
         {hasExchanges ? (
@@ -75,7 +78,12 @@ export function AskScreen() {
           />
         ) : (
           <PageScroll>
-            <Notice icon="chatbubble-outline" title={t('ask.emptyTitle')} message={t('ask.emptyMessage')} />
+            {overview}
+            {isShortWindow || isKeyboardVisible ? (
+              <Footnote>{t('ask.emptyMessage')}</Footnote>
+            ) : (
+              <Notice icon="chatbubble-outline" title={t('ask.emptyTitle')} message={t('ask.emptyMessage')} />
+            )}
           </PageScroll>
         )}
         <SuggestionChips

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { PipelinePosition } from '../../../components/Content/Pipeline';
+import { PipelinePosition } from '../../../components/Content/PipelinePosition';
 import { useAdvanceContent } from '../../../components/Content/useAdvanceContent';
 import { AdvanceButton } from '../../../components/Records/AdvanceButton';
 import { DeleteButton } from '../../../components/Records/DeleteButton';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { ContentRow } from '../../../components/Content/ContentRow';
-import { PipelineCounts } from '../../../components/Content/Pipeline';
+import { PipelineCounts } from '../../../components/Content/PipelineCounts';
 import { AreaListPage } from '../../../components/Records/AreaListPage';
 import { groupIntoSections } from '../../../components/Records/groupIntoSections';
 import { listContentItems } from '../../../domain/areas/content/queries';

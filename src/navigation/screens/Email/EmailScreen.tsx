@@ -1,6 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
-import { useUnreadMail } from '../../../components/Email/EmailCard';
+import { useUnreadMail } from '../../../components/Email/useUnreadMail';
 import { Card } from '../../../components/UI/Card';
 import { Figure } from '../../../components/UI/Figure';
 import { IconTile } from '../../../components/UI/IconTile';
@@ -36,6 +37,7 @@ function UnreadSummary({ count, countedAt }: UnreadMail) {
 
 export function EmailScreen() {
   const { t } = useEnvironment();
+  const navigation = useNavigation();
   const query = useUnreadMail();
   return (
     <Page title={t('areas.email')}>
@@ -48,7 +50,8 @@ export function EmailScreen() {
               <Notice
                 area="email"
                 title={t('permissionStates.unavailable')}
-                message={t('email.unavailable')}
+                message={t('email.unavailable', { action: t('voice.actions.setUnreadMailCount') })}
+                action={{ label: t('email.hide'), onPress: () => navigation.navigate('AreaSettings') }}
               />
             )}
           </PageScroll>

@@ -1,11 +1,17 @@
 import { act, screen, within } from '@testing-library/react-native';
 
-import { renderApp } from '../../../../test/renderApp';
+import { pressButton, renderApp } from '../../../../test/renderApp';
 import { storeUnreadCount } from '../../../services/mail/storeUnreadCount';
 
 test('says that the count is not available', async () => {
   await renderApp({ path: 'area/email' });
   expect(await screen.findByText('Not available on this device')).toBeOnTheScreen();
+});
+
+test('opens the switch of the area when the count is not available', async () => {
+  await renderApp({ path: 'area/email' });
+  await pressButton('Hide it in Settings');
+  expect(await screen.findByRole('switch', { name: 'Email' })).toBeOnTheScreen();
 });
 
 test('says "Nothing yet" on Today without a count', async () => {

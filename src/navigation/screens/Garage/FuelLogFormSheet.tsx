@@ -1,8 +1,10 @@
-import { SwitchField } from '../../../components/Form/ChoiceFields';
+import { useWatch } from 'react-hook-form';
+
+import { CurrencyField, SwitchField } from '../../../components/Form/ChoiceFields';
 import { DateField } from '../../../components/Form/DateTimeFields';
 import { FormSheet } from '../../../components/Form/FormSheet';
-import { NumberField } from '../../../components/Form/NumberField';
-import { PriceFields } from '../../../components/Form/PriceFields';
+import { MoneyField, NumberField } from '../../../components/Form/NumberField';
+import { Columns } from '../../../components/UI/Columns';
 import { fuelLogSchema } from '../../../domain/areas/garage/schema';
 import { useEnvironment } from '../../../hooks/useEnvironment';
 import { useRecordForm } from '../../../hooks/useRecordForm';
@@ -20,18 +22,19 @@ function FuelLogForm({
   params,
 }: LogFormProps<'fuelLog'> & { params: RouteParams['FuelLogForm'] }) {
   const { t, settings } = useEnvironment();
-  const currency = log?.currency ?? readCurrencyParameter(params?.currency) ?? settings.currency;
+  const initialCurrency = readCurrencyParameter(params?.currency) ?? settings.currency;
   const form = useRecordForm(
     fuelLogSchema,
     log ?? {
       ...initialReading,
       volume: readNumberParameter(params?.volume),
-      costMinor: readAmountParameter(params?.cost, currency),
-      currency,
+      costMinor: readAmountParameter(params?.cost, initialCurrency),
+      currency: initialCurrency,
       isFullTank: true,
     },
   );
   const { control } = form;
+  const currency = useWatch({ control, name: 'currency' });
   const vehicle = useChosenVehicle({ control, name: 'vehicleId' }, vehicles);
   const sheetProps = useLogSheetProps('fuelLog', log);
 
@@ -39,16 +42,19 @@ function FuelLogForm({
     <FormSheet {...sheetProps} form={form}>
       <VehicleField control={control} name="vehicleId" vehicles={vehicles} />
       <DateField control={control} name="date" label={t('fields.date')} />
-      <NumberField
-        control={control}
-        name="volume"
-        label={t('garage.fuelLog.volume')}
-        suffix={vehicle.volumeUnit}
-        autoFocus={!log}
-      />
-      <PriceFields control={control} name="costMinor" currencyName="currency" label={t('garage.cost')} />
+      <Columns>
+        <NumberField
+          control={control}
+          name="volume"
+          label={t('garage.fuelLog.volume')}
+          suffix={vehicle.volumeUnit}
+          autoFocus={!log}
+        />
+        <MoneyField control={control} name="costMinor" currency={currency} label={t('garage.cost')} />
+      </Columns>
       <OdometerField control={control} name="odometer" vehicle={vehicle} />
       <SwitchField control={control} name="isFullTank" label={t('garage.fuelLog.isFullTank')} />
+      <CurrencyField control={control} name="currency" label={t('fields.currency')} />
     </FormSheet>
   );
 }

@@ -18,7 +18,7 @@ function ServiceLogForm({
   params,
 }: LogFormProps<'serviceLog'> & { params: RouteParams['ServiceLogForm'] }) {
   const { t, settings } = useEnvironment();
-  const currency = log?.currency ?? readCurrencyParameter(params?.currency) ?? settings.currency;
+  const currency = readCurrencyParameter(params?.currency) ?? settings.currency;
   const form = useRecordForm(
     serviceLogSchema,
     log ?? {

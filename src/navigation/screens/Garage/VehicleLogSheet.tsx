@@ -43,7 +43,8 @@ function NoVehicleSheet({ title }: { title: string }) {
     <SheetPanel title={title} onClose={navigation.goBack}>
       <Notice
         area="garage"
-        message={t('garage.empty')}
+        title={t('garage.noVehicleTitle')}
+        message={t('garage.noVehicleMessage')}
         action={{ label: t('garage.vehicle.add'), onPress }}
       />
     </SheetPanel>

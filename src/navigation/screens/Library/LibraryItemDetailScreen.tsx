@@ -13,6 +13,7 @@ import { Inline, Stack } from '../../../components/UI/Stack';
 import { Tag } from '../../../components/UI/Tag';
 import { Typography } from '../../../components/UI/Typography';
 import { useEnvironment } from '../../../hooks/useEnvironment';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { space } from '../../../theme/measurements';
 import type { DetailProps } from '../../routeDefinition';
 
@@ -21,6 +22,7 @@ const STATUS_TONES = { queued: 'neutral', inProgress: 'info', finished: 'success
 export function LibraryItemDetailScreen({ record: item }: DetailProps<'libraryItem'>) {
   const { t, formatter } = useEnvironment();
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const advanceAction = useAdvanceLibraryItem(item);
   const openForm = () => navigation.navigate('LibraryItemForm', { id: item.id });
   const statusLabel = item.finishedOn
@@ -30,9 +32,9 @@ export function LibraryItemDetailScreen({ record: item }: DetailProps<'libraryIt
   return (
     <Page title={t(`library.formats.${item.format}`)} actions={<EditButton onPress={openForm} />}>
       <PageScroll>
-        <View style={styles.heading}>
+        <View style={[styles.heading, !isLargeText && styles.sideBySide]}>
           <LibraryCover format={item.format} width={84} />
-          <Stack gap="xs" style={styles.titles}>
+          <Stack gap="xs" style={!isLargeText && styles.titles}>
             <Typography variant="title" selectable>
               {item.title}
             </Typography>
@@ -43,7 +45,7 @@ export function LibraryItemDetailScreen({ record: item }: DetailProps<'libraryIt
           </Stack>
         </View>
         <NotesCard text={item.body} />
-        {advanceAction && <AdvanceButton {...advanceAction} />}
+        {advanceAction && <AdvanceButton label={advanceAction.label} onPress={advanceAction.onPress} />}
         {item.body.trim() === '' && (
           <Button label={t('library.addNotes')} variant="outlined" onPress={openForm} />
         )}
@@ -54,7 +56,8 @@ export function LibraryItemDetailScreen({ record: item }: DetailProps<'libraryIt
 }
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', alignItems: 'center', gap: space.lg, paddingBottom: space.xs },
+  heading: { gap: space.lg, paddingBottom: space.xs },
+  sideBySide: { flexDirection: 'row', alignItems: 'center' },
   titles: { flex: 1 },
   status: { marginTop: space.xs },
 });

@@ -7,7 +7,6 @@ import { QueryContent } from '../../../components/UI/QueryContent';
 import { Row } from '../../../components/UI/Row';
 import { RowGroup } from '../../../components/UI/RowGroup';
 import { Section } from '../../../components/UI/Section';
-import { Stack } from '../../../components/UI/Stack';
 import { loadRetirementPlan, type RetirementPlan } from '../../../domain/areas/money/retirement';
 import { useDataQuery } from '../../../hooks/useDataQuery';
 import { useEnvironment } from '../../../hooks/useEnvironment';
@@ -54,14 +53,12 @@ export function RetirementSection({ addAction }: SectionProps) {
               </Section>
             </>
           ) : (
-            <Stack>
-              <Notice
-                area="money"
-                icon="leaf-outline"
-                message={t('money.retirement.empty')}
-                action={addAction}
-              />
-            </Stack>
+            <Notice
+              area="money"
+              icon="leaf-outline"
+              message={t('money.retirement.empty')}
+              action={addAction}
+            />
           )}
         </PageScroll>
       )}

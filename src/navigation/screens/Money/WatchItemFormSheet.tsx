@@ -49,7 +49,13 @@ function WatchItemForm({ item, symbol = '' }: { item: WatchItem | undefined; sym
         <TextField control={control} name="name" label={t('fields.name')} />
       </Columns>
       <Columns>
-        <NumberField control={control} name="lastPrice" label={t('money.watchlist.price')} suffix={suffix} />
+        <NumberField
+          control={control}
+          name="lastPrice"
+          label={t('money.watchlist.price')}
+          suffix={suffix}
+          autoFocus={item !== undefined}
+        />
         <CurrencyField control={control} name="currency" label={t('fields.currency')} />
       </Columns>
       <Columns>

@@ -21,6 +21,7 @@ import { Typography } from '../../../components/UI/Typography';
 import {
   describeProgress,
   describeProjectDueDate,
+  getDoneFraction,
   listProjectTasks,
   loadProjectProgress,
   type Project,
@@ -33,11 +34,19 @@ import { useDataQuery, usePagedQuery } from '../../../hooks/useDataQuery';
 import { useEnvironment } from '../../../hooks/useEnvironment';
 import type { DetailProps } from '../../routeDefinition';
 
+function useSetProjectStatus({ id }: Project) {
+  const { t } = useEnvironment();
+  const commit = useCommit();
+  return (status: Project['status']) =>
+    commit([patchRecord('project', id, { status })], t(`projects.movedTo.${status}`));
+}
+
 function ProjectHeader({ progress }: { progress: ProjectProgress }) {
   const environment = useEnvironment();
   const { t } = environment;
   const navigation = useNavigation();
   const { project } = progress;
+  const setStatus = useSetProjectStatus(project);
   const due = describeProjectDueDate(environment, project);
   return (
     <>
@@ -65,13 +74,16 @@ function ProjectHeader({ progress }: { progress: ProjectProgress }) {
         </Inline>
         <ProjectProgressBar progress={progress} />
       </Card>
+      {project.status !== 'done' && getDoneFraction(progress) === 1 && (
+        <Button label={t('projects.markDone')} icon="checkmark" onPress={() => setStatus('done')} />
+      )}
     </>
   );
 }
 
 function ProjectFooter({ progress: { project, taskCount } }: { progress: ProjectProgress }) {
   const { t } = useEnvironment();
-  const commit = useCommit();
+  const setStatus = useSetProjectStatus(project);
   const deletionText = useProjectDeletionText(taskCount);
   const getStatusLabel = (status: Project['status']) => t(`projects.statuses.${status}`);
   return (
@@ -82,9 +94,7 @@ function ProjectFooter({ progress: { project, taskCount } }: { progress: Project
           options={PROJECT_STATUSES}
           value={project.status}
           getLabel={getStatusLabel}
-          onChange={(status) =>
-            commit([patchRecord('project', project.id, { status })], t(`projects.movedTo.${status}`))
-          }
+          onChange={setStatus}
         />
       </Section>
       <DeleteButton record={project} {...deletionText} />
@@ -133,5 +143,5 @@ export function ProjectDetailScreen({ record: project }: DetailProps<'project'>)
 }
 
 const styles = StyleSheet.create({
-  progressRow: { justifyContent: 'space-between', marginTop: -6 },
+  progressRow: { justifyContent: 'space-between', marginVertical: -6 },
 });

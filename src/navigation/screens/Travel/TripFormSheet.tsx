@@ -9,6 +9,7 @@ import { TextField } from '../../../components/Form/TextField';
 import { saveTrip, type Trip } from '../../../domain/areas/travel/commands';
 import { tripSchema } from '../../../domain/areas/travel/schema';
 import type { LocalDate } from '../../../domain/dates/localDate';
+import { useOpenRecord } from '../../../hooks/useOpenDestination';
 import { useRecordForm, useRecordId } from '../../../hooks/useRecordForm';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { readDateParameter } from '../../linkParameters';
@@ -17,6 +18,7 @@ import type { RouteParams, RouteProps } from '../../routeDefinition';
 function TripForm({ trip, params }: { trip: Trip | undefined; params: RouteParams['TripForm'] }) {
   const { t } = useTranslation();
   const { commitChanges } = useRuntime();
+  const openRecord = useOpenRecord();
   const id = useRecordId(trip?.id);
   const form = useRecordForm(
     tripSchema,
@@ -44,6 +46,7 @@ function TripForm({ trip, params }: { trip: Trip | undefined; params: RouteParam
       title={t(trip ? 'travel.edit' : 'travel.new')}
       form={form}
       onSubmit={(fields) => commitChanges((context) => saveTrip(context, id, fields))}
+      onSaved={trip ? undefined : () => openRecord({ collection: 'trip', id })}
     >
       <TextField
         control={control}

@@ -9,6 +9,7 @@ import {
   renderApp,
   waitUntilTextIsGone,
 } from '../../../../test/renderApp';
+import { trackTextRenders } from '../../../../test/trackTextRenders';
 import { putRecord } from '../../../domain/records/changes';
 
 const records = [
@@ -26,6 +27,12 @@ test('creates a trip', async () => {
   expect(await reader.listRecords('trip')).toMatchObject([
     { name: 'Oslo', startDate: '2027-03-01', endDate: '2027-03-05' },
   ]);
+});
+
+test('opens the packing list of a new trip after saving it', async () => {
+  await renderApp({ path: 'form/trip?name=Oslo&startDate=2027-03-01&endDate=2027-03-05' });
+  await pressButton('Save');
+  expect(await screen.findByText(/^Nothing to pack yet/)).toBeOnTheScreen();
 });
 
 test('prefills the last day with the first', async () => {
@@ -94,4 +101,17 @@ test('lists only what falls while the user is away', async () => {
   await pressControl('tab', 'While away');
   const titles = await screen.findAllByText(/^Parcel/);
   expect(titles.map(({ props }) => props.children)).toEqual(['Parcel 02-01', 'Parcel 02-03']);
+});
+
+test('re-renders no other row when an item is packed', async () => {
+  const items = ['Sock 1', 'Sock 2'].map((text) =>
+    putRecord('tripItem', text, { tripId: 'rome', list: 'packing', text }),
+  );
+  await renderApp({ records: [...records, ...items], path: 'record/trip/rome' });
+  await screen.findByText(/0 of 3 packed/);
+  await screen.findByText('Sock 2');
+  const listRerenderedTexts = trackTextRenders();
+  await pressControl('checkbox', 'Hat');
+  await screen.findByText('Packed');
+  expect(listRerenderedTexts().filter((text) => text.startsWith('Sock'))).toEqual([]);
 });

@@ -2,32 +2,23 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { selectAwayItems } from '../../domain/areas/travel/awayAgenda';
-import { listTripItems, type Trip } from '../../domain/areas/travel/commands';
-import { listCopySources, listTripTasks } from '../../domain/areas/travel/queries';
+import type { Trip } from '../../domain/areas/travel/commands';
+import { listCopySources, listTripItems, listTripTasks } from '../../domain/areas/travel/queries';
 import type { TripList } from '../../domain/areas/travel/schema';
-import type { DateRange } from '../../domain/dates/localDate';
-import { useAgenda } from '../../hooks/useAgenda';
 import { useDataQuery } from '../../hooks/useDataQuery';
-import { useEnvironment } from '../../hooks/useEnvironment';
-import { groupBy } from '../../utils/collections';
-import { capitalizeText } from '../../utils/text';
-import { AgendaFailure } from '../Agenda/AgendaFailure';
-import { AgendaRow } from '../Agenda/AgendaRow';
+import { EmptyListCard } from '../Records/EmptyListCard';
 import { OpenTaskRow } from '../Tasks/TaskRow';
 import { Button } from '../UI/Button';
-import { Card } from '../UI/Card';
-import { InlineNotice } from '../UI/InlineNotice';
 import { QueryContent } from '../UI/QueryContent';
 import { RecordList } from '../UI/RecordList';
 import { RowGroup } from '../UI/RowGroup';
 import { Section } from '../UI/Section';
-import { Skeleton } from '../UI/Skeleton';
 import { TripItemInput } from './TripItemInput';
 import { TripItemRow } from './TripItemRow';
 
-interface TripListProps {
+interface TripChecklistProps {
   trip: Trip;
+  list: TripList;
   header: ReactNode;
   footer: ReactNode;
 }
@@ -64,16 +55,8 @@ function TripTasks({ tripId }: { tripId: string }) {
   );
 }
 
-function EmptyListCard({ message }: { message: string }) {
-  return (
-    <Card variant="muted">
-      <InlineNotice message={message} />
-    </Card>
-  );
-}
-
 /** The packing list or the to-dos. */
-export function TripChecklist({ trip, list, header, footer }: TripListProps & { list: TripList }) {
+export function TripChecklist({ trip, list, header, footer }: TripChecklistProps) {
   const { t } = useTranslation();
   const query = useDataQuery(['tripItems', trip.id], (context) => listTripItems(context, trip.id));
   const items = query.data?.filter((item) => item.list === list) ?? [];
@@ -108,35 +91,6 @@ export function TripChecklist({ trip, list, header, footer }: TripListProps & { 
           {footer}
         </>
       }
-    />
-  );
-}
-
-/** What falls in `range` in every other area, by day. */
-export function AwayList({ trip, range, header, footer }: TripListProps & { range: DateRange }) {
-  const { t, formatter } = useEnvironment();
-  const agenda = useAgenda(range);
-  const days = [...groupBy(selectAwayItems(agenda.items, trip, range), (item) => item.date)];
-  return (
-    <RecordList
-      header={
-        <>
-          {header}
-          <AgendaFailure agenda={agenda} />
-        </>
-      }
-      sections={days.map(([date, items]) => ({
-        key: date,
-        title: capitalizeText(formatter.formatDate(date, 'weekday')),
-        detail: formatter.formatCalendarDate(date),
-        items,
-      }))}
-      getKey={(item) => item.key}
-      renderItem={(item) => <AgendaRow item={item} />}
-      empty={
-        agenda.isLoading ? <Skeleton variant="inline" /> : <EmptyListCard message={t('travel.empty.away')} />
-      }
-      footer={footer}
     />
   );
 }
