@@ -16,7 +16,7 @@ defineScreenshots('projects', {
     prepare: createRecord('projects.add', { 'fields.title': LONG_NAME }),
   },
   allTasksDone: {
-    path: `record/project/${getSampleId('project', 'portfolio')}`,
+    path: `record/project/${getSampleId('project', 'website')}`,
     prepare: (page) => page.getByRole('checkbox', { checked: false }).last().click(),
   },
 });
