@@ -97,6 +97,7 @@ const config: ExpoConfig = {
     './plugins/withLaunchIntents.ts',
     './plugins/withVoice.ts',
     './plugins/withWidgets.ts',
+    './plugins/withWidgetImageProvider.ts',
     './plugins/withWatch.ts',
   ],
 };
