@@ -21,17 +21,22 @@ function getMaximumScale(element: HTMLElement): number {
 /** Imitates the phone's text-size setting, which a browser does not have. */
 export function simulateFontScale(fontScale: number): void {
   Dimensions.get('window').fontScale = fontScale;
-  const scaledElements = new WeakSet<HTMLElement>();
+  const scaledSizes = new WeakMap<HTMLElement, string>();
 
+  // React sets an element's font size again when its variant changes.
   function scaleNewText() {
     for (const element of document.querySelectorAll<HTMLElement>('body [dir=auto]')) {
-      if (scaledElements.has(element)) continue;
-      scaledElements.add(element);
+      if (scaledSizes.get(element) === element.style.fontSize) continue;
       const scale = Math.min(fontScale, getMaximumScale(element));
       const { fontSize, lineHeight } = getComputedStyle(element);
       element.style.fontSize = `${parseFloat(fontSize) * scale}px`;
       if (lineHeight !== 'normal') element.style.lineHeight = `${parseFloat(lineHeight) * scale}px`;
+      scaledSizes.set(element, element.style.fontSize);
     }
   }
-  new MutationObserver(scaleNewText).observe(document.body, { childList: true, subtree: true });
+  new MutationObserver(scaleNewText).observe(document.body, {
+    childList: true,
+    subtree: true,
+    attributeFilter: ['style'],
+  });
 }

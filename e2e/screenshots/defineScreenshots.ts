@@ -96,8 +96,10 @@ export function defineScreenshots(feature, states, variants = VARIANTS) {
       test(`${feature} ${name} ${variant}`, async ({ page }) => {
         await page.setViewportSize({ ...viewport, height: height ?? viewport.height });
         await openPreview(page, { ...variantOptions, ...stateOptions });
-        await prepare?.(page, getTranslator(variantOptions.language).t);
+        const { t } = getTranslator(variantOptions.language);
+        await prepare?.(page, t);
         await waitUntilSettled(page);
+        if (!/hang|slow/.test(stateOptions.fail ?? '')) await expect(findSkeletons(page, t)).toHaveCount(0);
         await page.screenshot({ path: `screenshots/${feature}/${name}.${variant}.png` });
         if (variant !== variants[0].variant) return;
         expect([...(await listSeriousViolations(page)), ...(await listSmallTargets(page))]).toEqual([]);
@@ -108,4 +110,8 @@ export function defineScreenshots(feature, states, variants = VARIANTS) {
 
 export function clickButton(page, name) {
   return page.getByRole('button', { name, exact: true }).last().click();
+}
+
+export function findSkeletons(page, t) {
+  return page.getByRole('progressbar', { name: t('common.loading'), exact: true });
 }

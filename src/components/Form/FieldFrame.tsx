@@ -1,7 +1,8 @@
-import type { ReactNode } from 'react';
+import { useContext, useEffect, useRef, type ReactNode, type Ref } from 'react';
 import type { Control, FieldPath, FieldValues } from 'react-hook-form';
-import { View, type ViewProps } from 'react-native';
+import { AccessibilityInfo, View, type ViewProps } from 'react-native';
 
+import { ScrollToFieldContext } from '../../hooks/useFieldScroll';
 import { cornerRadius, MIN_ROW_HEIGHT } from '../../theme/measurements';
 import { createStyleHook } from '../../theme/theme';
 import { Typography } from '../UI/Typography';
@@ -15,6 +16,10 @@ export interface FieldProps<Values extends FieldValues, Output> {
 }
 
 export function FieldError({ message }: { message: string | undefined }) {
+  // On a phone the `alert` role alone is not read out.
+  useEffect(() => {
+    if (message) AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
   if (!message) return null;
   return (
     <Typography role="alert" variant="caption" tone="danger">
@@ -32,8 +37,14 @@ export interface FieldFrameProps {
 
 /** A label above a control, and its error or hint below. */
 export function FieldFrame({ label, hint, errorMessage, children }: FieldFrameProps) {
+  const styles = useStyles();
+  const frameRef = useRef<View>(null);
+  const scrollToField = useContext(ScrollToFieldContext);
+  useEffect(() => {
+    if (errorMessage) scrollToField(frameRef.current);
+  }, [errorMessage, scrollToField]);
   return (
-    <View style={useStyles().frame}>
+    <View ref={frameRef} collapsable={false} style={styles.frame}>
       <Typography variant="label">{label}</Typography>
       {children}
       <FieldError message={errorMessage} />
@@ -49,6 +60,7 @@ export function FieldFrame({ label, hint, errorMessage, children }: FieldFramePr
 export interface FieldBoxProps extends ViewProps {
   isActive?: boolean;
   hasError?: boolean;
+  ref?: Ref<View>;
 }
 
 /** The outlined box around an input. */

@@ -1,6 +1,7 @@
-import { createContext, useContext, useState, type Ref } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { createContext, useContext, useRef, useState, type Ref } from 'react';
+import { TextInput, type TextInputProps, type View } from 'react-native';
 
+import { ScrollToFieldContext } from '../../hooks/useFieldScroll';
 import { fontFamilies, space, textStyles } from '../../theme/measurements';
 import { createStyleHook, useActiveScheme, usePalette } from '../../theme/theme';
 import { Typography } from '../UI/Typography';
@@ -23,9 +24,11 @@ export function TextBox({ suffix, hasError, onFocus, onBlur, ...props }: TextBox
   const palette = usePalette();
   const scheme = useActiveScheme();
   const onReturn = useContext(ReturnKeyContext);
+  const scrollToField = useContext(ScrollToFieldContext);
+  const boxRef = useRef<View>(null);
   const [isFocused, setIsFocused] = useState(false);
   return (
-    <FieldBox isActive={isFocused} hasError={hasError}>
+    <FieldBox ref={boxRef} isActive={isFocused} hasError={hasError}>
       <TextInput
         onSubmitEditing={props.multiline ? undefined : onReturn}
         {...props}
@@ -34,6 +37,7 @@ export function TextBox({ suffix, hasError, onFocus, onBlur, ...props }: TextBox
         placeholderTextColor={palette.secondaryText}
         onFocus={(event) => {
           setIsFocused(true);
+          scrollToField(boxRef.current);
           onFocus?.(event);
         }}
         onBlur={(event) => {

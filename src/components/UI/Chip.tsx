@@ -38,9 +38,14 @@ export function Chip({ label, onPress, isSelected, icon }: ChipProps) {
 }
 
 const useStyles = createStyleHook((palette) => ({
-  target: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, maxWidth: '100%', justifyContent: 'center' },
+  target: {
+    minHeight: MIN_TOUCH_SIZE,
+    minWidth: MIN_TOUCH_SIZE,
+    maxWidth: '100%',
+    paddingVertical: space.xs,
+  },
   chip: {
-    minHeight: 36,
+    minHeight: MIN_TOUCH_SIZE - 2 * space.xs,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

@@ -63,7 +63,12 @@ export function Page({ title, eyebrow, isScrolled, actions, toolbar, isFullWidth
           )}
           <View style={[styles.titles, isLarge && styles.largeTitles]}>
             {isLarge && eyebrow ? (
-              <Typography variant="caption" tone="secondaryText" numberOfLines={1}>
+              <Typography
+                variant="caption"
+                tone="secondaryText"
+                numberOfLines={2}
+                maxFontSizeMultiplier={1.4}
+              >
                 {eyebrow}
               </Typography>
             ) : null}

@@ -69,7 +69,11 @@ export function Row({
       {area ? (
         <IconTile area={area} icon={icon} />
       ) : (
-        icon && <Icon name={icon} size={22} color={titleTone && palette[titleTone]} />
+        icon && (
+          <View style={styles.icon}>
+            <Icon name={icon} size={22} color={titleTone && palette[titleTone]} />
+          </View>
+        )
       )}
       <View style={styles.text}>
         <Typography tone={titleTone} numberOfLines={isStacked ? 6 : 3}>
@@ -120,6 +124,8 @@ const styles = StyleSheet.create({
     gap: space.md,
     paddingVertical: 9,
   },
+  // As wide as a tile, so that the text of neighbouring rows lines up.
+  icon: { width: 28, alignItems: 'center' },
   text: { flex: 1 },
   end: { maxWidth: '62%', textAlign: 'right' },
 });

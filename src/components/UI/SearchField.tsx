@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { cornerRadius, fontFamilies, space, textStyles } from '../../theme/measurements';
-import { createStyleHook, usePalette } from '../../theme/theme';
+import { createStyleHook, useActiveScheme, usePalette } from '../../theme/theme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 
@@ -18,6 +18,7 @@ export function SearchField(props: SearchFieldProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const palette = usePalette();
+  const scheme = useActiveScheme();
   return (
     <View style={styles.field}>
       <Icon name="search-outline" />
@@ -28,6 +29,8 @@ export function SearchField(props: SearchFieldProps) {
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
+        keyboardAppearance={scheme}
+        maxFontSizeMultiplier={2}
         maxLength={MAX_QUERY_LENGTH}
         placeholderTextColor={palette.secondaryText}
         style={styles.input}

@@ -6,6 +6,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { ScrollToFieldContext, useFieldScroll } from '../../hooks/useFieldScroll';
 import { useIsWide } from '../../hooks/useLayout';
 import { cornerRadius, MOTION_DURATION_MS, space } from '../../theme/measurements';
 import { createStyleHook } from '../../theme/theme';
@@ -23,6 +24,20 @@ export interface SheetPanelProps {
   /** Stays above the keyboard while the body scrolls. */
   footer?: ReactNode;
   children: ReactNode;
+}
+
+function SheetBody({ children }: { children: ReactNode }) {
+  const styles = useStyles();
+  const { scrollViewProps, contentRef, scrollToField } = useFieldScroll();
+  return (
+    <ScrollView {...scrollViewProps} style={styles.body} keyboardShouldPersistTaps="handled">
+      <View ref={contentRef} collapsable={false} style={styles.content}>
+        <ScrollToFieldContext value={scrollToField}>
+          <LoadFailureScope>{children}</LoadFailureScope>
+        </ScrollToFieldContext>
+      </View>
+    </ScrollView>
+  );
 }
 
 /** A sheet with its backdrop: at the bottom on a phone, and centred in a wide window. It fills a route that `defineSheet` declared. */
@@ -83,13 +98,7 @@ export function SheetPanel({ title, onClose, footer, children }: SheetPanelProps
             </View>
           </View>
         </GestureDetector>
-        <ScrollView
-          style={styles.body}
-          contentContainerStyle={styles.content}
-          keyboardShouldPersistTaps="handled"
-        >
-          <LoadFailureScope>{children}</LoadFailureScope>
-        </ScrollView>
+        <SheetBody>{children}</SheetBody>
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </Animated.View>
     </KeyboardAvoidingView>
