@@ -56,13 +56,19 @@ function TextRow({ titleWidth }: { titleWidth: DimensionValue }) {
   );
 }
 
-function RowsCard() {
+function RowSection() {
+  const styles = useStyles();
   return (
-    <RowGroup>
-      {TITLE_WIDTHS.map((width) => (
-        <TextRow key={width} titleWidth={width} />
-      ))}
-    </RowGroup>
+    <View>
+      <View style={styles.sectionTitle}>
+        <TextLine variant="heading" width="28%" />
+      </View>
+      <RowGroup>
+        {TITLE_WIDTHS.map((width) => (
+          <TextRow key={width} titleWidth={width} />
+        ))}
+      </RowGroup>
+    </View>
   );
 }
 
@@ -80,10 +86,10 @@ const SHAPES: Record<NonNullable<SkeletonProps['variant']>, ReactNode> = {
   page: (
     <>
       <SummaryCard />
-      <RowsCard />
+      <RowSection />
     </>
   ),
-  rows: <RowsCard />,
+  rows: <RowSection />,
   cards: [0, 1, 2].map((index) => <SummaryCard key={index} />),
   inline: (
     <View>
@@ -126,6 +132,7 @@ const useStyles = createStyleHook((palette) => ({
     paddingVertical: 9,
   },
   tile: { width: 28, height: 28, borderRadius: 8, backgroundColor: palette.muted },
+  sectionTitle: { paddingHorizontal: 2, paddingVertical: 6 },
   rowText: { flex: 1 },
   field: { gap: 6 },
   input: { height: MIN_ROW_HEIGHT, borderRadius: cornerRadius.card, backgroundColor: palette.muted },
