@@ -33,3 +33,8 @@ export function truncateText(text: string, maxLength: number): string {
     ? `${codePoints.slice(0, maxLength).join('').trimEnd()}…`
     : codePoints.join('');
 }
+
+/** Replaces the spaces of `text` with no-break spaces, so that it wraps as one word. */
+export function preventLineBreaks(text: string): string {
+  return text.replaceAll(' ', '\u00a0');
+}

@@ -2,25 +2,38 @@ import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { listDailyFacts, type DailyFact } from '../../domain/ask/dailyFacts';
+import { loadDailyFacts, type DailyFact } from '../../domain/ask/dailyFacts';
 import { useDataQuery } from '../../hooks/useDataQuery';
 import { useSettings } from '../../hooks/useEnvironment';
 import { useServices } from '../../hooks/useRuntime';
 import { writeSummary } from '../../services/ask/writeSummary';
 import { areaIcons } from '../../theme/icons';
-import { MIN_TOUCH_SIZE, space } from '../../theme/measurements';
+import { MIN_TOUCH_SIZE, space, textStyles } from '../../theme/measurements';
 import { usePalette } from '../../theme/theme';
 import { Card } from '../UI/Card';
 import { Icon } from '../UI/Icon';
+import { PartialFailure } from '../UI/LoadFailureScope';
 import { QueryContent } from '../UI/QueryContent';
 import { Touchable } from '../UI/Touchable';
 import { Typography } from '../UI/Typography';
 
 const MAX_HEIGHT_FRACTION = 0.24;
 
+function FactList({ facts }: { facts: DailyFact[] }) {
+  const palette = usePalette();
+  const { fontScale } = useWindowDimensions();
+  return facts.map(({ area, text }) => (
+    <View key={text} style={styles.fact}>
+      <View style={[styles.factIcon, { height: textStyles.body.lineHeight * fontScale }]}>
+        <Icon name={areaIcons[area]} size={15} color={palette.areas[area]} />
+      </View>
+      <Typography style={[styles.text, styles.fill]}>{text}</Typography>
+    </View>
+  ));
+}
+
 function SummaryText({ facts }: { facts: DailyFact[] }) {
   const { t } = useTranslation();
-  const palette = usePalette();
   const { assistant } = useServices();
   const { language } = useSettings();
   const sentences = facts.map(({ text }) => text);
@@ -35,14 +48,7 @@ function SummaryText({ facts }: { facts: DailyFact[] }) {
 
   if (facts.length === 0) return <Typography style={styles.text}>{t('ask.summary.empty')}</Typography>;
   if (paragraph) return <Typography style={styles.text}>{paragraph}</Typography>;
-  return facts.map(({ area, text }) => (
-    <View key={text} style={styles.fact}>
-      <View style={styles.factIcon}>
-        <Icon name={areaIcons[area]} size={15} color={palette.areas[area]} />
-      </View>
-      <Typography style={[styles.text, styles.fill]}>{text}</Typography>
-    </View>
-  ));
+  return <FactList facts={facts} />;
 }
 
 interface DailySummaryProps {
@@ -56,7 +62,7 @@ export function DailySummary({ isPinned, isExpanded, onToggle }: DailySummaryPro
   const { t } = useTranslation();
   const palette = usePalette();
   const { height } = useWindowDimensions();
-  const query = useDataQuery(['dailyFacts'], listDailyFacts);
+  const query = useDataQuery(['dailyFacts'], loadDailyFacts);
   return (
     <Card variant="muted" style={styles.card}>
       <Touchable
@@ -79,7 +85,16 @@ export function DailySummary({ isPinned, isExpanded, onToggle }: DailySummaryPro
           contentContainerStyle={styles.body}
         >
           <QueryContent query={query} variant="inline">
-            {(facts) => <SummaryText facts={facts} />}
+            {({ facts, isComplete }) =>
+              isComplete ? (
+                <SummaryText facts={facts} />
+              ) : (
+                <>
+                  <PartialFailure onRetry={query.refetch} />
+                  <FactList facts={facts} />
+                </>
+              )
+            }
           </QueryContent>
         </ScrollView>
       )}
@@ -99,6 +114,6 @@ const styles = StyleSheet.create({
   body: { gap: 2, paddingHorizontal: space.lg, paddingBottom: space.lg - 2 },
   text: { fontSize: 15 },
   fact: { flexDirection: 'row', gap: space.sm },
-  factIcon: { paddingTop: 3 },
+  factIcon: { justifyContent: 'center' },
   fill: { flex: 1 },
 });

@@ -48,7 +48,7 @@ export function QuestionComposer({ isPending, onSubmit, onCancel }: QuestionComp
   return (
     <View style={styles.composer}>
       <DictationCapsule dictation={dictation} />
-      <View style={styles.field}>
+      <View style={[styles.field, !dictation.isAvailable && styles.withoutMicrophone]}>
         <MicrophoneButton dictation={dictation} variant="plain" />
         <TextInput
           aria-label={t('ask.inputLabel')}
@@ -90,6 +90,7 @@ const useStyles = createStyleHook((palette) => ({
     backgroundColor: palette.card,
     boxShadow: palette.shadow,
   },
+  withoutMicrophone: { paddingLeft: space.md },
   input: {
     flex: 1,
     minWidth: 0,

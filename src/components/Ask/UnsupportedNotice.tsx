@@ -15,7 +15,7 @@ export function UnsupportedNotice({ isCompact }: { isCompact: boolean }) {
       <Icon name="information-circle-outline" size={18} color={palette.secondaryText} />
       <View style={styles.text}>
         <Typography variant="caption" weight="semibold">
-          {t('ask.unsupportedTitle')}
+          {t(isCompact ? 'ask.unsupportedShort' : 'ask.unsupportedTitle')}
         </Typography>
         {!isCompact && (
           <Typography variant="caption" tone="secondaryText">

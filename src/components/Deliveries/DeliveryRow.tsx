@@ -3,15 +3,13 @@ import { describeDeliveryTiming, getDeliveryStatus } from '../../domain/areas/de
 import { useDeleteRecord } from '../../hooks/useDeleteRecord';
 import { useEnvironment } from '../../hooks/useEnvironment';
 import { useOpenRecord } from '../../hooks/useOpenDestination';
-import { truncateText } from '../../utils/text';
+import { joinDetails } from '../../utils/text';
 import { CheckCircle } from '../UI/CheckCircle';
 import { CheckOffRow } from '../UI/CheckOffRow';
 import { memoByValue } from '../UI/memoByValue';
 import { Row } from '../UI/Row';
 import { SwipeActions } from '../UI/SwipeActions';
 import { useDeliveryActions } from './useDeliveryActions';
-
-const MAX_CARRIER_LENGTH = 15;
 
 /** Swipe right marks it arrived and swipe left deletes it. */
 export const DeliveryRow = memoByValue(function DeliveryRow({ delivery }: { delivery: Delivery }) {
@@ -22,8 +20,7 @@ export const DeliveryRow = memoByValue(function DeliveryRow({ delivery }: { deli
   const status = getDeliveryStatus(delivery, environment.today);
   const rowProps = {
     title: delivery.label,
-    subtitle: describeDeliveryTiming(environment, delivery),
-    detail: truncateText(delivery.carrier, MAX_CARRIER_LENGTH),
+    subtitle: joinDetails(describeDeliveryTiming(environment, delivery), delivery.carrier),
     onPress: () => openRecord(delivery),
   };
   return (

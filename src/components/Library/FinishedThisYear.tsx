@@ -14,6 +14,7 @@ export function FinishedThisYear() {
   const color = usePalette().areas.library;
   const query = useDataQuery(['library', 'finishedByMonth'], countFinishedByMonth);
   const currentMonth = splitLocalDate(today).month;
+  if (query.data?.every(({ count }) => count === 0)) return null;
   return (
     <Card>
       <QueryContent query={query} variant="inline">

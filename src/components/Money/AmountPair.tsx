@@ -16,5 +16,5 @@ export function AmountPair({ children }: { children: ReactNode }) {
 
 const styles = StyleSheet.create({
   pair: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.md },
-  figure: { minWidth: '50%', maxWidth: '100%', paddingRight: space.xs },
+  figure: { minWidth: '50%', maxWidth: '100%', paddingRight: space.md },
 });

@@ -3,7 +3,7 @@ import { useDeleteRecord } from '../../hooks/useDeleteRecord';
 import { useEnvironment } from '../../hooks/useEnvironment';
 import { useNow } from '../../hooks/useNow';
 import { useOpenRecord } from '../../hooks/useOpenDestination';
-import { capitalizeText, joinDetails } from '../../utils/text';
+import { capitalizeText, joinDetails, preventLineBreaks } from '../../utils/text';
 import { Row } from '../UI/Row';
 import { SwipeActions } from '../UI/SwipeActions';
 
@@ -26,7 +26,7 @@ export function WatchItemRow({ item }: { item: WatchItem }) {
         area="money"
         icon={alerts.length > 0 ? 'notifications-outline' : 'trending-up-outline'}
         title={item.symbol}
-        subtitle={description ? joinDetails(description, age) : capitalizeText(age)}
+        subtitle={description ? joinDetails(description, preventLineBreaks(age)) : capitalizeText(age)}
         subtitleTone={triggeredAlert ? 'warning' : undefined}
         value={item.lastPrice === null ? undefined : formatPrice(formatter, item.lastPrice, item.currency)}
         onPress={() => openRecord(item)}

@@ -82,5 +82,9 @@ export const SearchResultList = memo(function SearchResultList({
     );
   }
 
-  return <QueryContent query={query}>{renderResults}</QueryContent>;
+  return (
+    <QueryContent query={query} variant="rows">
+      {renderResults}
+    </QueryContent>
+  );
 });

@@ -42,7 +42,11 @@ export function AwayList({ trip, range, header, footer }: AwayListProps) {
       getKey={(item) => item.key}
       renderItem={(item) => <AgendaRow item={item} />}
       empty={
-        agenda.isLoading ? <Skeleton variant="inline" /> : <EmptyListCard message={t('travel.empty.away')} />
+        agenda.isLoading ? (
+          <Skeleton variant="inline" />
+        ) : (
+          agenda.failedAreas.length === 0 && <EmptyListCard message={t('travel.empty.away')} />
+        )
       }
       footer={footer}
     />

@@ -5,12 +5,17 @@ import type { AreaKey } from '../areas/areaKeys';
 import { findNextRainHour } from '../areas/weather/forecast';
 import { describeOutlook } from '../areas/weather/formatWeather';
 import type { QueryContext } from '../context';
-import { describeFailedAreas } from './topics/agenda';
 
 export interface DailyFact {
   area: AreaKey;
   /** One translated sentence. */
   text: string;
+}
+
+export interface DayOverview {
+  facts: DailyFact[];
+  /** False when an area could not be read. */
+  isComplete: boolean;
 }
 
 const MAX_TITLE_COUNT = 3;
@@ -56,7 +61,7 @@ async function describeRain(context: QueryContext): Promise<DailyFact[]> {
 }
 
 /** What matters today. It is the summary without a model, and all that the model is given with one. */
-export async function listDailyFacts(context: QueryContext): Promise<DailyFact[]> {
+export async function loadDailyFacts(context: QueryContext): Promise<DayOverview> {
   const { t, today } = context;
   const [{ items, failedAreas }, sleepFacts, rainFacts] = await Promise.all([
     loadAgenda(context, { from: today, to: today }),
@@ -77,7 +82,7 @@ export async function listDailyFacts(context: QueryContext): Promise<DailyFact[]
       : [];
   }
 
-  return [
+  const facts = [
     ...describeEvents(context, filterToday('event', 'appointment')),
     ...sleepFacts,
     ...describeItems('sentence', filterToday('birthday', 'importantDate', 'countdown', 'trip')),
@@ -88,6 +93,6 @@ export async function listDailyFacts(context: QueryContext): Promise<DailyFact[]
     ...describeItems('due', filterToday(...DUE_KINDS)),
     ...describeItems('deliveries', filterToday('delivery')),
     ...rainFacts,
-    ...failedAreas.slice(0, 1).map((area) => ({ area, text: describeFailedAreas(context, failedAreas) })),
   ];
+  return { facts, isComplete: failedAreas.length === 0 };
 }

@@ -95,7 +95,8 @@ async function listBirthdayRows(context: QueryContext): Promise<BoardRow[]> {
       key: birthday.key,
       area: 'people',
       kind: 'birthday',
-      title: describeOccurrence(context, birthday),
+      // The card's title already says "Birthdays".
+      title: birthday.yearCount ? describeOccurrence(context, birthday) : birthday.person.name,
       subtitle: formatter.formatCalendarDate(birthday.date),
       detail: formatter.formatDayDistance(birthday.date),
     }));

@@ -2,7 +2,13 @@ import { compareStrings } from '../../../utils/collections';
 import { capitalizeText, joinDetails } from '../../../utils/text';
 import { getRecordDestination, type AgendaItem } from '../../agenda/agendaItem';
 import type { QueryContext } from '../../context';
-import { addDays, getLaterDate, type DateRange, type LocalDate } from '../../dates/localDate';
+import {
+  addDays,
+  countDaysBetween,
+  getLaterDate,
+  type DateRange,
+  type LocalDate,
+} from '../../dates/localDate';
 import type { Localizer } from '../../records/defineCollection';
 import { prependToFirstPage } from '../../records/prependToFirstPage';
 import type { Page } from '../../records/recordReader';
@@ -32,6 +38,10 @@ export function getTripStatus({ startDate, endDate }: Trip, today: LocalDate): T
 
 export function getTripRange({ startDate, endDate }: Trip): DateRange {
   return { from: startDate, to: endDate };
+}
+
+export function countTripDays({ startDate, endDate }: Trip): number {
+  return countDaysBetween(startDate, endDate) + 1;
 }
 
 /** The trips that end on or after `from`, by start date. `from` defaults to today. */

@@ -1,7 +1,6 @@
 import type { Trip } from '../../areas/travel/commands';
-import { getTripRange, getTripStatus, listUpcomingTrips } from '../../areas/travel/queries';
+import { countTripDays, getTripRange, getTripStatus, listUpcomingTrips } from '../../areas/travel/queries';
 import type { QueryContext } from '../../context';
-import { countDaysBetween } from '../../dates/localDate';
 import { citeRecord, createAnswer, createListAnswer, type Answer } from '../answer';
 import { describePeriod } from '../period';
 import { createPattern, PAST_TENSE, type Question, type QuestionTopic } from '../questionTopic';
@@ -31,7 +30,7 @@ export function answerTripDates(context: QueryContext, trip: Trip): Answer {
   const text = t(getTripStatus(trip, today) === 'active' ? 'ask.trip.active' : 'ask.trip.planned', {
     name: trip.name,
     figure,
-    length: t('ask.counts.days', { count: countDaysBetween(trip.startDate, trip.endDate) + 1 }),
+    length: t('ask.counts.days', { count: countTripDays(trip) }),
     distance: formatter.formatDayDistance(trip.startDate),
   });
   return createAnswer(text, [citeRecord(context, trip)], figure);

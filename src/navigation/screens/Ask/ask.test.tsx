@@ -34,6 +34,18 @@ test('shows the notice and the rule-based summary without a model', async () => 
   expect(await screen.findByText(/^Overdue: .*Send the lease/)).toBeOnTheScreen();
 });
 
+test('completes the summary on Retry after a failed read', async () => {
+  const calendar = createFakeCalendar({ scenario: 'empty', language: 'en', failureModes: {} });
+  const listEvents = jest
+    .spyOn(calendar, 'listEvents')
+    .mockRejectedValue(new Error('The calendar is unavailable'));
+  await renderApp({ path: 'ask', permissions: { calendar: 'granted' }, services: { calendar } });
+  await screen.findByText(/^Couldn’t load/);
+  listEvents.mockRestore();
+  await pressButton('Retry');
+  expect(await screen.findByText('Nothing is planned or due today.')).toBeOnTheScreen();
+});
+
 test('opens the record of a citation', async () => {
   await renderAsk();
   await pressButton('What’s overdue?');

@@ -41,7 +41,7 @@ export function EmailScreen() {
   const query = useUnreadMail();
   return (
     <Page title={t('areas.email')}>
-      <QueryContent query={query}>
+      <QueryContent query={query} variant="cards">
         {(mail) => (
           <PageScroll onRefresh={() => query.refetch()}>
             {mail ? (

@@ -54,7 +54,10 @@ export function OdometerField<Values extends FieldValues, Output>({
       hint={
         mileage === null
           ? undefined
-          : t('garage.lastReading', { distance: formatDistance(environment, mileage, vehicle) })
+          : t('garage.lastReading', {
+              name: vehicle.name,
+              distance: formatDistance(environment, mileage, vehicle),
+            })
       }
       keypad="integer"
       suffix={vehicle.distanceUnit}

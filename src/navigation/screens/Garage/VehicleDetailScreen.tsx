@@ -29,7 +29,7 @@ import { useCollapsedList } from '../../../hooks/useCollapsedList';
 import { useCommit } from '../../../hooks/useCommit';
 import { useDataQuery, usePagedQuery } from '../../../hooks/useDataQuery';
 import { useEnvironment } from '../../../hooks/useEnvironment';
-import { joinDetails } from '../../../utils/text';
+import { joinDetails, preventLineBreaks } from '../../../utils/text';
 import type { DetailProps } from '../../routeDefinition';
 
 function MileageActions({ overview: { vehicle, mileage } }: { overview: VehicleOverview }) {
@@ -79,7 +79,10 @@ function RegistrationRow({ vehicle, dueDate }: { vehicle: Vehicle; dueDate: Loca
         area="garage"
         icon="document-text-outline"
         title={t('garage.registration.label')}
-        subtitle={joinDetails(formatter.formatCalendarDate(dueDate), formatter.formatDayDistance(dueDate))}
+        subtitle={joinDetails(
+          formatter.formatCalendarDate(dueDate),
+          preventLineBreaks(formatter.formatDayDistance(dueDate)),
+        )}
         subtitleTone={isOverdue ? 'danger' : undefined}
         trailingControl={
           <RowAction

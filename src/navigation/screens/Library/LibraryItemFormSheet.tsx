@@ -30,7 +30,7 @@ function LibraryItemForm({
       title: params?.title ?? '',
       creator: params?.creator ?? '',
       format: readChoiceParameter(params?.format, LIBRARY_FORMATS) ?? 'book',
-      status: 'queued',
+      status: readChoiceParameter(params?.status, LIBRARY_STATUSES) ?? 'queued',
       finishedOn: null,
       body: '',
     },

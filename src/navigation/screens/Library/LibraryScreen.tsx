@@ -31,7 +31,11 @@ export function LibraryScreen({ section }: AreaScreenProps) {
     <AreaListPage
       area="library"
       query={query}
-      addAction={{ label: t('library.add'), onPress: () => navigation.navigate('LibraryItemForm') }}
+      addAction={{
+        label: t('library.add'),
+        onPress: () =>
+          navigation.navigate('LibraryItemForm', { status: filter === 'finished' ? 'finished' : 'queued' }),
+      }}
       emptyMessage={t(`library.empty.${filter}`)}
       toolbar={
         <SegmentedControl

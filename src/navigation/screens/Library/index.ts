@@ -8,7 +8,8 @@ declare global {
   namespace ReactNavigation {
     interface RootParamList {
       /** With `id` it edits that item. The other parameters fill in a new one. */
-      LibraryItemForm: { id?: string; title?: string; creator?: string; format?: string } | undefined;
+      LibraryItemForm:
+        { id?: string; title?: string; creator?: string; format?: string; status?: string } | undefined;
     }
   }
 }

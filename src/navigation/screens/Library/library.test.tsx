@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import {
   fillField,
@@ -17,7 +17,7 @@ test('creates a film in the queue', async () => {
   await fillField('Title', 'Roma');
   await pressControl('radio', 'Film');
   await pressButton('Save');
-  await waitUntilTextIsGone('New title');
+  await waitUntilTextIsGone('Add to your library');
   expect(await reader.listRecords('libraryItem')).toMatchObject([
     { title: 'Roma', format: 'film', status: 'queued' },
   ]);
@@ -54,4 +54,12 @@ test('shows an error for a finish date after today', async () => {
   await pickDateTime('Finished on', '2027-01-13');
   await pressButton('Save');
   expect(await screen.findByText('Choose today or an earlier day.')).toBeOnTheScreen();
+});
+
+test('lists an item that is added from Finished there', async () => {
+  await renderApp({ records, path: 'area/library?section=finished' });
+  await fireEvent.press((await screen.findAllByRole('button', { name: 'Add a title' }))[0]);
+  await fillField('Title', 'Dune');
+  await pressButton('Save');
+  expect(await screen.findByText('Dune')).toBeOnTheScreen();
 });

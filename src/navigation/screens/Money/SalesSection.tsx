@@ -1,6 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
+
 import { SalesDayRow } from '../../../components/Money/SalesDayRow';
 import { SalesSummaryCards } from '../../../components/Money/SalesSummaryCards';
 import { groupIntoSections } from '../../../components/Records/groupIntoSections';
+import { Button } from '../../../components/UI/Button';
 import { Notice } from '../../../components/UI/Notice';
 import { QueryContent } from '../../../components/UI/QueryContent';
 import { RecordList } from '../../../components/UI/RecordList';
@@ -12,6 +15,7 @@ import type { SectionProps } from './sectionProps';
 
 export function SalesSection({ addAction, onRefresh }: SectionProps) {
   const { t, formatter } = useEnvironment();
+  const navigation = useNavigation();
   const summariesQuery = useDataQuery(['money', 'salesSummaries'], listSalesSummaries);
   const daysQuery = usePagedQuery(['money', 'salesDays'], listSalesDays);
   return (
@@ -32,7 +36,13 @@ export function SalesSection({ addAction, onRefresh }: SectionProps) {
                   icon="bar-chart-outline"
                   message={t('money.sales.empty')}
                   action={addAction}
-                />
+                >
+                  <Button
+                    label={t('money.sales.import')}
+                    variant="muted"
+                    onPress={() => navigation.navigate('Import')}
+                  />
+                </Notice>
               }
               onEndReached={daysQuery.loadMore}
               onRefresh={onRefresh}

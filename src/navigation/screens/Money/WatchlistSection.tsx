@@ -12,7 +12,7 @@ export function WatchlistSection({ addAction, onRefresh }: SectionProps) {
   const { t } = useEnvironment();
   const query = usePagedQuery(['money', 'watchlist'], listWatchItems);
   return (
-    <QueryContent query={query}>
+    <QueryContent query={query} variant="rows">
       {(items) => (
         <RecordList
           sections={[{ key: 'watchlist', items }]}

@@ -155,7 +155,7 @@ describe('sales', () => {
     await renderApp({ records, path });
     await pressButton(/^Mon, Jan 11/);
     await pressButton('Delete');
-    expect(await screen.findByText(/^Enter or import your daily sales/)).toBeOnTheScreen();
+    expect(await screen.findByText(/^Keep your daily sales/)).toBeOnTheScreen();
   });
 });
 
@@ -192,4 +192,10 @@ describe('retirement', () => {
     await pressButton('Delete');
     expect(await screen.findByRole('button', { name: 'Make a plan' })).toBeOnTheScreen();
   });
+});
+
+test('opens Import from the empty sales list', async () => {
+  await renderApp({ path: 'area/money?section=sales' });
+  await pressButton('Import a report');
+  expect(await screen.findByText('App Store sales')).toBeOnTheScreen();
 });

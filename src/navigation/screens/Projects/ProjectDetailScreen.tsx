@@ -32,6 +32,7 @@ import { patchRecord } from '../../../domain/records/changes';
 import { useCommit } from '../../../hooks/useCommit';
 import { useDataQuery, usePagedQuery } from '../../../hooks/useDataQuery';
 import { useEnvironment } from '../../../hooks/useEnvironment';
+import { space } from '../../../theme/measurements';
 import type { DetailProps } from '../../routeDefinition';
 
 function useSetProjectStatus({ id }: Project) {
@@ -61,7 +62,7 @@ function ProjectHeader({ progress }: { progress: ProjectProgress }) {
         {due && <Tag tone={due.isOverdue ? 'danger' : 'info'} label={due.label} />}
       </Inline>
       <NotesCard text={project.body} />
-      <Card>
+      <Card style={styles.progress}>
         <Inline style={styles.progressRow}>
           <Typography weight="semibold">{describeProgress(environment, progress)}</Typography>
           <Button
@@ -143,5 +144,6 @@ export function ProjectDetailScreen({ record: project }: DetailProps<'project'>)
 }
 
 const styles = StyleSheet.create({
+  progress: { gap: space.lg },
   progressRow: { justifyContent: 'space-between', marginVertical: -6 },
 });

@@ -63,7 +63,7 @@ test('changes the status from the detail screen', async () => {
 test('offers to finish the project once its last task is done', async () => {
   const { reader } = await renderApp({ records, path: 'record/project/move' });
   await pressControl('checkbox', 'Book the van');
-  await pressButton('Mark the project as done');
+  await pressButton('Mark as done');
   await screen.findByText('Project done');
   expect((await reader.getRecord('project', 'move')).status).toBe('done');
 });

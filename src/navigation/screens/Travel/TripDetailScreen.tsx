@@ -30,7 +30,7 @@ export function TripDetailScreen({ record: trip }: DetailProps<'trip'>) {
     trip,
     header: (
       <>
-        <TripSummary trip={trip} />
+        <TripSummary trip={trip} title={trip.destination === trip.name ? '' : trip.destination} />
         <NotesCard text={trip.notes} />
       </>
     ),
