@@ -1,6 +1,7 @@
 import { capitalizeText } from '../../utils/text';
 import { listAttentionItems, type AgendaItem } from '../agenda/agendaItem';
 import { loadAgenda } from '../agenda/listAgenda';
+import type { AreaKey } from '../areas/areaKeys';
 import { getEventKey } from '../areas/calendar/events';
 import { addDays, toClockTime } from '../dates/localDate';
 import {
@@ -25,6 +26,7 @@ import {
 // A row names a later day by its weekday, which is unambiguous within this range.
 const LOOKAHEAD_DAYS = 6;
 const MAX_SECTION_ROW_COUNT = 12;
+const DEVICE_SOURCE_AREAS: readonly AreaKey[] = ['calendar', 'health', 'weather', 'email'];
 
 /** "Needs you" and the enabled areas that a widget may show, in display order. */
 export function listSectionKeys({ enabledAreas }: WidgetContext['settings']): WidgetSectionKey[] {
@@ -82,19 +84,28 @@ async function listAreaRows(
   }
 }
 
-/** The widget's content on `context.today`. An area that fails to load is empty, and the others still show. */
+/**
+ * The widget's content on `context.today`. An area whose device source fails is empty. A failed read of
+ * records rejects, so that the widget keeps its last content and does not say that all is clear.
+ */
 export async function buildWidgetDay(
   context: WidgetContext,
   selection: readonly WidgetSectionKey[],
 ): Promise<WidgetDay> {
   const { today, formatter, settings } = context;
-  const { items } = await loadAgenda(context, { from: today, to: addDays(today, LOOKAHEAD_DAYS) });
+  const { items, failedAreas } = await loadAgenda(context, {
+    from: today,
+    to: addDays(today, LOOKAHEAD_DAYS),
+  });
+  const failedArea = failedAreas.find((area) => !DEVICE_SOURCE_AREAS.includes(area));
+  if (failedArea) throw new Error(`The agenda of area "${failedArea}" failed to load for ${today}`);
   const includedKeys = new Set([...STANDARD_SECTIONS, ...selection]);
 
   async function listRows(key: WidgetSectionKey): Promise<WidgetRow[]> {
     if (key === 'needsYou') return buildAgendaRows(context, listAttentionItems(items));
     const areaItems = items.filter(({ area }) => area === key);
-    return listAreaRows(context, key, areaItems).catch(() => []);
+    const rows = listAreaRows(context, key, areaItems);
+    return DEVICE_SOURCE_AREAS.includes(key) ? rows.catch(() => []) : rows;
   }
 
   return {

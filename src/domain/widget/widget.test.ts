@@ -87,6 +87,12 @@ describe('snapshot', () => {
     environment.failureModes.calendar = 'error';
     expect(listTitles(findSection(await loadWidgetSnapshot(runtime), 'needsYou').rows)).toEqual(['Lease']);
   });
+
+  test('rejects when the records cannot be read', async () => {
+    const { runtime, environment } = await createTestRuntime({ records: [putTask('Lease')] });
+    environment.failureModes.database = 'error';
+    await expect(loadWidgetSnapshot(runtime)).rejects.toThrow('failed to load for 2027-01-12');
+  });
 });
 
 describe('arrangeWidget', () => {
