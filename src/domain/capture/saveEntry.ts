@@ -9,13 +9,20 @@ import type { CommandContext } from '../context';
 import { toDate } from '../dates/localDate';
 import { CommandError } from '../errors';
 import { toMinorUnits } from '../numbers/money';
+import { convertFillUp } from '../numbers/vehicleUnits';
 import { putRecord, type RecordChange } from '../records/changes';
 import type { CaptureEntry, EntryOf } from './captureEntry';
 
-const LITRES = { L: 1, gal: 3.785411784 };
-const KILOMETRES = { km: 1, mi: 1.609344 };
-
-type RequiredField = 'amount' | 'volume' | 'odometer' | 'minutes' | 'name' | 'item' | 'destination';
+export const REQUIRED_FIELDS = [
+  'amount',
+  'volume',
+  'odometer',
+  'minutes',
+  'name',
+  'item',
+  'destination',
+] as const;
+type RequiredField = (typeof REQUIRED_FIELDS)[number];
 
 function requireValue<Value extends string | number>(
   { t }: CommandContext,
@@ -81,16 +88,15 @@ async function saveFuelEntry(context: CommandContext, entry: EntryOf<'fuel'>): P
   const vehicle =
     entry.vehicleId === null ? null : await context.reader.getRecord('vehicle', entry.vehicleId);
   const { volumeUnit, distanceUnit } = vehicle ?? entry;
+  const volume = requireValue(context, 'volume', entry.volume);
+  const amount = requireValue(context, 'amount', entry.amount);
+  const odometer = requireValue(context, 'odometer', entry.odometer);
   const fields = {
+    ...convertFillUp({ ...entry, volume, odometer }, { volumeUnit, distanceUnit }),
     vehicleId: vehicle?.id ?? context.createId(),
     date,
-    volume: requireValue(context, 'volume', entry.volume) * (LITRES[entry.volumeUnit] / LITRES[volumeUnit]),
-    costMinor: toMinorUnits(requireValue(context, 'amount', entry.amount), currency),
+    costMinor: toMinorUnits(amount, currency),
     currency,
-    odometer: Math.round(
-      requireValue(context, 'odometer', entry.odometer) *
-        (KILOMETRES[entry.distanceUnit] / KILOMETRES[distanceUnit]),
-    ),
   };
   if (vehicle) return saveVehicleLog(context, 'fuelLog', context.createId(), fields);
   // A vehicle that is created in this commit has no readings to check against.

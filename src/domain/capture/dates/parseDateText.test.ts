@@ -19,6 +19,7 @@ test.each([
   'Correr por la mañana',
   'Upgrade to 1.2.30',
   'Do it at once',
+  'bike lock combination 12-7-30',
   'Chase order 20270415',
   "Read Monday's minutes",
 ])('finds no date in "%s"', (text) => {
@@ -40,6 +41,8 @@ test.each([
   ['bins out at 8', '2027-01-12', '20:00'],
   ['cena el viernes a las 9', '2027-01-15', '21:00'],
   ['book dinner tomorrow at 9am', '2027-01-13', '09:00'],
+  ['yoga jueves 19h', '2027-01-14', '19:00'],
+  ['estudiar el jueves 2h', '2027-01-14', null],
   ['taxi tonight at 1', '2027-01-13', '01:00'],
   ['oven off in an hour and a half', '2027-01-12', '11:30'],
   ['chase them three days before March 1st', '2027-02-26', null],

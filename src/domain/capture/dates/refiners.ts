@@ -42,10 +42,11 @@ const spanTrimmer: Refiner = {
 
 const COMMON_FRACTION = /^(?:1\/[2348]|2\/3|3\/[48]|24\/7)$/;
 const AFTER_WEEKDAY = new RegExp(`\\b${WEEKDAY},? \\(?$`);
+const AFTER_CODE_WORD = /\b(?:code|combo|combination|pin|ref|score|codigo|clave|combinacion)(?::| is| es)? $/;
 const COUNTED_NOUN =
   /^ ?(?:[%€$]|(?:times|veces|euros?|dollars|people|personas|min(?:ute|uto)?s?|hours|horas|days|dias|kg|km)\b)/;
 
-/** Drops amounts, fractions, version numbers and the verb "may". */
+/** Drops amounts, fractions, version numbers, codes and the verb "may". */
 const lookalikeFilter = defineFilter(({ text, index, start }, context) => {
   if (!start.isCertain('day')) return true;
   const { before, after } = getSurroundings(context.text, index, text.length);
@@ -53,6 +54,7 @@ const lookalikeFilter = defineFilter(({ text, index, start }, context) => {
   if (/\b(?:avenida|calle|plaza) $/.test(before)) return false;
   if (/\d$/.test(text) && COUNTED_NOUN.test(after)) return false;
   if (/^\d\d?\.\d\d?\.\d\d?$/.test(text)) return hasDateMarker(before);
+  if (!/[a-z]/.test(text) && AFTER_CODE_WORD.test(before)) return false;
   if (/^\d\d?\/\d\d?$/.test(text)) {
     if (COMMON_FRACTION.test(text) && !isPhraseEnd(after)) return false;
     if (hasDateMarker(before) || AFTER_WEEKDAY.test(before)) return true;

@@ -15,6 +15,7 @@ const parseMinutes = (text: string) => MINUTE_WORDS.get(text) ?? Number(text);
 
 const HOUR = '(?<hour>2[0-4]|[01]?\\d)';
 const AFTER_MONTH = new RegExp(`\\b${MONTH} $`);
+const AFTER_DAY = new RegExp(`\\b(?:${WEEKDAY}|hoy|manana),? $`);
 const DAY_PERIOD_NEXT =
   /^ (?:(?:in the|this|at) (?:morning|afternoon|evening|night)|tonight|(?:de|por|en) la (?:manana|tarde|noche|madrugada)|esta (?:tarde|noche))\b/;
 
@@ -48,7 +49,9 @@ const clockParser = defineParser(
       suffix !== undefined && (suffix.length > 1 || prefix !== undefined || separator === ':');
     if (suffix !== undefined && !hasMeridiem) return null;
     const isExplicit = hasMeridiem || separator === ':' || (unit !== undefined && hours === undefined);
-    if (!isExplicit && !isBareHour(prefix, Number(hour), surroundings)) return null;
+    // "Martes 16h" is a time, where "martes 2h" is a duration.
+    const isHourOfDay = hours !== undefined && Number(hour) > 8 && AFTER_DAY.test(surroundings.before);
+    if (!isExplicit && !isHourOfDay && !isBareHour(prefix, Number(hour), surroundings)) return null;
     return {
       hour: Number(hour),
       minute: until ? -parseMinutes(until) : parseMinutes(minute ?? past ?? '0'),

@@ -12,13 +12,16 @@ import {
 const hasGeneralWording = matchWords(
   'you|your(?:self)?|never|always|nothing|every(?:thing|one|body)|nunca|siempre|nada|nadie|quien|como si|no es',
 );
+const hasDefiniteObject = matchOriginal(/^(?:\S+ ){1,2}(?:the|my|our|al|el|la|los|las|mis?|a [A-ZÀ-Þ]\S*) /);
 const hasTwoClauses = matchOriginal(/^[^,;]+ [^,;]+[,;] [^,;]+ [^,;]+$/);
 
 /** "Follow your bliss — Joseph Campbell", as opposed to "Send the contract - John Smith". */
-const isAttributedSaying: Predicate = (text) =>
-  text.hasAttribution &&
-  !text.hasDigit &&
-  (text.hasAbstractNoun || (!text.hasEverydayNoun && (hasGeneralWording(text) || hasTwoClauses(text))));
+const isAttributedSaying: Predicate = (text) => {
+  if (!text.hasAttribution || text.hasDigit || (text.hasEverydayNoun && !text.hasAbstractNoun)) return false;
+  if (hasGeneralWording(text)) return true;
+  const isParticular = text.hasPastVerb || (text.opensWithAction && hasDefiniteObject(text));
+  return !isParticular && (text.hasAbstractNoun || hasTwoClauses(text));
+};
 
 export const quoteCues: Cue[] = [
   // Advice has the grammar of an errand, but names nothing to act on.
@@ -45,7 +48,12 @@ export const quoteCues: Cue[] = [
   [6, isAttributedSaying],
   // After a verb such as "read" or "watch", quotation marks enclose a title.
   [5, matchOriginal(/["“«]\S+(?: \S+){3,}["”»]/), (text) => !text.opensWithAction],
-  [4, matchWords('(?:this|that) line|(?<!the |a )quote|overheard|(?:always|once) (?:said|says)|used to say')],
+  [
+    4,
+    matchWords(
+      '(?:this|that) line|(?<!the |a )quote(?! (?:for|from|on) (?:the|an?|my|our|new) )|overheard|(?:always|once) (?:said|says)|used to say',
+    ),
+  ],
   [4, matchWords('como (?:dice|decia|dijo)|siempre (?:dice|decia)|refran|frase')],
   [2, matchWords('said|wrote|dijo|decia|escribio'), (text) => text.hasLaterName && !text.hasDigit],
   [

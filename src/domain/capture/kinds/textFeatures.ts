@@ -34,9 +34,10 @@ const COMING_PERIOD =
 const LATER_CAPITALIZED_WORD = /(?<=[a-záéíóúñ,:] )[A-ZÁÉÍÓÚÑ][a-záéíóúñ]+/g;
 const WORD_AFTER_COPULA = /\b(?:is|are|es|son) ([a-z]+)(?:$|[,.]| and | y | [a-z]+$)/;
 
-function hasLaterProperNoun(text: string): boolean {
-  const words = (text.match(LATER_CAPITALIZED_WORD) ?? []).map(normalizeText);
-  return words.some((word) => !MONTHS.has(word) && !WEEKDAYS.has(word));
+/** Whether a capitalized `word` can be a name, as opposed to a month or a weekday. */
+function isProperNoun(word: string): boolean {
+  const plainWord = normalizeText(word);
+  return word !== '' && !MONTHS.has(plainWord) && !WEEKDAYS.has(plainWord);
 }
 
 export type TextFeatures = ReturnType<typeof extractFeatures>;
@@ -68,7 +69,9 @@ export function extractFeatures(text: string, hasDate: boolean) {
     opensWithFunctionWord,
     opensWithGivenName,
     mayOpenWithName: opensWithCapital && !opensWithFunctionWord && !opensWithAction,
-    hasLaterName: hasLaterProperNoun(original) || words.slice(1).some((word) => GIVEN_NAMES.has(word)),
+    hasLaterName:
+      (original.match(LATER_CAPITALIZED_WORD) ?? []).some(isProperNoun) ||
+      words.slice(1).some((word) => GIVEN_NAMES.has(word)),
     /** "The mechanic is Gustavo". */
     identifiesSomeone: GIVEN_NAMES.has(WORD_AFTER_COPULA.exec(plain)?.[1] ?? ''),
     hasStatementVerb: STATEMENT_VERB.test(plain),
@@ -83,7 +86,7 @@ export function extractFeatures(text: string, hasDate: boolean) {
     /** A whole, punctuated sentence with no figures. */
     isProse: opensWithCapital && /[.!?]$/.test(original) && !hasDigit && wordCount >= 4,
     /** Three words or more, and who said them. */
-    hasAttribution: quote.author !== '' && quote.words.split(' ').length >= 3,
+    hasAttribution: isProperNoun(quote.author) && quote.words.split(' ').length >= 3,
     hasAbstractNoun: ABSTRACT_WORD.test(plain),
     hasEverydayNoun: EVERYDAY_WORD.test(plain),
     hasInvention: INVENTION_WORD.test(plain),

@@ -2,26 +2,13 @@ import { groupBy } from '../../../utils/collections';
 import type { Vehicle } from '../../areas/garage/logs';
 import { fuelLogSchema, garageCollections } from '../../areas/garage/schema';
 import { toMinorUnits } from '../../numbers/money';
+import { convertFillUp } from '../../numbers/vehicleUnits';
 import { deriveRecordId } from '../../records/changes';
-import type { FieldsOf } from '../../records/collections';
 import { RowError, type SkippedRow } from '../importErrors';
 import { getNameKey } from '../importText';
 import type { FuelEntry, ImportPlan, Numbered } from '../importTypes';
 import { compareReadings, hasOdometerConflict, selectConsistentReadings } from './odometerOrder';
 import { listAllRecords, planRecords, validateFields, type PlanContext } from './planRecords';
-
-const KILOMETRES_PER_UNIT = { km: 1, mi: 1.609344 };
-const LITRES_PER_UNIT = { L: 1, gal: 3.785411784 };
-const VOLUME_DIGITS = 3;
-
-function convertToVehicleUnits(entry: FuelEntry, vehicle: FieldsOf<'vehicle'>) {
-  const distanceFactor = KILOMETRES_PER_UNIT[entry.distanceUnit] / KILOMETRES_PER_UNIT[vehicle.distanceUnit];
-  const volumeFactor = LITRES_PER_UNIT[entry.volumeUnit] / LITRES_PER_UNIT[vehicle.volumeUnit];
-  return {
-    odometer: Math.round(entry.odometer * distanceFactor),
-    volume: Number((entry.volume * volumeFactor).toFixed(VOLUME_DIGITS)),
-  };
-}
 
 async function planVehicle(
   context: PlanContext,
@@ -53,7 +40,7 @@ async function planVehicle(
   const { newRecords, skippedRows } = await planRecords(context, entries, (entry) => {
     if (!isValidVehicle) throw new RowError('outOfRange');
     const { date, isFullTank } = entry;
-    const { odometer, volume } = convertToVehicleUnits(entry, vehicle);
+    const { odometer, volume } = convertFillUp(entry, vehicle);
     if (savedFillUpOdometers.has(odometer)) throw new RowError('duplicate', { title });
     const costMinor = toMinorUnits(entry.cost, currency);
     const input = { vehicleId, date, odometer, volume, costMinor, currency, isFullTank };
