@@ -2,7 +2,7 @@ import { getSampleId } from '../../dev/sample/sampleContext';
 import { clickButton, defineScreenshots } from './defineScreenshots';
 
 defineScreenshots('settings', {
-  settings: { path: 'settings', height: 1100 },
+  settings: { path: 'settings', height: 1250 },
   areas: { path: 'settings/areas' },
   areaOrder: {
     path: 'settings/areas',
@@ -11,6 +11,7 @@ defineScreenshots('settings', {
   theme: { path: 'settings/theme' },
   language: { path: 'settings/language' },
   permissions: { path: 'settings/permissions', scenario: 'denied' },
+  permissionsSkipped: { path: 'settings/permissions', scenario: 'empty' },
   trashEmpty: { path: 'settings/trash' },
   trash: {
     path: `record/note/${getSampleId('note', 'paint')}`,

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { ReorderableRows } from '../../../components/Settings/ReorderableRows';
 import { Footnote } from '../../../components/UI/Footnote';
 import { IconButton } from '../../../components/UI/IconButton';
 import { Page, PageScroll } from '../../../components/UI/Page';
@@ -56,36 +57,33 @@ function OrderRows() {
     });
   }
 
-  return (
-    <RowGroup>
-      {enabledAreas.map((area, index) => {
-        const name = t(`areas.${area}`);
-        return (
-          <Row
-            key={area}
-            area={hasIcons ? area : undefined}
-            title={name}
-            trailingControl={
-              <View style={styles.buttons}>
-                <IconButton
-                  icon="arrow-up"
-                  accessibilityLabel={t('settings.areas.moveUp', { name })}
-                  isDisabled={index === 0}
-                  onPress={() => moveArea(area, index - 1)}
-                />
-                <IconButton
-                  icon="arrow-down"
-                  accessibilityLabel={t('settings.areas.moveDown', { name })}
-                  isDisabled={index === enabledAreas.length - 1}
-                  onPress={() => moveArea(area, index + 1)}
-                />
-              </View>
-            }
-          />
-        );
-      })}
-    </RowGroup>
-  );
+  function renderArea(area: AreaKey, index: number) {
+    const name = t(`areas.${area}`);
+    return (
+      <Row
+        area={hasIcons ? area : undefined}
+        title={name}
+        trailingControl={
+          <View style={styles.buttons}>
+            <IconButton
+              icon="arrow-up"
+              accessibilityLabel={t('settings.areas.moveUp', { name })}
+              isDisabled={index === 0}
+              onPress={() => moveArea(area, index - 1)}
+            />
+            <IconButton
+              icon="arrow-down"
+              accessibilityLabel={t('settings.areas.moveDown', { name })}
+              isDisabled={index === enabledAreas.length - 1}
+              onPress={() => moveArea(area, index + 1)}
+            />
+          </View>
+        }
+      />
+    );
+  }
+
+  return <ReorderableRows items={enabledAreas} renderItem={renderArea} onMove={moveArea} />;
 }
 
 export function AreaSettingsScreen() {

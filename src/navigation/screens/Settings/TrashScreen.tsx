@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../../components/UI/Button';
+import { RowAction } from '../../../components/Records/RowAction';
 import { Footnote } from '../../../components/UI/Footnote';
 import { Notice } from '../../../components/UI/Notice';
 import { Page } from '../../../components/UI/Page';
@@ -22,11 +22,10 @@ function TrashRow({ entry }: { entry: TrashEntry }) {
       title={title}
       subtitle={t('settings.trash.remainingDays', { count: entry.remainingDays })}
       trailingControl={
-        <Button
+        <RowAction
           label={t('settings.trash.restore')}
           accessibilityLabel={t('settings.trash.restoreItem', { title })}
-          variant="muted"
-          size="small"
+          icon="arrow-undo-outline"
           onPress={() =>
             commit((context) => restoreWithChildren(context, entry), t('settings.trash.restored'))
           }
