@@ -29,10 +29,30 @@ defineScreenshots('capture', {
   ),
   fuelError: typeCapture('Fuel 38.5 L €61.20', 'Gasolina 38,5 L 61,20 €', clickSave),
   trip: typeCapture('trip to Porto 9–12 July', 'viaje a Oporto del 9 al 12 de julio'),
+  quote: typeCapture('“Well begun is half done” – Aristotle', '«Hoy es siempre todavía» Antonio Machado'),
+  bill: typeCapture('rent 900 every month on the 1st', 'alquiler 900 el 1 de cada mes'),
+  timer: typeCapture('timer 10 min pasta', 'temporizador 10 minutos pasta'),
+  interaction: typeCapture('called Ana yesterday', 'ayer llamé a Ana'),
+  longName: typeCapture(
+    'Stainless steel espresso machine with grinder arrives Thursday by DHL',
+    'La cafetera de acero inoxidable con molinillo llega el jueves por DHL',
+  ),
+  unsupported: { path: 'capture', scenario: 'unsupported' },
+  dictationSilent: {
+    path: 'capture',
+    fail: 'dictation:silence',
+    async prepare(page, t) {
+      await clickButton(page, t('capture.dictation.start'));
+      await page.getByText(t('capture.dictation.noSpeech')).waitFor();
+    },
+  },
   tooLong: typeCapture('All work and no play. '.repeat(92), 'Érase una vez un texto. '.repeat(85)),
   dictation: {
     path: 'capture',
-    prepare: (page, t) =>
-      clickButton(page, t('capture.dictation.start')).then(() => page.waitForTimeout(700)),
+    fail: 'dictation:hang',
+    async prepare(page, t) {
+      await clickButton(page, t('capture.dictation.start'));
+      await page.getByRole('button', { name: new RegExp(`^${t('capture.fields.time')}: `) }).waitFor();
+    },
   },
 });

@@ -26,6 +26,7 @@ defineScreenshots('data', {
   synced: { path: 'settings/sync' },
   syncOff: { path: 'settings/sync', scenario: 'empty' },
   syncFailed: { path: 'settings/sync', fail: 'cloud:quota' },
+  syncOffline: { path: 'settings/sync', scenario: 'offline' },
   accountChanged: {
     path: 'settings/sync',
     async prepare(page, t) {
@@ -41,6 +42,7 @@ defineScreenshots('data', {
   },
   restoreRefused: { path: 'settings/backup', prepare: (page, t) => pickFile(page, t, 'package.json') },
   deleteAll: { path: 'settings/delete' },
+  deleteOnlyCopy: { path: 'settings/delete', scenario: 'empty' },
   deleteConfirmation: {
     path: 'settings/delete',
     prepare: (page, t) => clickButton(page, t('backup.deleteAll.actions.everywhere')),

@@ -13,12 +13,21 @@ task,Book the boiler service,21 Jun 9:00
 task,Water the lemon tree,every Sunday
 task,Descale the kettle,every 6 weeks`;
 
+const SALES_FILE = `Product Type Identifier\tUnits\tDeveloper Proceeds\tCurrency of Proceeds\tBegin Date\tEnd Date
+1\t1240\t2.1\tUSD\t01/05/2026\t01/05/2026
+1\t1\t1.9\tEUR\t01/05/2026\t01/05/2026`;
+
+async function waitUntilRead(page, t) {
+  await page.getByText(t('imports.sources.device')).waitFor({ state: 'hidden' });
+  await page.getByText(t('imports.progress.reading')).waitFor({ state: 'hidden' });
+}
+
 function pickFile(text) {
   return async (page, t) => {
     const fileChooser = page.waitForEvent('filechooser');
     await page.getByText(t('imports.sources.fuel.title')).click();
     await (await fileChooser).setFiles({ name: 'export', mimeType: 'text/csv', buffer: Buffer.from(text) });
-    await page.getByRole('button', { name: t('common.cancel') }).waitFor();
+    await waitUntilRead(page, t);
   };
 }
 
@@ -28,7 +37,7 @@ function selectContacts(page, t) {
 
 async function previewContacts(page, t) {
   await selectContacts(page, t);
-  await page.getByRole('button', { name: t('common.cancel') }).waitFor();
+  await waitUntilRead(page, t);
 }
 
 async function importContacts(page, t) {
@@ -47,8 +56,16 @@ defineScreenshots('imports', {
   denied: { path, fail: 'contacts:denied', prepare: previewContacts },
   fuel: { path, prepare: pickFile(FUEL_FILE) },
   tasks: { path, prepare: pickFile(TASK_FILE) },
+  sales: { path, prepare: pickFile(SALES_FILE) },
+  nothingNew: { path, prepare: pickFile('BEGIN:VCARD\nVERSION:3.0\nFN:Ana Ruiz\nEND:VCARD') },
+  contactsError: { path, fail: 'contacts:error', prepare: previewContacts },
   question: { path, prepare: pickFile(`${FUEL_HEADER}\nBonneville,8120,160,5.9,1.62,03/02/2027`) },
   unreadable: { path, prepare: pickFile('Shopping list') },
   privacy: { path: 'settings/privacy', height: 2600 },
+  privacyPreviews: {
+    path: 'settings/privacy',
+    height: 2600,
+    prepare: (page, t) => page.getByText(t('widget.privacy')).scrollIntoViewIfNeeded(),
+  },
   emptyPeople: { path: 'area/people', scenario: 'empty' },
 });

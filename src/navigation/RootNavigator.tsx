@@ -6,6 +6,7 @@ import {
 import { useMemo, type ComponentType, type ReactElement } from 'react';
 
 import { ConfirmationProvider } from '../components/UI/ConfirmationProvider';
+import { TouchBlocker } from '../components/UI/TouchBlocker';
 import { useUnlockedLinks } from '../hooks/useAppLock';
 import { useActiveScheme, usePalette } from '../theme/theme';
 import { createLinking } from './linking';
@@ -13,7 +14,6 @@ import { sheetRoutes } from './routes';
 import { NotificationTapHandler } from './screens/Notifications/NotificationTapHandler';
 import { SystemEntryHandler } from './screens/Voice/SystemEntryHandler';
 import { TabNavigator } from './TabNavigator';
-import { TouchBlocker } from './TouchBlocker';
 
 const RootStack = createNativeStackNavigator();
 

@@ -2,6 +2,7 @@ import { TextInput, View } from 'react-native';
 
 import { MAX_CAPTURE_LENGTH } from '../../domain/capture/analyzeCapture';
 import { useEnvironment } from '../../hooks/useEnvironment';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useIsWide } from '../../hooks/useLayout';
 import { fontFamilies, space, textStyles } from '../../theme/measurements';
 import { createStyleHook, useActiveScheme, usePalette } from '../../theme/theme';
@@ -42,6 +43,8 @@ export interface CaptureTextInputProps {
 export function CaptureTextInput({ text, dictation, onChangeText, onSubmit }: CaptureTextInputProps) {
   const { t } = useEnvironment();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
+  const isLong = text.length > (isLargeText ? SHORT_TEXT_LENGTH / 2 : SHORT_TEXT_LENGTH);
   return (
     <View>
       <View style={styles.row}>
@@ -57,7 +60,7 @@ export function CaptureTextInput({ text, dictation, onChangeText, onSubmit }: Ca
           blurOnSubmit={useIsWide()}
           onSubmitEditing={onSubmit}
           onChangeText={onChangeText}
-          style={[styles.input, text.length > SHORT_TEXT_LENGTH && styles.tallInput]}
+          style={[styles.input, isLong && (isLargeText ? styles.tallLargeInput : styles.tallInput)]}
         />
         <MicrophoneButton dictation={dictation} />
       </View>
@@ -84,4 +87,5 @@ const useStyles = createStyleHook((palette) => ({
     outlineStyle: 'solid',
   },
   tallInput: { minHeight: 104 },
+  tallLargeInput: { minHeight: 152 },
 }));

@@ -1,4 +1,4 @@
-import { createContext, useContext, useState, type ReactNode } from 'react';
+import { createContext, useContext, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -15,10 +15,17 @@ const OpenChipContext = createContext<[label: string | null, setLabel: (label: s
   () => undefined,
 ]);
 
+export interface DetailChipGroupProps {
+  /** The label of the chip whose editor is open. */
+  openLabel: string | null;
+  onChangeOpenLabel(label: string | null): void;
+  children: ReactNode;
+}
+
 /** A wrapping row of `DetailChip`s, of which one at a time shows its editor. */
-export function DetailChipGroup({ children }: { children: ReactNode }) {
+export function DetailChipGroup({ openLabel, onChangeOpenLabel, children }: DetailChipGroupProps) {
   return (
-    <OpenChipContext value={useState<string | null>(null)}>
+    <OpenChipContext value={[openLabel, onChangeOpenLabel]}>
       <Inline>{children}</Inline>
     </OpenChipContext>
   );

@@ -1,5 +1,5 @@
 import { BILL_REPEAT_RULES } from '../../domain/areas/money/schema';
-import { toMinorUnits } from '../../domain/numbers/money';
+import { getCurrencyDigits, toMinorUnits } from '../../domain/numbers/money';
 import { useEnvironment } from '../../hooks/useEnvironment';
 import { Typography } from '../UI/Typography';
 import type { EntryChipsProps } from './entryChipsProps';
@@ -18,6 +18,7 @@ function AmountChip({ entry: { amount, currency }, onChange }: AmountChipProps) 
       icon="wallet-outline"
       value={amount}
       unit={formatter.getCurrencySymbol(currency)}
+      fractionDigits={getCurrencyDigits(currency)}
       formatValue={(value) => formatter.formatMoney({ amountMinor: toMinorUnits(value, currency), currency })}
       onChange={(value) => onChange({ amount: value })}
     />

@@ -101,20 +101,27 @@ export function TextChip({
 
 interface NumberChipProps extends ValueChipProps<number | null>, IconProps {
   unit: string;
+  /** The editor shows exactly this many decimals. Without it, trailing zeros are left out. */
+  fractionDigits?: number;
   formatValue(value: number): string;
+}
+
+function formatEditedNumber(value: number, locale: string, fractionDigits: number | undefined): string {
+  const text =
+    fractionDigits === undefined ? String(Number(value.toFixed(3))) : value.toFixed(fractionDigits);
+  return hasDecimalComma(locale) ? text.replace('.', ',') : text;
 }
 
 function NumberEditor({
   label,
   value,
   unit,
+  fractionDigits,
   onChange,
   onClose,
-}: Pick<NumberChipProps, 'label' | 'value' | 'unit' | 'onChange'> & { onClose(): void }) {
+}: Omit<NumberChipProps, 'icon' | 'formatValue'> & { onClose(): void }) {
   const { locale } = useFormatter();
-  const [text, setText] = useState(
-    String(value === null ? '' : Number(value.toFixed(3))).replace('.', hasDecimalComma(locale) ? ',' : '.'),
-  );
+  const [text, setText] = useState(value === null ? '' : formatEditedNumber(value, locale, fractionDigits));
 
   function changeText(nextText: string) {
     setText(nextText);

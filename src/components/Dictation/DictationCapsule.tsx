@@ -40,7 +40,7 @@ export function DictationCapsule({ dictation }: { dictation: DictationControls }
           <LevelBar key={gain} level={dictation.level} gain={gain} />
         ))}
       </View>
-      <Typography variant="label" tone="onPrimary" style={styles.label}>
+      <Typography variant="label" tone="secondaryText" style={styles.label}>
         {t('capture.dictation.listening')}
       </Typography>
     </View>
@@ -49,17 +49,16 @@ export function DictationCapsule({ dictation }: { dictation: DictationControls }
 
 const useStyles = createStyleHook((palette) => ({
   capsule: {
-    alignSelf: 'center',
-    maxWidth: '100%',
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,
-    paddingHorizontal: space.lg + space.xs,
-    borderRadius: cornerRadius.full,
-    backgroundColor: palette.primary,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.xs,
+    borderRadius: cornerRadius.card,
+    backgroundColor: palette.muted,
   },
   waveform: { height: MAX_BAR_HEIGHT, flexDirection: 'row', alignItems: 'center', gap: 3 },
-  bar: { width: 3, borderRadius: cornerRadius.full, backgroundColor: palette.onPrimary },
+  bar: { width: 3, borderRadius: cornerRadius.full, backgroundColor: palette.text },
   label: { flexShrink: 1 },
 }));

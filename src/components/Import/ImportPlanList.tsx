@@ -1,6 +1,6 @@
 import { useMemo, type ReactNode } from 'react';
 
-import { describeSkippedRow, type SkippedRow } from '../../domain/imports/importErrors';
+import { describeSkippedRow, isPartlyImported, type SkippedRow } from '../../domain/imports/importErrors';
 import type { ImportBatch, ImportPlan, NewRecord } from '../../domain/imports/importTypes';
 import { useEnvironment } from '../../hooks/useEnvironment';
 import { joinDetails } from '../../utils/text';
@@ -16,10 +16,11 @@ function SkippedItem({ row, kind }: { row: SkippedRow; kind: ImportBatch['kind']
   const { rowNumber, title, reason } = row;
   const position = t(kind === 'people' ? 'imports.preview.contact' : 'imports.preview.row', { rowNumber });
   return reason === 'duplicate' ? (
-    <Row icon="checkmark-outline" title={title ?? position} detail={title && position} />
+    <Row icon="checkmark-outline" title={title ?? position} />
   ) : (
     <ExplanationRow
       icon="alert-circle-outline"
+      iconTone="warning"
       title={joinDetails(position, title)}
       text={describeSkippedRow(t, row)}
     />
@@ -41,7 +42,11 @@ export function ImportPlanList({ kind, plan, isImported, header }: ImportPlanLis
     [plan],
   );
   const groups = [
-    { key: 'skipped', items: skippedItems.filter(({ reason }) => reason !== 'duplicate') },
+    {
+      key: 'skipped',
+      items: skippedItems.filter((row) => row.reason !== 'duplicate' && !isPartlyImported(row)),
+    },
+    { key: 'partial', items: skippedItems.filter(isPartlyImported) },
     { key: isImported ? 'added' : 'new', items: plan.newRecords },
     { key: 'duplicate', items: skippedItems.filter(({ reason }) => reason === 'duplicate') },
   ] as const;

@@ -10,7 +10,8 @@ function buildRowProps(record: NewRecord, { t, formatter }: Localizer): RowProps
   switch (record.collection) {
     case 'person': {
       const { name, birthday, phone } = record.fields;
-      const subtitle = joinDetails(birthday && formatAnnualDate(formatter, birthday), phone);
+      const unbrokenPhone = phone.replaceAll(' ', '\u00a0');
+      const subtitle = joinDetails(birthday && formatAnnualDate(formatter, birthday), unbrokenPhone);
       return { area: 'people', icon: 'person-outline', title: name, subtitle };
     }
     case 'task': {
@@ -18,7 +19,7 @@ function buildRowProps(record: NewRecord, { t, formatter }: Localizer): RowProps
       const subtitle = joinDetails(
         dueDate && formatDay(dueDate),
         dueTime && formatTime(dueTime),
-        repeat !== 'none' && t('imports.preview.repeats'),
+        repeat !== 'none' && t(`repeat.${repeat}`),
       );
       return { area: 'tasks', title, subtitle };
     }

@@ -5,17 +5,23 @@ import { useEnvironment } from '../../hooks/useEnvironment';
 import type { Permission } from '../../services/permissionService';
 import { space } from '../../theme/measurements';
 import { usePalette } from '../../theme/theme';
+import { ActivityRings } from '../Health/ActivityRings';
 import { AppIcon } from '../UI/AppIcon';
 import { Card } from '../UI/Card';
 import { Figure } from '../UI/Figure';
 import { Icon } from '../UI/Icon';
-import { ProgressRing } from '../UI/ProgressRing';
 import { Row } from '../UI/Row';
 import { RowGroup } from '../UI/RowGroup';
 import { Inline, Stack } from '../UI/Stack';
 import { Tag } from '../UI/Tag';
 import { Typography } from '../UI/Typography';
 import { WeatherIllustration } from './WeatherIllustration';
+
+const EXAMPLE_RINGS = [
+  { kind: 'move', value: 390, goal: 500 },
+  { kind: 'exercise', value: 18, goal: 30 },
+  { kind: 'stand', value: 11, goal: 12 },
+] as const;
 
 function EventListIllustration() {
   const { t, formatter } = useEnvironment();
@@ -56,10 +62,9 @@ function RemindersIllustration() {
 
 function HealthIllustration() {
   const { t, formatter } = useEnvironment();
-  const { areas } = usePalette();
   return (
     <Card style={styles.health}>
-      <ProgressRing progress={0.78} color={areas.health} size={116} thickness={14} />
+      <ActivityRings rings={EXAMPLE_RINGS} size={116} thickness={13} />
       <Stack gap="sm">
         <Figure value={formatter.formatNumber(8240)} detail={t('onboarding.examples.steps')} />
         <Figure value={formatter.formatMinutes(440)} detail={t('onboarding.examples.sleep')} />

@@ -5,6 +5,7 @@ import { Card } from './Card';
 import { Icon } from './Icon';
 import { Stack } from './Stack';
 import { Typography } from './Typography';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { IconName } from '../../theme/icons';
 import { cornerRadius, space } from '../../theme/measurements';
 import { usePalette } from '../../theme/theme';
@@ -18,31 +19,37 @@ export interface StatusCardProps {
   children?: ReactNode;
 }
 
-/** Opens a settings screen with its current state and what to do next. */
+/** A screen's current state, and what to do next. */
 export function StatusCard({ icon, tone, title, message, children }: StatusCardProps) {
   const palette = usePalette();
+  const isStacked = useIsLargeText();
   return (
     <Card style={styles.card}>
-      <View style={[styles.tile, { backgroundColor: tone ? palette[`${tone}Fill`] : palette.muted }]}>
-        <Icon name={icon} size={28} color={palette[tone ?? 'text']} />
-      </View>
-      <Stack gap="xs" aria-live="polite">
-        <Typography role="heading" variant="title">
-          {title}
-        </Typography>
+      <Stack aria-live="polite">
+        <View style={[styles.header, !isStacked && styles.inlineHeader]}>
+          <View style={[styles.tile, { backgroundColor: tone ? palette[`${tone}Fill`] : palette.muted }]}>
+            <Icon name={icon} size={24} color={palette[tone ?? 'text']} />
+          </View>
+          <Typography role="heading" variant="title" style={styles.title}>
+            {title}
+          </Typography>
+        </View>
         <Typography tone="secondaryText">{message}</Typography>
       </Stack>
-      {children}
+      {children ? <Stack gap="sm">{children}</Stack> : null}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: space.md },
+  card: { gap: space.lg },
+  header: { gap: space.md },
+  inlineHeader: { flexDirection: 'row', alignItems: 'center' },
+  title: { flexShrink: 1 },
   tile: {
-    width: 52,
-    height: 52,
-    borderRadius: cornerRadius.card,
+    width: 44,
+    height: 44,
+    borderRadius: cornerRadius.tile,
     alignItems: 'center',
     justifyContent: 'center',
   },

@@ -38,7 +38,6 @@ export class ImportError extends Error {
   }
 }
 
-/** With a reason that ends in `Omitted`, the row is imported without that one value. */
 export type SkipReason =
   | 'duplicate'
   | 'missingValue'
@@ -61,6 +60,11 @@ export interface SkippedRow extends ProblemDetails {
   /** 1-based: the spreadsheet row, or the position of a contact. */
   rowNumber: number;
   reason: SkipReason;
+}
+
+/** Whether the row is imported after all, without its date. */
+export function isPartlyImported({ reason }: SkippedRow): boolean {
+  return reason === 'dateOmitted' || reason === 'scheduleOmitted';
 }
 
 /** One row is refused, and the import continues. */

@@ -17,6 +17,7 @@ import { Typography } from '../../../components/UI/Typography';
 import { MAX_CAPTURE_LENGTH } from '../../../domain/capture/analyzeCapture';
 import type { CaptureEntry } from '../../../domain/capture/captureEntry';
 import { saveCapture, type CaptureSource } from '../../../domain/capture/commands';
+import { REQUIRED_FIELDS } from '../../../domain/capture/saveEntry';
 import type { Localizer } from '../../../domain/records/defineCollection';
 import { useEnvironment } from '../../../hooks/useEnvironment';
 import { MIN_TOUCH_SIZE, space } from '../../../theme/measurements';
@@ -37,16 +38,32 @@ function CaptureForm({ linkedText }: { linkedText: string | undefined }) {
   const isEmpty = trimmedText === '';
   const canSave = !isEmpty && countCodePoints(trimmedText) <= MAX_CAPTURE_LENGTH;
   const capture = useCaptureEntry(trimmedText);
-  const { commitCapture, isSaving, errorMessage, clearError } = useSaveCapture(clearDraft);
+  const [openChipLabel, setOpenChipLabel] = useState<string | null>(null);
+  const { commitCapture, isSaving, errorMessage, clearError } = useSaveCapture({
+    onSaved: clearDraft,
+    onFieldError: openFieldEditor,
+  });
   const [source, setSource] = useState<CaptureSource>('typed');
   const dictation = useDictation(text, (dictatedText) => {
     setSource('dictated');
+    resetDetails();
     changeText(dictatedText);
   });
 
+  function openFieldEditor(field: string) {
+    const requiredField = REQUIRED_FIELDS.find((name) => name === field);
+    if (requiredField) setOpenChipLabel(t(`capture.fields.${requiredField}`));
+  }
+
+  /** The error and the open editor belong to the entry that a new text or kind replaces. */
+  function resetDetails() {
+    clearError();
+    setOpenChipLabel(null);
+  }
+
   function typeText(typedText: string) {
     dictation.cancel();
-    clearError();
+    resetDetails();
     changeText(typedText);
   }
 
@@ -62,7 +79,7 @@ function CaptureForm({ linkedText }: { linkedText: string | undefined }) {
     });
   }
 
-  const hint = isEmpty ? t('capture.examples') : capture.isUncertain && t('capture.uncertain');
+  const hint = isEmpty ? t('capture.examples') : canSave && capture.isUncertain && t('capture.uncertain');
   return (
     <SheetPanel
       title={t('capture.title')}
@@ -80,15 +97,18 @@ function CaptureForm({ linkedText }: { linkedText: string | undefined }) {
         <TargetPicker
           targets={capture.targets}
           value={capture.selectedTarget}
-          onChange={capture.chooseTarget}
+          onChange={(target) => {
+            resetDetails();
+            capture.chooseTarget(target);
+          }}
         />
         <View style={styles.details}>
           {hint ? (
-            <Typography variant="caption" tone="secondaryText">
+            <Typography variant="caption" tone="secondaryText" style={styles.hint}>
               {hint}
             </Typography>
           ) : (
-            <DetailChipGroup key={capture.entry.target}>
+            <DetailChipGroup openLabel={openChipLabel} onChangeOpenLabel={setOpenChipLabel}>
               <EntryChips
                 entry={capture.entry}
                 known={capture.known}
@@ -114,4 +134,5 @@ export function CaptureSheet({ route }: RouteProps<'Capture'>) {
 const styles = StyleSheet.create({
   // The row keeps its height while empty, so that the sheet does not jump as the kind changes.
   details: { minHeight: MIN_TOUCH_SIZE, marginTop: space.xs, justifyContent: 'center' },
+  hint: { paddingVertical: space.xs },
 });

@@ -136,10 +136,23 @@ test('saves a fuel log once the missing odometer is filled in', async () => {
   const { reader } = await openCapture('Fuel 40 L $60');
   await pressButton('Save');
   await screen.findByText('Add the odometer reading to save.');
-  await pressButton('Odometer: None');
   await fillField('Odometer', '51000');
   await saveCapture();
   expect(await reader.listRecords('fuelLog')).toMatchObject([{ volume: 40, odometer: 51_000 }]);
+});
+
+test('clears the error when the user chooses another kind', async () => {
+  await openCapture('Fuel 40 L $60');
+  await pressButton('Save');
+  await screen.findByText('Add the odometer reading to save.');
+  await pressControl('radio', 'Note');
+  expect(screen.queryByText('Add the odometer reading to save.')).toBeNull();
+});
+
+test('edits an amount with all its decimals', async () => {
+  await openCapture('Fuel 40 L $61.20');
+  await pressButton('Amount: $61.20');
+  expect(screen.getByLabelText('Amount')).toHaveDisplayValue('61.20');
 });
 
 test('adds dictated words to the typed text', async () => {

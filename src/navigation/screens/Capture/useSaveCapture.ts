@@ -12,8 +12,14 @@ type CaptureCommand = (
   context: CommandContext,
 ) => Promise<{ changes: RecordChange[]; successMessage: string }>;
 
+interface SaveCaptureListeners {
+  onSaved(): void;
+  /** `field` is the entry's field that the command refused. */
+  onFieldError(field: string): void;
+}
+
 /** Commits once, closes the sheet and offers Undo. A failure stays in the sheet, beside the text. */
-export function useSaveCapture(onSaved: () => void) {
+export function useSaveCapture({ onSaved, onFieldError }: SaveCaptureListeners) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { commitChanges, services } = useRuntime();
@@ -44,6 +50,7 @@ export function useSaveCapture(onSaved: () => void) {
       hasStarted.current = false;
       setIsSaving(false);
       setErrorMessage(error instanceof CommandError ? error.userMessage : t('form.saveFailed'));
+      if (error instanceof CommandError && error.field) onFieldError(error.field);
     }
   }
 

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { FieldError } from '../../../components/Form/FieldFrame';
 import { Button } from '../../../components/UI/Button';
 import { Page, PageScroll } from '../../../components/UI/Page';
+import { StatusCard } from '../../../components/UI/StatusCard';
 import { ExportFileError, MAX_EXPORT_MEGABYTES } from '../../../domain/backup/exportFormat';
 import { showToast } from '../../../hooks/toast';
 import { useReauthentication } from '../../../hooks/useAppLock';
@@ -17,7 +18,6 @@ import {
 } from '../../../services/backup/restoreData';
 import type { Runtime } from '../../../services/runtime';
 import { RestorePreview } from './RestorePreview';
-import { StatusCard } from '../../../components/UI/StatusCard';
 
 async function pickAndPreview(runtime: Runtime) {
   const pickedFile = await runtime.services.files.pickFile();

@@ -1,11 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { FieldError } from '../../../components/Form/FieldFrame';
 import { Button } from '../../../components/UI/Button';
 import { Card } from '../../../components/UI/Card';
 import { Page, PageScroll } from '../../../components/UI/Page';
+import { Stack } from '../../../components/UI/Stack';
+import { StatusCard } from '../../../components/UI/StatusCard';
 import { Typography } from '../../../components/UI/Typography';
 import { showToast } from '../../../hooks/toast';
 import { useReauthentication } from '../../../hooks/useAppLock';
@@ -13,7 +16,7 @@ import { useConfirm } from '../../../hooks/useConfirm';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { useSyncReport } from '../../../hooks/useSync';
 import { deleteAllData, type DeletionScope } from '../../../services/backup/deleteAllData';
-import { StatusCard } from '../../../components/UI/StatusCard';
+import { space } from '../../../theme/measurements';
 
 /** `onlyCopy` is the device scope in the words for a device that does not sync. */
 function DeletionCard({ scope, wording }: { scope: DeletionScope; wording: DeletionScope | 'onlyCopy' }) {
@@ -43,13 +46,15 @@ function DeletionCard({ scope, wording }: { scope: DeletionScope; wording: Delet
   }
 
   return (
-    <Card>
-      <Typography role="heading" variant="heading">
-        {t(`backup.deleteAll.${wording}.title`)}
-      </Typography>
-      <Typography variant="label" weight="regular" tone="secondaryText">
-        {t(`backup.deleteAll.${wording}.message`)}
-      </Typography>
+    <Card style={styles.card}>
+      <Stack gap="xs">
+        <Typography role="heading" variant="heading">
+          {t(`backup.deleteAll.${wording}.title`)}
+        </Typography>
+        <Typography variant="label" weight="regular" tone="secondaryText">
+          {t(`backup.deleteAll.${wording}.message`)}
+        </Typography>
+      </Stack>
       <FieldError message={status === 'failed' ? t(`backup.deleteAll.failures.${scope}`) : undefined} />
       <Button
         label={t(`backup.deleteAll.actions.${scope}`)}
@@ -87,3 +92,7 @@ export function DeleteAllDataScreen() {
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { gap: space.lg },
+});

@@ -4,13 +4,13 @@ import { Footnote } from '../../../components/UI/Footnote';
 import { Page, PageScroll } from '../../../components/UI/Page';
 import { RowGroup } from '../../../components/UI/RowGroup';
 import { Stack } from '../../../components/UI/Stack';
+import { StatusCard } from '../../../components/UI/StatusCard';
 import { SwitchRow } from '../../../components/UI/SwitchRow';
 import { LOCK_TIMEOUT_MINUTES, type LockSettings } from '../../../domain/lock/lockRules';
 import { showToast } from '../../../hooks/toast';
 import { useAuthentication, useLockSettings } from '../../../hooks/useAppLock';
 import { useServices } from '../../../hooks/useRuntime';
 import { updateLockSettings } from '../../../services/lock/lockSettings';
-import { StatusCard } from '../../../components/UI/StatusCard';
 
 export function LockSettingsScreen() {
   const { t } = useTranslation();

@@ -4,13 +4,13 @@ import { Button } from '../../../components/UI/Button';
 import { Row } from '../../../components/UI/Row';
 import { RowGroup } from '../../../components/UI/RowGroup';
 import { Section } from '../../../components/UI/Section';
+import { StatusCard } from '../../../components/UI/StatusCard';
 import { AREA_KEYS } from '../../../domain/areas/areaKeys';
 import { RESTORE_OUTCOMES, type RestoreOutcome } from '../../../domain/backup/restoreRules';
 import { toLocalDate, type Instant } from '../../../domain/dates/localDate';
 import { useFormatter } from '../../../hooks/useEnvironment';
 import type { RestorePlan } from '../../../services/backup/restoreData';
 import type { IconName } from '../../../theme/icons';
-import { StatusCard } from '../../../components/UI/StatusCard';
 
 const OUTCOME_ICONS: Record<RestoreOutcome, IconName> = {
   added: 'add-circle-outline',

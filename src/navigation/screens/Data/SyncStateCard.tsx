@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/UI/Button';
+import { StatusCard } from '../../../components/UI/StatusCard';
 import { useServices } from '../../../hooks/useRuntime';
 import { useSyncEngine, useSyncReport } from '../../../hooks/useSync';
-import { StatusCard } from '../../../components/UI/StatusCard';
 import { useSyncActions } from './useSyncActions';
 
 /** The state of sync, and the one thing to do about it. */

@@ -26,14 +26,19 @@ async function renderSyncedApp() {
 }
 
 describe('app lock', () => {
-  test('turns on after the user passes the prompt, with health records still hidden', async () => {
+  async function turnLockOn() {
     const { services } = await renderApp({ path: 'settings/lock' });
     await pressControl('switch', 'Lock Mirador');
     await screen.findByText('Only you can open Mirador');
-    expect(services.lock).toMatchObject({
-      promptReasons: ['Change app lock'],
-      settings: { lockEnabled: true, includeHealthInVoice: false },
-    });
+    return services.lock;
+  }
+
+  test('prompts before it turns on', async () => {
+    expect((await turnLockOn()).promptReasons).toEqual(['Change app lock']);
+  });
+
+  test('keeps health records hidden when it turns on', async () => {
+    expect((await turnLockOn()).settings).toEqual({ lockEnabled: true, includeHealthInVoice: false });
   });
 
   test.each(['Lock Mirador', 'Include Health Records'])(

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/UI/Button';
+import { StatusCard } from '../../../components/UI/StatusCard';
 import { describeImportError, ImportError } from '../../../domain/imports/importErrors';
 import { DATE_ORDERS, DECIMAL_SEPARATORS, type Notation } from '../../../domain/imports/importTypes';
 import { showToast } from '../../../hooks/toast';
 import { useServices } from '../../../hooks/useRuntime';
 import type { ImportSource } from '../../../services/imports/importData';
-import { StatusCard } from '../../../components/UI/StatusCard';
 import type { ImportFlow } from './useImportFlow';
 
 const QUESTIONS = {

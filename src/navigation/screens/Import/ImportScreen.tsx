@@ -5,12 +5,16 @@ import { ImportSourceList } from '../../../components/Import/ImportSourceList';
 import { Button } from '../../../components/UI/Button';
 import { Page, PageScroll } from '../../../components/UI/Page';
 import { ProgressBar } from '../../../components/UI/ProgressBar';
-import { usePalette } from '../../../theme/theme';
+import { Stack } from '../../../components/UI/Stack';
 import { StatusCard } from '../../../components/UI/StatusCard';
-import { TouchBlocker } from '../../TouchBlocker';
+import { TouchBlocker } from '../../../components/UI/TouchBlocker';
+import { usePalette } from '../../../theme/theme';
 import { ImportFailure } from './ImportFailure';
 import { PreviewSummary, ResultSummary } from './ImportSummaries';
 import { useImportFlow, type ImportFlow } from './useImportFlow';
+
+/** An empty bar would read as a divider. */
+const MIN_VISIBLE_PROGRESS = 0.04;
 
 interface ProgressCardProps {
   name: 'reading' | 'saving';
@@ -24,8 +28,14 @@ function ProgressCard({ name, progress, onCancel }: ProgressCardProps) {
   const title = t(`imports.progress.${name}`);
   return (
     <StatusCard icon="hourglass-outline" title={title} message={t(`imports.progress.${name}Detail`)}>
-      <ProgressBar progress={progress} color={palette.text} accessibilityLabel={title} />
-      <Button label={t('common.cancel')} variant="muted" onPress={onCancel} />
+      <Stack gap="lg">
+        <ProgressBar
+          progress={Math.max(progress, MIN_VISIBLE_PROGRESS)}
+          color={palette.text}
+          accessibilityLabel={title}
+        />
+        <Button label={t('common.cancel')} variant="muted" onPress={onCancel} />
+      </Stack>
     </StatusCard>
   );
 }

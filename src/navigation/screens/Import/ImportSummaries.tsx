@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { Button } from '../../../components/UI/Button';
+import { StatusCard } from '../../../components/UI/StatusCard';
 import type { AreaKey } from '../../../domain/areas/areaKeys';
 import type { ImportBatch, ImportPlan } from '../../../domain/imports/importTypes';
 import type { Localizer } from '../../../domain/records/defineCollection';
@@ -8,7 +9,6 @@ import { useDoubleTapGuard } from '../../../hooks/useDoubleTapGuard';
 import { useEnvironment } from '../../../hooks/useEnvironment';
 import { useOpenDestination } from '../../../hooks/useOpenDestination';
 import type { ImportPreview } from '../../../services/imports/importData';
-import { StatusCard } from '../../../components/UI/StatusCard';
 
 const DESTINATIONS: Record<ImportBatch['kind'], { area: AreaKey; section?: string }> = {
   people: { area: 'people' },

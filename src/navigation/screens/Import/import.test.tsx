@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createPickedFile } from '../../../../dev/fakeFiles';
-import { buildCard, buildFuellyFile } from '../../../../test/importFixtures';
+import { buildCard, buildFuellyFile, buildTodoistFile } from '../../../../test/importFixtures';
 import { pressButton, renderApp } from '../../../../test/renderApp';
 import { putRecord } from '../../../domain/records/changes';
 
@@ -68,6 +68,12 @@ test('Cancel leaves a source that does not answer', async () => {
 test('says when there is nothing new', async () => {
   await pickFile(buildCard('FN:Noor'), { records: [putRecord('person', 'noor', { name: 'Noor' })] });
   expect(await screen.findByText('Everything here is already in Mirador.')).toBeOnTheScreen();
+});
+
+test('does not list as skipped a task that only loses its date', async () => {
+  await pickFile(buildTodoistFile('Descale the kettle,every 6 weeks'));
+  await screen.findByText('Without their date');
+  expect(screen.queryByText('Skipped')).toBeNull();
 });
 
 test('asks how to read an ambiguous date', async () => {

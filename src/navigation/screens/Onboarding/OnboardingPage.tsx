@@ -4,11 +4,11 @@ import { ScrollView, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { TouchBlocker } from '../../../components/UI/TouchBlocker';
 import { Typography } from '../../../components/UI/Typography';
 import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { cornerRadius, MOTION_DURATION_MS, space } from '../../../theme/measurements';
 import { createStyleHook } from '../../../theme/theme';
-import { TouchBlocker } from '../../TouchBlocker';
 
 export interface OnboardingPageProps {
   stepIndex: number;

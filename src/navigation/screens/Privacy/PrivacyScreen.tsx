@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
-import { ExplanationRow } from '../../../components/UI/ExplanationRow';
 import { ForecastRequests } from '../../../components/Privacy/ForecastRequests';
+import { ExplanationRow } from '../../../components/UI/ExplanationRow';
 import { Footnote } from '../../../components/UI/Footnote';
 import { Page, PageScroll } from '../../../components/UI/Page';
 import { RowGroup } from '../../../components/UI/RowGroup';
 import { Section } from '../../../components/UI/Section';
+import { StatusCard } from '../../../components/UI/StatusCard';
 import { VoicePreview } from '../../../components/Voice/VoicePreview';
 import { WidgetPreview } from '../../../components/Widget/WidgetPreview';
-import { StatusCard } from '../../../components/UI/StatusCard';
 
 const STATEMENTS = {
   stays: [

@@ -40,7 +40,7 @@ export function TrashScreen() {
   const query = usePagedQuery(['trash'], listTrash);
   return (
     <Page title={t('settings.trash.title')}>
-      <QueryContent query={query}>
+      <QueryContent query={query} variant="rows">
         {(entries) => {
           const items = entries.filter(({ description }) => description !== null);
           return (
