@@ -21,4 +21,6 @@ defineScreenshots('calendar', {
   eventFormError: { path: 'form/event', prepare: (page, t) => clickButton(page, t('common.save')) },
   eventFormSkipped: { path: 'form/event', scenario: 'empty' },
   reminderForm: { path: 'form/reminder?id=dryCleaning' },
+  missingEvent: { path: 'event/unknown/2027-06-08' },
+  failed: { path: 'calendar', fail: 'calendar:error' },
 });

@@ -1,5 +1,6 @@
 import { getSampleId } from '../../dev/sample/sampleContext';
 import { clickButton, defineScreenshots } from './defineScreenshots';
+import { buildSavedState, LONG_TITLE } from './savedRecords';
 import { scrollToCard } from './scrollToCard';
 
 const medicationId = getSampleId('medication', 'vitaminD');
@@ -18,4 +19,14 @@ defineScreenshots('health', {
   medicationFormError: { path: 'form/medication', prepare: (page, t) => clickButton(page, t('common.save')) },
   appointment: { path: `record/appointment/${appointmentId}` },
   appointmentForm: { path: `form/appointment?id=${appointmentId}` },
+  asNeeded: buildSavedState({
+    form: 'medication',
+    parameters: { name: LONG_TITLE },
+    area: 'health',
+    isOpened: true,
+  }),
+  doseLogForm: {
+    path: `record/medication/${medicationId}`,
+    prepare: (page, t) => clickButton(page, t('health.doses.new')),
+  },
 });

@@ -1,5 +1,6 @@
 import { getSampleId } from '../../dev/sample/sampleContext';
 import { clickButton, defineScreenshots } from './defineScreenshots';
+import { buildSavedState, LONG_NAME } from './savedRecords';
 
 defineScreenshots('people', {
   list: { path: 'area/people' },
@@ -10,4 +11,11 @@ defineScreenshots('people', {
   form: { path: `form/person?id=${getSampleId('person', 'mum')}`, height: 1400 },
   formError: { path: 'form/person', prepare: (page, t) => clickButton(page, t('common.save')) },
   interactionForm: { path: `form/interaction?personId=${getSampleId('person', 'ana')}` },
+  noMatch: { path: 'area/people', prepare: (page) => page.getByRole('searchbox').fill('zzz') },
+  longName: buildSavedState({
+    form: 'person',
+    parameters: { name: LONG_NAME },
+    area: 'people',
+    isOpened: true,
+  }),
 });

@@ -1,5 +1,6 @@
 import { getSampleId } from '../../dev/sample/sampleContext';
 import { clickButton, defineScreenshots } from './defineScreenshots';
+import { buildSavedState, LONG_TITLE } from './savedRecords';
 
 const recordId = getSampleId('routine', 'stretch');
 
@@ -13,4 +14,5 @@ defineScreenshots('routines', {
   detail: { path: `record/routine/${recordId}` },
   form: { path: `form/routine?id=${recordId}` },
   formError: { path: 'form/routine', prepare: (page, t) => clickButton(page, t('common.save')) },
+  longName: buildSavedState({ form: 'routine', parameters: { title: LONG_TITLE }, area: 'routines' }),
 });

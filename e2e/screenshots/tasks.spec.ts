@@ -1,5 +1,6 @@
 import { getSampleId } from '../../dev/sample/sampleContext';
 import { clickButton, defineScreenshots } from './defineScreenshots';
+import { buildSavedState, LONG_TITLE } from './savedRecords';
 
 const taskId = getSampleId('task', 'lease');
 
@@ -20,4 +21,12 @@ defineScreenshots('tasks', {
       await clickButton(page, t('common.close'));
     },
   },
+  repeating: { path: `record/task/${getSampleId('task', 'plants')}` },
+  doneDetail: { path: `record/task/${getSampleId('task', 'library')}` },
+  longName: buildSavedState({
+    form: 'task',
+    parameters: { title: LONG_TITLE },
+    area: 'tasks',
+    isOpened: true,
+  }),
 });

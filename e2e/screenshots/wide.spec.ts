@@ -34,3 +34,7 @@ defineScreenshots(
   },
   VARIANTS,
 );
+
+defineScreenshots('wide', { today: {} }, [
+  { ...VARIANTS[1], variant: 'landscape-dark-es', viewport: { width: 1180, height: 820 } },
+]);

@@ -59,6 +59,15 @@ test('prefills a gift task from a birthday insight', async () => {
   expect(await screen.findByDisplayValue('Get a gift for Ana')).toBeOnTheScreen();
 });
 
+test('removes an insight once its suggested task is saved', async () => {
+  await renderBusyWeek();
+  await pressButton('Plan a gift');
+  await pressButton('Save');
+  await screen.findByText('Get a gift for Ana');
+  await waitUntilTextIsGone('Plan a gift');
+  expect(screen.queryByText('Insights')).toBeNull();
+});
+
 test('removes the section when its only insight is dismissed', async () => {
   await renderApp({ records: billDuringTrip });
   await pressButton('Dismiss insight');

@@ -1,13 +1,10 @@
-import { useTranslation } from 'react-i18next';
-
 import type { AgendaItem } from '../../domain/agenda/agendaItem';
 import { useCheckOff } from '../../hooks/useCommit';
 import { useFormatter } from '../../hooks/useEnvironment';
 import { useOpenDestination } from '../../hooks/useOpenDestination';
-import { buildPhoneUrl, useOpenUrl } from '../../hooks/useOpenUrl';
 import { agendaIcons } from '../../theme/icons';
 import { joinDetails } from '../../utils/text';
-import { Button } from '../UI/Button';
+import { CallButton } from '../People/CallButton';
 import { CheckOffRow } from '../UI/CheckOffRow';
 import { memoByValue } from '../UI/memoByValue';
 import { Row, type RowProps } from '../UI/Row';
@@ -19,10 +16,8 @@ export interface AgendaRowProps {
 }
 
 export const AgendaRow = memoByValue(function AgendaRow({ item, emphasis = 'none' }: AgendaRowProps) {
-  const { t } = useTranslation();
   const formatter = useFormatter();
   const openDestination = useOpenDestination();
-  const openUrl = useOpenUrl();
   const checkOff = useCheckOff();
   const { completion, phoneNumber, title } = item;
   const time = item.time ? formatter.formatTime(item.time) : undefined;
@@ -35,14 +30,7 @@ export const AgendaRow = memoByValue(function AgendaRow({ item, emphasis = 'none
     detail: time,
     value: item.amount && formatter.formatMoney(item.amount),
     onPress: () => openDestination(item.destination),
-    trailingControl: phoneNumber && emphasis === 'attention' && (
-      <Button
-        label={t('agenda.call')}
-        variant="muted"
-        size="small"
-        onPress={() => openUrl(buildPhoneUrl(phoneNumber))}
-      />
-    ),
+    trailingControl: phoneNumber && emphasis === 'attention' && <CallButton phoneNumber={phoneNumber} />,
   };
   if (completion)
     return <CheckOffRow key={item.key} {...rowProps} onCheckOff={() => checkOff(completion, title)} />;

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import type { AreaKey } from '../../domain/areas/areaKeys';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useOpenDestination } from '../../hooks/useOpenDestination';
 import { areaIcons } from '../../theme/icons';
 import { MIN_TOUCH_SIZE, space } from '../../theme/measurements';
@@ -12,6 +13,9 @@ import { Icon } from '../UI/Icon';
 import { InlineNotice } from '../UI/InlineNotice';
 import { Touchable } from '../UI/Touchable';
 import { Typography } from '../UI/Typography';
+
+// On a half-width card, a longer title such as "Temporizadores" needs the chevron's room.
+const MAX_TITLE_LENGTH_WITH_CHEVRON = 12;
 
 export interface AreaCardProps {
   area: AreaKey;
@@ -26,15 +30,12 @@ export function AreaCard({ area, detail, children }: AreaCardProps) {
   const palette = usePalette();
   const openDestination = useOpenDestination();
   const openArea = () => openDestination({ type: 'area', area });
+  const title = t(`areas.${area}`);
+  const hasChevron = useIsNarrowScreen() || title.length <= MAX_TITLE_LENGTH_WITH_CHEVRON;
   return (
     <Pressable accessible={false} tabIndex={-1} onPress={openArea} style={styles.fill}>
       <Card testID={`card-${area}`} style={[styles.fill, styles.card]}>
-        <Touchable
-          aria-label={t(`areas.${area}`)}
-          accessibilityHint={detail}
-          onPress={openArea}
-          style={styles.header}
-        >
+        <Touchable aria-label={title} accessibilityHint={detail} onPress={openArea} style={styles.header}>
           <Icon name={areaIcons[area]} size={17} color={palette.areas[area]} />
           <Typography
             variant="label"
@@ -44,14 +45,14 @@ export function AreaCard({ area, detail, children }: AreaCardProps) {
             minimumFontScale={0.75}
             style={styles.title}
           >
-            {t(`areas.${area}`)}
+            {title}
           </Typography>
           {detail ? (
             <Typography variant="caption" tone="secondaryText">
               {detail}
             </Typography>
           ) : null}
-          <Icon name="chevron-forward" size={15} color={palette.control} />
+          {hasChevron && <Icon name="chevron-forward" size={15} color={palette.control} />}
         </Touchable>
         <View style={styles.content}>{children}</View>
       </Card>
@@ -59,13 +60,13 @@ export function AreaCard({ area, detail, children }: AreaCardProps) {
   );
 }
 
-/** A card's content while its area has no records. */
-export function NothingYet({ area, onAdd }: { area: AreaKey; onAdd(): void }) {
+/** A card's content while its area has no records to show. `message` defaults to "Nothing yet". */
+export function NothingYet({ area, message, onAdd }: { area: AreaKey; message?: string; onAdd(): void }) {
   const { t } = useTranslation();
   const accessibilityLabel = t('common.addTo', { area: t(`areas.${area}`) });
   return (
     <InlineNotice
-      message={t('common.nothingYet')}
+      message={message ?? t('common.nothingYet')}
       action={{ label: t('common.add'), accessibilityLabel, onPress: onAdd }}
     />
   );
@@ -79,7 +80,13 @@ export function CardRows({ children }: { children: ReactNode }) {
 const styles = StyleSheet.create({
   fill: { flexGrow: 1 },
   card: { paddingTop: 2, paddingBottom: space.md, gap: 0 },
-  header: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: 6 },
+  header: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingVertical: space.sm,
+  },
   title: { flex: 1 },
   content: { gap: space.xs, marginTop: -space.xs },
   rows: { marginHorizontal: -space.lg, marginBottom: -space.sm },

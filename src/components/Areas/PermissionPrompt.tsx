@@ -2,9 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { AreaKey } from '../../domain/areas/areaKeys';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
+import type { PermissionState } from '../../hooks/usePermission';
 import type { IconName } from '../../theme/icons';
 import { space } from '../../theme/measurements';
-import type { PermissionState } from '../../hooks/usePermission';
 import { Button } from '../UI/Button';
 import { Card } from '../UI/Card';
 import { IconTile } from '../UI/IconTile';
@@ -24,10 +25,11 @@ export function PermissionPrompt({ area, icon, title, message, permission }: Per
   const { t } = useTranslation();
   const { status, request, openSettings } = permission;
   const isSkipped = status === 'undetermined';
+  const isStacked = useIsLargeText();
   return (
-    <Card variant="muted" style={styles.card}>
+    <Card variant="muted" style={!isStacked && styles.sideBySide}>
       <IconTile area={area} icon={icon} size={40} />
-      <View style={styles.content}>
+      <View style={[styles.content, !isStacked && styles.fill]}>
         <Typography weight="semibold">{title}</Typography>
         <Typography variant="label" weight="regular" tone="secondaryText">
           {message}
@@ -47,7 +49,8 @@ export function PermissionPrompt({ area, icon, title, message, permission }: Per
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', gap: space.md },
-  content: { flex: 1, gap: 2 },
+  sideBySide: { flexDirection: 'row', gap: space.md },
+  content: { gap: 2 },
+  fill: { flex: 1 },
   action: { flexDirection: 'row', marginTop: space.xs, marginBottom: -space.xs },
 });

@@ -68,7 +68,7 @@ function EventLine({ event, tag }: { event: ShownEvent; tag?: TagProps }) {
             variant={time ? 'caption' : 'micro'}
             tone="secondaryText"
             isTabular
-            style={{ width: (uses24HourClock ? 40 : 62) * fontScale }}
+            style={{ width: (uses24HourClock ? 40 : 68) * fontScale }}
           >
             {timeText}
           </Typography>
@@ -145,7 +145,7 @@ export function CalendarCard() {
 const styles = StyleSheet.create({
   lines: { marginTop: -space.xs, marginBottom: -space.xs },
   line: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: space.sm + 2 },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: space.xs },
   stack: { flex: 1, paddingVertical: space.xs },
   stackDetails: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
 });

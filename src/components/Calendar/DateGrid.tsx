@@ -11,7 +11,13 @@ import { capitalizeText } from '../../utils/text';
 import { Button } from '../UI/Button';
 import { IconButton } from '../UI/IconButton';
 import { Typography } from '../UI/Typography';
-import { DAY_CELL_HEIGHT, DayCell, DaySelectionContext, type DaySelection } from './DayCell';
+import {
+  DAY_CELL_HEIGHT,
+  DayCell,
+  DaySelectionContext,
+  MAX_GRID_FONT_SCALE,
+  type DaySelection,
+} from './DayCell';
 
 // The library reads its theme once, so every colour that follows the palette is drawn by `DayCell`.
 const GRID_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
@@ -82,7 +88,12 @@ export function DateGrid({ mode, ...selection }: DaySelection & { mode: Calendar
   return (
     <View>
       <View style={styles.header}>
-        <Typography role="heading" variant="heading" style={styles.title}>
+        <Typography
+          role="heading"
+          variant="heading"
+          maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
+          style={styles.title}
+        >
           {`${monthName} ${splitLocalDate(selectedDate).year}`}
         </Typography>
         {selectedDate !== today && (
@@ -109,7 +120,14 @@ export function DateGrid({ mode, ...selection }: DaySelection & { mode: Calendar
       </View>
       <View aria-hidden style={styles.weekdays}>
         {listDates(getWeekRange(today, firstWeekday)).map((date) => (
-          <Typography key={date} variant="caption" tone="secondaryText" isCentered style={styles.weekday}>
+          <Typography
+            key={date}
+            variant="caption"
+            tone="secondaryText"
+            isCentered
+            maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
+            style={styles.weekday}
+          >
             {formatter.formatDate(date, 'weekdayInitial')}
           </Typography>
         ))}

@@ -13,7 +13,7 @@ import { Typography } from '../UI/Typography';
 export const DAY_CELL_HEIGHT = 46;
 const MAX_DOT_COUNT = 3;
 // Seven cells have to fit across the narrowest phone.
-const MAX_FONT_SCALE = 1.3;
+export const MAX_GRID_FONT_SCALE = 1.3;
 
 export interface DaySelection {
   selectedDate: LocalDate;
@@ -53,7 +53,7 @@ const DayButton = memoByValue(function DayButton({ date, colors, isSelected, onS
         <Typography
           tone={isSelected ? 'onPrimary' : 'text'}
           weight={isSelected || isToday ? 'semibold' : 'regular'}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
           isTabular
         >
           {splitLocalDate(date).day}

@@ -13,8 +13,8 @@ import { PERMISSIONS_BY_KIND } from '../../services/calendar/calendarReader';
 import { joinDetails } from '../../utils/text';
 import { ChoiceField } from '../Form/ChoiceFields';
 import type { FieldProps } from '../Form/FieldFrame';
+import { PendingSheet } from '../Form/PendingSheet';
 import { InlineNotice } from '../UI/InlineNotice';
-import { QueryContent } from '../UI/QueryContent';
 import { SheetPanel } from '../UI/SheetPanel';
 import { CalendarPermissionPrompt } from './CalendarPermissionPrompt';
 
@@ -45,15 +45,13 @@ export function DeviceItemForm<Item>({ kind, id, findItem, children }: DeviceIte
   });
   const { data } = query;
   if (data && data.item !== null && data.calendars.length > 0) return children(data.item, data.calendars);
-  if (status === undefined || query.isLoading) return null;
+  const title = t(`calendar.${id ? 'edit' : 'new'}.${kind}`);
+  if (status === undefined || (status === 'granted' && !data))
+    return <PendingSheet title={title} query={query} />;
   return (
-    <SheetPanel title={t(`calendar.${id ? 'edit' : 'new'}.${kind}`)} onClose={navigation.goBack}>
+    <SheetPanel title={title} onClose={navigation.goBack}>
       {status === 'granted' ? (
-        <QueryContent query={query} variant="inline">
-          {({ item }) => (
-            <InlineNotice message={t(`calendar.${item === null ? 'missing' : 'noWritable'}.${kind}`)} />
-          )}
-        </QueryContent>
+        <InlineNotice message={t(`calendar.${data?.item === null ? 'missing' : 'noWritable'}.${kind}`)} />
       ) : (
         <CalendarPermissionPrompt kind={kind} />
       )}

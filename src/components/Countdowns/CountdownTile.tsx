@@ -3,6 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import type { Countdown } from '../../domain/areas/countdowns/queries';
 import { useDeleteRecord } from '../../hooks/useDeleteRecord';
 import { useEnvironment } from '../../hooks/useEnvironment';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useOpenRecord } from '../../hooks/useOpenDestination';
 import { space } from '../../theme/measurements';
 import { joinDetails } from '../../utils/text';
@@ -17,6 +19,8 @@ export function CountdownTile({ countdown }: { countdown: Countdown }) {
   const { t, formatter } = useEnvironment();
   const openRecord = useOpenRecord();
   const deleteRecord = useDeleteRecord();
+  const isStacked = useIsLargeText();
+  const isNarrow = useIsNarrowScreen();
   const { title, targetDate, targetTime } = countdown;
   return (
     <Card style={styles.card}>
@@ -26,7 +30,7 @@ export function CountdownTile({ countdown }: { countdown: Countdown }) {
           onPress={() => openRecord(countdown)}
           style={styles.content}
         >
-          <IconTile area="countdowns" size={36} />
+          {!isNarrow && <IconTile area="countdowns" size={36} />}
           <View style={styles.text}>
             <Typography weight="semibold" numberOfLines={3}>
               {title}
@@ -37,8 +41,9 @@ export function CountdownTile({ countdown }: { countdown: Countdown }) {
                 targetTime && formatter.formatTime(targetTime),
               )}
             </Typography>
+            {isStacked && <DayCount countdown={countdown} size="display" alignment="flex-start" />}
           </View>
-          <DayCount countdown={countdown} size="display" alignment="flex-end" />
+          {!isStacked && <DayCount countdown={countdown} size="display" alignment="flex-end" />}
         </Touchable>
       </SwipeActions>
     </Card>

@@ -5,6 +5,8 @@ import { listOpenDoses } from '../../domain/areas/health/queries';
 import { toDate } from '../../domain/dates/localDate';
 import { useDataQuery } from '../../hooks/useDataQuery';
 import { useEnvironment } from '../../hooks/useEnvironment';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { MINUTE_MS, useNow } from '../../hooks/useNow';
 import { usePermission } from '../../hooks/usePermission';
 import { space } from '../../theme/measurements';
@@ -18,19 +20,19 @@ import { RowGroup } from '../UI/RowGroup';
 import { Stack } from '../UI/Stack';
 import { ActivityRings } from './ActivityRings';
 import { formatMetric } from './formatMetric';
-import { useIsNarrowScreen } from './useIsNarrowScreen';
 
 const DOSE_LEAD_TIME_MS = 60 * MINUTE_MS;
 
 function TodayFigures({ rings, days }: HealthWeek) {
   const { t, formatter } = useEnvironment();
   const isNarrow = useIsNarrowScreen();
+  const isStacked = useIsLargeText();
   const size = isNarrow ? 'heading' : 'title';
   const day = days.at(-1);
   return (
-    <View style={styles.content}>
+    <View style={[styles.content, !isStacked && styles.sideBySide]}>
       <ActivityRings rings={rings} size={isNarrow ? 60 : 72} thickness={isNarrow ? 6 : 8} />
-      <View style={styles.figures}>
+      <View style={[styles.figures, !isStacked && styles.figuresBesideRings]}>
         <Figure
           size={size}
           value={formatMetric(formatter, 'stepCount', day?.stepCount)}
@@ -98,13 +100,8 @@ export function HealthCard() {
 }
 
 const styles = StyleSheet.create({
-  content: { flexDirection: 'row', alignItems: 'center', gap: space.lg, paddingVertical: space.xs },
-  figures: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    gap: space.sm,
-    maxWidth: 230,
-  },
+  content: { gap: space.lg, paddingVertical: space.xs },
+  sideBySide: { flexDirection: 'row', alignItems: 'center' },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: space.sm },
+  figuresBesideRings: { flex: 1, maxWidth: 230 },
 });

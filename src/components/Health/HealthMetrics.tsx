@@ -10,6 +10,7 @@ import type { ActivityRing, HealthDay } from '../../domain/areas/health/types';
 import { useDataQuery } from '../../hooks/useDataQuery';
 import { useEnvironment } from '../../hooks/useEnvironment';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { usePermission } from '../../hooks/usePermission';
 import { space } from '../../theme/measurements';
 import { usePalette } from '../../theme/theme';
@@ -26,7 +27,6 @@ import { Tag } from '../UI/Tag';
 import { Typography } from '../UI/Typography';
 import { ActivityRings } from './ActivityRings';
 import { formatMetric } from './formatMetric';
-import { useIsNarrowScreen } from './useIsNarrowScreen';
 
 const SMALL_CHART_HEIGHT = 32;
 

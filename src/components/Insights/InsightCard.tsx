@@ -2,9 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { Insight, InsightAction } from '../../domain/insights/insight';
+import type { Insight } from '../../domain/insights/insight';
 import { dismissInsight } from '../../domain/insights/loadInsights';
 import { useCheckOff, useCommit } from '../../hooks/useCommit';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useOpenDestination } from '../../hooks/useOpenDestination';
 import { MIN_TOUCH_SIZE, space } from '../../theme/measurements';
 import { Button } from '../UI/Button';
@@ -17,11 +18,11 @@ import { Typography } from '../UI/Typography';
 
 const TILE_INSET = 8;
 
-function useInsightAction(): (action: InsightAction) => void {
+function useInsightAction({ key, date, action }: Insight): () => void {
   const navigation = useNavigation();
   const openDestination = useOpenDestination();
   const checkOff = useCheckOff();
-  return (action) => {
+  return () => {
     switch (action.type) {
       case 'complete':
         return void checkOff(action.completion, action.title);
@@ -30,6 +31,8 @@ function useInsightAction(): (action: InsightAction) => void {
           title: action.title,
           dueDate: action.dueDate,
           personId: action.personId,
+          insightKey: key,
+          insightDate: date,
         });
       case 'open':
         return openDestination(action.destination);
@@ -40,9 +43,15 @@ function useInsightAction(): (action: InsightAction) => void {
 export function InsightCard({ insight }: { insight: Insight }) {
   const { t } = useTranslation();
   const openDestination = useOpenDestination();
-  const runAction = useInsightAction();
+  const runAction = useInsightAction(insight);
   const commit = useCommit();
   const { text, evidence, references, action, link } = insight;
+  const isStacked = useIsLargeText();
+  const evidenceText = (
+    <Typography variant="caption" tone="secondaryText">
+      {evidence}
+    </Typography>
+  );
   return (
     <Card variant="muted" style={styles.card}>
       <View style={styles.header}>
@@ -56,9 +65,7 @@ export function InsightCard({ insight }: { insight: Insight }) {
             <IconTile area={area} />
           </Touchable>
         ))}
-        <Typography variant="caption" tone="secondaryText" style={styles.evidence}>
-          {evidence}
-        </Typography>
+        <View style={styles.evidence}>{!isStacked && evidenceText}</View>
         <IconButton
           icon="close"
           variant="subtle"
@@ -67,8 +74,9 @@ export function InsightCard({ insight }: { insight: Insight }) {
         />
       </View>
       <Typography>{text}</Typography>
-      <Inline style={styles.actions}>
-        <Button label={action.label} size="small" onPress={() => runAction(action)} />
+      {isStacked && evidenceText}
+      <Inline style={isStacked ? styles.stackedActions : styles.actions}>
+        <Button label={action.label} size="small" onPress={runAction} />
         {link && (
           <Button
             label={link.label}
@@ -93,4 +101,5 @@ const styles = StyleSheet.create({
   },
   evidence: { flex: 1, marginLeft: space.xs },
   actions: { marginTop: space.xs },
+  stackedActions: { marginTop: space.md, marginBottom: space.sm, rowGap: space.sm },
 });

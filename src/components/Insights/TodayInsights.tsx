@@ -25,7 +25,7 @@ function CollapsedInsight({ insight, onExpand }: { insight: Insight; onExpand():
     <Touchable aria-label={insight.text} aria-expanded={false} onPress={onExpand}>
       <Card variant="muted" style={styles.collapsed}>
         {reference && <IconTile area={reference.area} />}
-        <Typography variant="label" weight="regular" numberOfLines={2} style={styles.text}>
+        <Typography variant="label" weight="regular" numberOfLines={3} style={styles.text}>
           {insight.text}
         </Typography>
         <Icon name="chevron-down" size={16} color={palette.secondaryText} />
@@ -34,7 +34,7 @@ function CollapsedInsight({ insight, onExpand }: { insight: Insight; onExpand():
   );
 }
 
-/** The three nearest insights. One is expanded, at first the nearest, and the others take a line each. */
+/** The three nearest insights. One is expanded, at first the nearest, and the others show only their sentence. */
 export function TodayInsights() {
   const { t } = useTranslation();
   const navigation = useNavigation();

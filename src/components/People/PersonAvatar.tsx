@@ -1,20 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
+import { getInitials } from '../../domain/areas/people/initials';
 import { cornerRadius } from '../../theme/measurements';
 import { tintColor } from '../../theme/palettes';
 import { usePalette } from '../../theme/theme';
 import { Typography } from '../UI/Typography';
 
 const SIZES = { small: 36, large: 76 };
-
-/** The first letters of the first two words. `Array.from` keeps a surrogate pair whole. */
-function getInitials(name: string): string {
-  const words = name.trim().split(/\s+/).slice(0, 2);
-  return words
-    .map((word) => Array.from(word)[0])
-    .join('')
-    .toUpperCase();
-}
 
 export function PersonAvatar({ name, size = 'small' }: { name: string; size?: keyof typeof SIZES }) {
   const color = usePalette().areas.people;

@@ -7,6 +7,7 @@ import { INTERACTION_TYPES, type InteractionType } from '../../domain/areas/peop
 import { useDataQuery } from '../../hooks/useDataQuery';
 import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { useEnvironment } from '../../hooks/useEnvironment';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useServices } from '../../hooks/useRuntime';
 import { space } from '../../theme/measurements';
 import { Card } from '../UI/Card';
@@ -39,6 +40,7 @@ function LogButton({ person, type }: { person: Person; type: InteractionType }) 
   const { t } = useTranslation();
   const { haptics } = useServices();
   const logContact = useLogInteraction();
+  const isLargeText = useIsLargeText();
   const label = t(`people.log.${type}`);
 
   const logAndConfirm = useDoubleTapGuard(async () => {
@@ -47,7 +49,7 @@ function LogButton({ person, type }: { person: Person; type: InteractionType }) 
 
   return (
     <Touchable aria-label={label} onPress={logAndConfirm} style={styles.fill}>
-      <Card style={[styles.fill, styles.logButton]}>
+      <Card style={[styles.fill, styles.logButton, isLargeText && styles.wideLogButton]}>
         <Icon name={interactionIcons[type]} size={22} />
         <Typography variant="caption" weight="medium" isCentered>
           {label}
@@ -86,4 +88,5 @@ const styles = StyleSheet.create({
   tags: { justifyContent: 'center', rowGap: space.xs },
   fill: { flexGrow: 1 },
   logButton: { alignItems: 'center', gap: space.xs, paddingVertical: space.md, paddingHorizontal: space.xs },
+  wideLogButton: { flexDirection: 'row', gap: space.md, paddingHorizontal: space.lg },
 });

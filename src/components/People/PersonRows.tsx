@@ -53,7 +53,6 @@ export const ReconnectRow = memoByValue(function ReconnectRow({ status }: { stat
           label={t('people.logCallShort')}
           accessibilityLabel={t('people.logCallWith', { name: person.name })}
           icon="checkmark"
-
           onPress={() => logContact(person, 'call')}
         />
       }

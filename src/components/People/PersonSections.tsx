@@ -9,16 +9,15 @@ import { describeRecord } from '../../domain/records/collections';
 import { useDataQuery } from '../../hooks/useDataQuery';
 import { useDeleteRecord } from '../../hooks/useDeleteRecord';
 import { useEnvironment } from '../../hooks/useEnvironment';
-import { buildPhoneUrl, useOpenUrl } from '../../hooks/useOpenUrl';
 import { agendaIcons } from '../../theme/icons';
 import { joinDetails } from '../../utils/text';
-import { RowAction } from '../Records/RowAction';
 import { OpenTaskRow } from '../Tasks/TaskRow';
 import { QueryContent } from '../UI/QueryContent';
 import { Row } from '../UI/Row';
 import { RowGroup } from '../UI/RowGroup';
 import { Section } from '../UI/Section';
 import { SwipeActions } from '../UI/SwipeActions';
+import { CallButton } from './CallButton';
 import { interactionIcons } from './interactionIcons';
 
 export function PersonDatesSection({ person }: { person: Person }) {
@@ -76,7 +75,6 @@ export function PersonTasksSection({ person }: { person: Person }) {
 /** The phone number and the reconnect interval. */
 export function PersonContactDetails({ person: { phone, reconnectEveryDays } }: { person: Person }) {
   const { t } = useTranslation();
-  const openUrl = useOpenUrl();
   return (
     <RowGroup>
       {phone !== '' && (
@@ -84,14 +82,7 @@ export function PersonContactDetails({ person: { phone, reconnectEveryDays } }: 
           area="people"
           icon="call-outline"
           title={phone}
-          trailingControl={
-            <RowAction
-              label={t('agenda.call')}
-              icon="call"
-              accessibilityLabel={t('agenda.call')}
-              onPress={() => openUrl(buildPhoneUrl(phone))}
-            />
-          }
+          trailingControl={<CallButton phoneNumber={phone} />}
         />
       )}
       {reconnectEveryDays !== null && (

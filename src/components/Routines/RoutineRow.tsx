@@ -4,6 +4,7 @@ import { describeStreak, type RoutineHistory } from '../../domain/areas/routines
 import { getWeekRange, listDates, type LocalDate } from '../../domain/dates/localDate';
 import { useDeleteRecord } from '../../hooks/useDeleteRecord';
 import { useEnvironment } from '../../hooks/useEnvironment';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useOpenRecord } from '../../hooks/useOpenDestination';
 import { cornerRadius } from '../../theme/measurements';
 import { tintColor } from '../../theme/palettes';
@@ -45,6 +46,7 @@ export const RoutineRow = memoByValue(function RoutineRow({ routine, logDates, s
   const deleteRecord = useDeleteRecord();
   const deletionText = useRoutineDeletionText(logDates.length);
   const setLogged = useRoutineLog(routine);
+  const isLargeText = useIsLargeText();
   const isDone = logDates.includes(today);
   return (
     <SwipeActions
@@ -65,7 +67,7 @@ export const RoutineRow = memoByValue(function RoutineRow({ routine, logDates, s
             onChange={(isChecked) => setLogged(today, isChecked)}
           />
         }
-        trailingControl={<WeekStrip logDates={logDates} />}
+        trailingControl={!isLargeText && <WeekStrip logDates={logDates} />}
         onPress={() => openRecord(routine)}
       />
     </SwipeActions>

@@ -76,6 +76,6 @@ const styles = StyleSheet.create({
   list: { marginTop: -4, marginBottom: -6 },
   // Aligns the circle, not its 44-point target, with the card's gutter.
   row: { flexDirection: 'row', alignItems: 'center', marginLeft: -10 },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: 4 },
   more: { marginBottom: 6 },
 });

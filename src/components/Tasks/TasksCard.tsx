@@ -16,9 +16,15 @@ export function TasksCard() {
   return (
     <AreaCard area="tasks" detail={count ? t('tasks.openCount', { count }) : undefined}>
       <QueryContent query={query} variant="inline">
-        {({ openCount, nextTasks }) => {
+        {({ openCount, nextTasks, isAllDone }) => {
           if (openCount === 0)
-            return <NothingYet area="tasks" onAdd={() => navigation.navigate('TaskForm')} />;
+            return (
+              <NothingYet
+                area="tasks"
+                message={isAllDone ? t('tasks.allDone') : undefined}
+                onAdd={() => navigation.navigate('TaskForm')}
+              />
+            );
           if (nextTasks.length === 0) return <InlineNotice message={t('tasks.nothingAfterToday')} />;
           return (
             <CardRows>

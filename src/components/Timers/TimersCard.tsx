@@ -1,36 +1,35 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { Timer } from '../../domain/areas/timers/commands';
-import { getTimerName } from '../../domain/areas/timers/countdown';
+import { describeTimerState, getTimerName } from '../../domain/areas/timers/countdown';
 import { findFeaturedTimer } from '../../domain/areas/timers/queries';
 import { useDataQuery } from '../../hooks/useDataQuery';
 import { useEnvironment } from '../../hooks/useEnvironment';
-import { MIN_TOUCH_SIZE, space } from '../../theme/measurements';
-import { joinDetails } from '../../utils/text';
+import { MIN_TOUCH_SIZE } from '../../theme/measurements';
 import { AreaCard, NothingYet } from '../Areas/AreaCard';
+import { CardHeadline } from '../Areas/CardHeadline';
 import { QueryContent } from '../UI/QueryContent';
 import { Inline } from '../UI/Stack';
-import { Typography } from '../UI/Typography';
 import { TimerDigits } from './TimerClock';
 import { TimerRingButton } from './TimerRingButton';
 
+// From an hour on, the digits only fit beside the ring in smaller type.
+const HOUR_SEC = 3600;
+
 function FeaturedTimer({ timer }: { timer: Timer }) {
   const environment = useEnvironment();
-  const isStateShown = timer.state === 'paused' || timer.state === 'finished';
   return (
-    <Inline gap="xs" style={styles.clock}>
-      <View style={styles.text}>
-        <TimerDigits timer={timer} variant="title" />
-        <Typography variant="caption" tone="secondaryText" numberOfLines={2}>
-          {joinDetails(
-            getTimerName(environment, timer),
-            isStateShown && environment.t(`timers.states.${timer.state}`),
-          )}
-        </Typography>
-      </View>
-      <TimerRingButton timer={timer} size={MIN_TOUCH_SIZE} />
-    </Inline>
+    <>
+      <Inline gap="xs" style={styles.clock}>
+        <TimerDigits timer={timer} variant={timer.durationSec < HOUR_SEC ? 'title' : 'heading'} />
+        <TimerRingButton timer={timer} size={MIN_TOUCH_SIZE} />
+      </Inline>
+      <CardHeadline
+        title={getTimerName(environment, timer)}
+        caption={describeTimerState(environment, timer)}
+      />
+    </>
   );
 }
 
@@ -53,6 +52,5 @@ export function TimersCard() {
 }
 
 const styles = StyleSheet.create({
-  clock: { justifyContent: 'space-between', rowGap: space.sm },
-  text: { maxWidth: '100%', gap: space.xs },
+  clock: { justifyContent: 'space-between', alignItems: 'center' },
 });

@@ -5,6 +5,7 @@ import type { Horizon } from '../../domain/dates/horizon';
 import { splitLocalDate } from '../../domain/dates/localDate';
 import { useEnvironment } from '../../hooks/useEnvironment';
 import { cornerRadius, space } from '../../theme/measurements';
+import { tintColor } from '../../theme/palettes';
 import { createStyleHook } from '../../theme/theme';
 import { sumBy } from '../../utils/collections';
 import { Card } from '../UI/Card';
@@ -13,6 +14,11 @@ import { Typography } from '../UI/Typography';
 
 const BAR_AREA_HEIGHT = 36;
 const MIN_BAR_HEIGHT = 4;
+
+/** A square-root scale, so that one crowded period does not flatten the others. */
+function getBarHeight(itemCount: number, maximumCount: number): number {
+  return MIN_BAR_HEIGHT + Math.sqrt(itemCount / maximumCount) * (BAR_AREA_HEIGHT - MIN_BAR_HEIGHT);
+}
 
 export interface LoadStripProps {
   horizon: Horizon;
@@ -44,8 +50,9 @@ export function LoadStrip({ horizon, periods }: LoadStripProps) {
               <View
                 style={[
                   styles.bar,
+                  items.length > 0 && styles.busyBar,
                   index === 0 && styles.currentBar,
-                  { height: Math.max(MIN_BAR_HEIGHT, (items.length / maximumCount) * BAR_AREA_HEIGHT) },
+                  { height: getBarHeight(items.length, maximumCount) },
                 ]}
               />
             </View>
@@ -78,5 +85,6 @@ const useStyles = createStyleHook((palette) => ({
     justifyContent: 'flex-end',
   },
   bar: { borderRadius: cornerRadius.full, backgroundColor: palette.outline },
+  busyBar: { backgroundColor: tintColor(palette.control, 0.5) },
   currentBar: { backgroundColor: palette.primary },
 }));

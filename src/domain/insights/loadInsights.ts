@@ -45,7 +45,7 @@ export function runRule(context: QueryContext, rule: InsightRule): Promise<Insig
   return applyTimeout(rule.listInsights(context), RULE_TIMEOUT_MS);
 }
 
-export function dismissInsight({ key, date }: Insight): RecordChange[] {
+export function dismissInsight({ key, date }: Pick<Insight, 'key' | 'date'>): RecordChange[] {
   return [putRecord('insightDismissal', deriveRecordId('insightDismissal', key), { insightKey: key, date })];
 }
 

@@ -37,6 +37,10 @@ export function listDoneTasks({ reader }: QueryContext, page: Page): Promise<Tas
   return reader.listRecords('task', { isActive: false, order: 'desc', ...page });
 }
 
+export async function hasDoneTasks(context: QueryContext): Promise<boolean> {
+  return (await listDoneTasks(context, { limit: 1, offset: 0 })).length > 0;
+}
+
 function countOpenTasks({ reader }: QueryContext): Promise<number> {
   return reader.countRecords('task', { isActive: true });
 }
@@ -48,7 +52,7 @@ export async function loadTasksCard(context: QueryContext) {
     countOpenTasks(context),
     listOpenTasks(context, { limit: CARD_TASK_COUNT, offset: dueCount }),
   ]);
-  return { openCount, nextTasks };
+  return { openCount, nextTasks, isAllDone: openCount === 0 && (await hasDoneTasks(context)) };
 }
 
 function listRepeatDates(task: Task, range: DateRange, today: LocalDate): LocalDate[] {

@@ -11,19 +11,27 @@ import { Page, PageScroll } from '../../../components/UI/Page';
 import { Touchable } from '../../../components/UI/Touchable';
 import { Typography } from '../../../components/UI/Typography';
 import { useSettings } from '../../../hooks/useEnvironment';
-import { useLayoutClass } from '../../../hooks/useLayout';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
+import { useIsNarrowScreen } from '../../../hooks/useIsNarrowScreen';
+import { useIsWide } from '../../../hooks/useLayout';
 import { cornerRadius, space } from '../../../theme/measurements';
 import { createStyleHook } from '../../../theme/theme';
 import { splitIntoChunks } from '../../../utils/collections';
 
-const COLUMN_COUNTS = { phone: 2, tablet: 3, desktop: 3 };
+function useColumnCount(): number {
+  const isWide = useIsWide();
+  const isNarrow = useIsNarrowScreen();
+  const isLargeText = useIsLargeText();
+  if (isNarrow || isLargeText) return 1;
+  return isWide ? 3 : 2;
+}
 
 export function AreasScreen() {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
   const { enabledAreas } = useSettings();
-  const columnCount = COLUMN_COUNTS[useLayoutClass()];
+  const columnCount = useColumnCount();
   const arrangeAction = { label: t('areasTab.arrange'), onPress: () => navigation.navigate('AreaSettings') };
   return (
     <Page
@@ -47,7 +55,7 @@ export function AreasScreen() {
         {splitIntoChunks(enabledAreas, columnCount).map((areas) => (
           <Columns key={areas.join()}>
             {areas.map((area) => (
-              <AreaTile key={area} area={area} />
+              <AreaTile key={area} area={area} isFullWidth={columnCount === 1} />
             ))}
             {Array.from({ length: columnCount - areas.length }, (_, index) => (
               <View key={index} />

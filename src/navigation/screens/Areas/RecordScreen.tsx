@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState, type ComponentType } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { Page } from '../../../components/UI/Page';
 import { QueryContent } from '../../../components/UI/QueryContent';
@@ -44,6 +45,7 @@ function RecordDetail({ record }: { record: AnyRecord }) {
 }
 
 export function RecordPane({ collection, id }: RouteParams['Record']) {
+  const { t } = useTranslation();
   const query = useDataQuery(['record', collection, id], (context) =>
     loadDisplayedRecord(context, collection, id),
   );
@@ -55,8 +57,10 @@ export function RecordPane({ collection, id }: RouteParams['Record']) {
 
   if (record) return <RecordDetail key={record.id} record={record} />;
   if (query.data === null) return <MissingPage />;
+  // Untitled while it loads, because the detail's own title would replace the area's at once.
+  const area = query.isError && isCollectionName(collection) && getCollectionDefinition(collection).area;
   return (
-    <Page>
+    <Page title={area ? t(`areas.${area}`) : undefined}>
       <QueryContent query={query}>{() => null}</QueryContent>
     </Page>
   );

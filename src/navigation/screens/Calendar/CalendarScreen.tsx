@@ -14,6 +14,7 @@ import { Page } from '../../../components/UI/Page';
 import { RecordList } from '../../../components/UI/RecordList';
 import { Row } from '../../../components/UI/Row';
 import { SegmentedControl } from '../../../components/UI/SegmentedControl';
+import { Skeleton } from '../../../components/UI/Skeleton';
 import { Inline } from '../../../components/UI/Stack';
 import {
   CALENDAR_MODES,
@@ -34,7 +35,7 @@ import { capitalizeText } from '../../../utils/text';
 const calendarModeValue = defineDeviceValue('calendarMode', z.enum(CALENDAR_MODES), 'month');
 
 export function CalendarScreen() {
-  const { t, formatter, today, firstWeekday } = useEnvironment();
+  const { t, formatter, settings, today, firstWeekday } = useEnvironment();
   const navigation = useNavigation();
   const { dataChanges } = useRuntime();
   const [mode, setMode] = useDeviceValue(calendarModeValue);
@@ -58,8 +59,10 @@ export function CalendarScreen() {
   const openEventForm = () => navigation.navigate('EventForm', { date });
   const placeholderEntry: CalendarEntry = {
     key: 'placeholder',
-    row: (
-      <Row title={t(isLoading ? 'common.loading' : 'calendar.nothingPlanned')} titleTone="secondaryText" />
+    row: isLoading ? (
+      <Skeleton variant="row" />
+    ) : (
+      <Row title={t('calendar.nothingPlanned')} titleTone="secondaryText" />
     ),
   };
 
@@ -96,7 +99,6 @@ export function CalendarScreen() {
         header={
           <>
             <DateGrid mode={mode} selectedDate={date} colorsByDate={colorsByDate} onSelect={selectDate} />
-            <CalendarPermissionPrompt kind="event" />
             <AgendaFailure agenda={{ ...dayAgenda, retry: reloadPage }} />
           </>
         }
@@ -105,7 +107,7 @@ export function CalendarScreen() {
             key: 'day',
             title: capitalizeText(formatter.formatDate(date, 'weekdayLong')),
             detail: isLargeText ? undefined : capitalizeText(formatter.formatDayDistance(date)),
-            items: entries.length > 0 ? entries : [placeholderEntry],
+            items: entries.length > 0 || dayAgenda.failedAreas.length > 0 ? entries : [placeholderEntry],
           },
           {
             key: 'undated',
@@ -119,16 +121,26 @@ export function CalendarScreen() {
         getKey={({ key }) => key}
         renderItem={({ row }) => row}
         footer={
-          <Inline>
-            <Chip icon="add" label={t('calendar.add.event')} onPress={openEventForm} />
-            {hasReminders && (
-              <Chip
-                icon="add"
-                label={t('calendar.add.reminder')}
-                onPress={() => navigation.navigate('ReminderForm', { dueDate: date })}
-              />
-            )}
-          </Inline>
+          <>
+            <Inline>
+              <Chip icon="add" label={t('calendar.add.event')} onPress={openEventForm} />
+              {settings.enabledAreas.includes('tasks') && (
+                <Chip
+                  icon="add"
+                  label={t('calendar.add.task')}
+                  onPress={() => navigation.navigate('TaskForm', { dueDate: date })}
+                />
+              )}
+              {hasReminders && (
+                <Chip
+                  icon="add"
+                  label={t('calendar.add.reminder')}
+                  onPress={() => navigation.navigate('ReminderForm', { dueDate: date })}
+                />
+              )}
+            </Inline>
+            <CalendarPermissionPrompt kind="event" />
+          </>
         }
         onRefresh={reloadPage}
       />

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { DateRangeRow } from '../../../components/Agenda/DateRangeRow';
 import { DeviceItemPage } from '../../../components/Calendar/DeviceItemPage';
 import { Row } from '../../../components/UI/Row';
 import { RowGroup } from '../../../components/UI/RowGroup';
@@ -8,25 +9,19 @@ import { getLastDate } from '../../../domain/areas/calendar/events';
 import type { DeviceEvent } from '../../../domain/areas/calendar/types';
 import { useDataQuery } from '../../../hooks/useDataQuery';
 import { useEnvironment } from '../../../hooks/useEnvironment';
-import { capitalizeText } from '../../../utils/text';
 import { readDateParameter } from '../../linkParameters';
 import type { RouteProps } from '../../routeDefinition';
 
 function EventDetails({ event }: { event: DeviceEvent }) {
   const { t, formatter } = useEnvironment();
   const { startDate, startTime, endTime, location } = event;
-  const lastDate = getLastDate(event);
-  const dates =
-    lastDate === startDate
-      ? capitalizeText(formatter.formatDate(startDate, 'weekdayLong'))
-      : formatter.formatDateRange({ from: startDate, to: lastDate });
   const times =
     startTime && endTime
       ? `${formatter.formatTime(startTime)} – ${formatter.formatTime(endTime)}`
       : t('calendar.allDay');
   return (
     <RowGroup>
-      <Row area="calendar" title={dates} subtitle={capitalizeText(formatter.formatDayDistance(startDate))} />
+      <DateRangeRow area="calendar" range={{ from: startDate, to: getLastDate(event) }} />
       <Row area="calendar" icon="time-outline" title={times} />
       {event.isRecurring && <Row area="calendar" icon="repeat-outline" title={t('calendar.repeats')} />}
       {location !== '' && <Row area="calendar" icon="location-outline" title={location} />}

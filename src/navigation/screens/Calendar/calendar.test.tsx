@@ -36,6 +36,16 @@ async function findCard(area) {
 }
 
 describe('the Calendar screen', () => {
+  test('adds a task on the chosen day', async () => {
+    const { reader } = await renderCalendar({ path: 'calendar' });
+    await pressControl('radio', 'Thursday, January 14');
+    await pressButton('Add task');
+    await fillField('Title', 'Buy stamps');
+    await pressButton('Save');
+    await waitUntilTextIsGone('New task');
+    expect(await reader.listRecords('task')).toMatchObject([{ dueDate: '2027-01-14' }]);
+  });
+
   test('lists the events and the records of the chosen day', async () => {
     const records = [putRecord('task', 'lease', { title: 'Send the lease', dueDate: '2027-01-14' })];
     await renderCalendar({ path: 'calendar', records, events: [{ ...review, startDate: '2027-01-14' }] });
@@ -195,7 +205,8 @@ describe('the Today card', () => {
 
   test('offers Retry when the source throws', async () => {
     await renderCalendar({ failureMode: 'error' });
-    await waitFor(async () => expect((await findCard('calendar')).getByText('Retry')).toBeOnTheScreen());
+    await (await findCard('calendar')).findByLabelText('Couldn’t load this');
+    expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
   });
 
   test.each(['error', 'hang'])('leaves the other areas working in failure mode %s', async (failureMode) => {

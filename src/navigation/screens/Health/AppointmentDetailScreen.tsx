@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { DateRangeRow } from '../../../components/Agenda/DateRangeRow';
 import { describeDeletion } from '../../../components/Health/describeDeletion';
 import { PatientRow } from '../../../components/Health/PatientRow';
 import { DeleteButton } from '../../../components/Records/DeleteButton';
@@ -10,7 +11,6 @@ import { Row } from '../../../components/UI/Row';
 import { RowGroup } from '../../../components/UI/RowGroup';
 import { Typography } from '../../../components/UI/Typography';
 import { useEnvironment } from '../../../hooks/useEnvironment';
-import { capitalizeText } from '../../../utils/text';
 import type { DetailProps } from '../../routeDefinition';
 
 export function AppointmentDetailScreen({ record }: DetailProps<'appointment'>) {
@@ -27,12 +27,7 @@ export function AppointmentDetailScreen({ record }: DetailProps<'appointment'>) 
           {name}
         </Typography>
         <RowGroup>
-          <Row
-            area="health"
-            icon="calendar-outline"
-            title={capitalizeText(formatter.formatDate(date, 'weekdayLong'))}
-            subtitle={capitalizeText(formatter.formatDayDistance(date))}
-          />
+          <DateRangeRow area="health" range={{ from: date, to: date }} />
           {time !== null && <Row area="health" icon="time-outline" title={formatter.formatTime(time)} />}
           {location !== '' && <Row area="health" icon="location-outline" title={location} />}
           {personId !== null && <PatientRow personId={personId} />}

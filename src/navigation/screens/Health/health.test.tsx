@@ -141,3 +141,9 @@ describe('appointments', () => {
     expect(await screen.findByText('Eye test')).toBeOnTheScreen();
   });
 });
+
+test('names the year of an appointment in another year', async () => {
+  const appointment = putRecord('appointment', 'scan', { name: 'Scan', date: '2025-03-04' });
+  await renderApp({ records: [appointment], path: 'record/appointment/scan' });
+  expect(await screen.findByText('Mar 4, 2025')).toBeOnTheScreen();
+});

@@ -1,9 +1,9 @@
 import { InsightCard } from '../../../components/Insights/InsightCard';
 import { groupIntoSections } from '../../../components/Records/groupIntoSections';
-import { Card } from '../../../components/UI/Card';
-import { InlineNotice } from '../../../components/UI/InlineNotice';
+import { PartialFailure } from '../../../components/UI/LoadFailureScope';
 import { Notice } from '../../../components/UI/Notice';
 import { Page } from '../../../components/UI/Page';
+import { LoadFailure } from '../../../components/UI/QueryContent';
 import { RecordList } from '../../../components/UI/RecordList';
 import { Skeleton } from '../../../components/UI/Skeleton';
 import { useEnvironment } from '../../../hooks/useEnvironment';
@@ -13,30 +13,20 @@ export function InsightsScreen() {
   const { t, formatter } = useEnvironment();
   const { insights, isLoading, hasFailure, retry } = useInsights();
 
-  function renderEmptyState() {
-    if (isLoading) return <Skeleton variant="inline" />;
-    return !hasFailure && <Notice icon="bulb-outline" message={t('insights.empty')} />;
-  }
-
-  return (
-    <Page title={t('insights.title')}>
+  function renderBody() {
+    if (insights.length === 0 && isLoading) return <Skeleton variant="cards" />;
+    if (insights.length === 0 && hasFailure) return <LoadFailure onRetry={retry} />;
+    return (
       <RecordList
         variant="cards"
-        header={
-          hasFailure && (
-            <Card>
-              <InlineNotice
-                message={t('insights.incomplete')}
-                action={{ label: t('common.retry'), onPress: retry }}
-              />
-            </Card>
-          )
-        }
+        header={hasFailure && <PartialFailure message={t('insights.incomplete')} onRetry={retry} />}
         sections={groupIntoSections(insights, ({ date }) => formatter.formatDay(date))}
         getKey={({ key }) => key}
         renderItem={(insight) => <InsightCard insight={insight} />}
-        empty={renderEmptyState()}
+        empty={<Notice icon="bulb-outline" message={t('insights.empty')} />}
       />
-    </Page>
-  );
+    );
+  }
+
+  return <Page title={t('insights.title')}>{renderBody()}</Page>;
 }

@@ -14,6 +14,9 @@ import { useRuntime } from '../../../hooks/useRuntime';
 import { readChoiceParameter } from '../../linkParameters';
 import type { RouteParams, RouteProps } from '../../routeDefinition';
 
+// A captured thought is stored as a title, and one line would hide most of it.
+const MAX_SINGLE_LINE_LENGTH = 40;
+
 function NoteForm({ note, params }: { note: Note | undefined; params: RouteParams['NoteForm'] }) {
   const { t } = useTranslation();
   const { commitChanges } = useRuntime();
@@ -48,7 +51,7 @@ function NoteForm({ note, params }: { note: Note | undefined; params: RouteParam
         control={control}
         name="title"
         label={t(isQuote ? 'notes.quoteText' : 'fields.title')}
-        multiline={isQuote}
+        multiline={isQuote || (note?.title.length ?? 0) > MAX_SINGLE_LINE_LENGTH}
         autoFocus={!note}
       />
       <TextField

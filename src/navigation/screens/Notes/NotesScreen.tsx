@@ -2,7 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { NoteRow, noteIcons } from '../../../components/Notes/NoteRow';
+import { groupIntoSections } from '../../../components/Records/groupIntoSections';
 import { AddButton } from '../../../components/Records/HeaderButtons';
+import { IconButton } from '../../../components/UI/IconButton';
 import { Notice } from '../../../components/UI/Notice';
 import { Page } from '../../../components/UI/Page';
 import { QueryContent } from '../../../components/UI/QueryContent';
@@ -13,7 +15,6 @@ import { NOTE_KINDS } from '../../../domain/areas/notes/schema';
 import { countDaysBetween, toLocalDate } from '../../../domain/dates/localDate';
 import { usePagedQuery } from '../../../hooks/useDataQuery';
 import { useEnvironment } from '../../../hooks/useEnvironment';
-import { groupBy } from '../../../utils/collections';
 import { capitalizeText } from '../../../utils/text';
 
 const FILTERS = ['all', ...NOTE_KINDS] as const;
@@ -39,7 +40,16 @@ export function NotesScreen() {
   return (
     <Page
       title={t('areas.notes')}
-      actions={<AddButton {...addAction} />}
+      actions={
+        <>
+          <IconButton
+            icon="search-outline"
+            accessibilityLabel={t('common.search')}
+            onPress={() => navigation.navigate('Search')}
+          />
+          <AddButton {...addAction} />
+        </>
+      }
       toolbar={
         <SegmentedControl
           accessibilityLabel={t('notes.kind')}
@@ -50,15 +60,11 @@ export function NotesScreen() {
         />
       }
     >
-      <QueryContent query={query}>
+      <QueryContent query={query} variant="rows">
         {(notes) => (
           <RecordList
             key={filter}
-            sections={[...groupBy(notes, getSectionTitle)].map(([title, items]) => ({
-              key: title,
-              title,
-              items,
-            }))}
+            sections={groupIntoSections(notes, getSectionTitle)}
             getKey={(note) => note.id}
             renderItem={(note) => <NoteRow note={note} />}
             empty={

@@ -48,3 +48,10 @@ test('lists only the chosen kind', async () => {
   await waitUntilTextIsGone('On the fridge');
   expect(screen.getByRole('button', { name: 'A shelf over the door' })).toBeOnTheScreen();
 });
+
+test('opens Search from the list', async () => {
+  await renderApp({ path: 'area/notes' });
+  await screen.findByRole('tab', { name: 'Quotes' });
+  await pressButton('Search');
+  expect(await screen.findByRole('searchbox')).toBeOnTheScreen();
+});

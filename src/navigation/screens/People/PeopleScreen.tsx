@@ -29,7 +29,7 @@ function PeopleList({ nameQuery }: { nameQuery: string }) {
     listPeople(context, page, nameQuery),
   );
   return (
-    <QueryContent query={query}>
+    <QueryContent query={query} variant="rows">
       {(statuses) => (
         <RecordList
           sections={[{ key: 'everyone', items: statuses }]}
@@ -66,7 +66,7 @@ function ReconnectList({ statuses }: { statuses: ContactStatus[] }) {
       sections={[
         {
           key: 'reconnect',
-          title: t('people.mostOverdueFirst'),
+          title: t('people.timeToReconnect'),
           detail: String(statuses.length),
           items: statuses,
         },
@@ -114,7 +114,7 @@ export function PeopleScreen({ section: initialSection }: AreaScreenProps) {
       actions={<AddButton {...addAction} />}
       toolbar={query.data?.personCount !== 0 && toolbar}
     >
-      <QueryContent query={query}>
+      <QueryContent query={query} variant="rows">
         {({ personCount, upcomingDates, reconnects }) => {
           if (personCount === 0)
             return (

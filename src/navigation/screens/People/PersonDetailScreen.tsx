@@ -11,6 +11,7 @@ import { getPersonDeletionText } from '../../../components/People/personActions'
 import { DeleteButton } from '../../../components/Records/DeleteButton';
 import { EditButton } from '../../../components/Records/HeaderButtons';
 import { NotesCard } from '../../../components/Records/NotesCard';
+import { Button } from '../../../components/UI/Button';
 import { Page } from '../../../components/UI/Page';
 import { QueryContent } from '../../../components/UI/QueryContent';
 import { RecordList } from '../../../components/UI/RecordList';
@@ -18,6 +19,7 @@ import { Row } from '../../../components/UI/Row';
 import { RowGroup } from '../../../components/UI/RowGroup';
 import { Section } from '../../../components/UI/Section';
 import { listInteractions } from '../../../domain/areas/people/contact';
+import { useCollapsedList } from '../../../hooks/useCollapsedList';
 import { usePagedQuery } from '../../../hooks/useDataQuery';
 import { useEnvironment } from '../../../hooks/useEnvironment';
 import type { DetailProps } from '../../routeDefinition';
@@ -29,6 +31,7 @@ export function PersonDetailScreen({ record: person }: DetailProps<'person'>) {
   const query = usePagedQuery(['interactions', person.id], (context, page) =>
     listInteractions(context, person.id, page),
   );
+  const history = useCollapsedList(query);
   const historyTitle = {
     title: t('people.history'),
     action: {
@@ -41,7 +44,7 @@ export function PersonDetailScreen({ record: person }: DetailProps<'person'>) {
   return (
     <Page actions={<EditButton onPress={() => navigation.navigate('PersonForm', { id: person.id })} />}>
       <QueryContent query={query}>
-        {(interactions) => (
+        {() => (
           <RecordList
             header={
               <>
@@ -52,7 +55,7 @@ export function PersonDetailScreen({ record: person }: DetailProps<'person'>) {
                 <PersonTasksSection person={person} />
               </>
             }
-            sections={[{ key: 'history', ...historyTitle, items: interactions }]}
+            sections={[{ key: 'history', ...historyTitle, items: history.items }]}
             getKey={(interaction) => interaction.id}
             renderItem={(interaction) => <InteractionRow interaction={interaction} />}
             empty={
@@ -62,8 +65,13 @@ export function PersonDetailScreen({ record: person }: DetailProps<'person'>) {
                 </RowGroup>
               </Section>
             }
-            footer={<DeleteButton record={person} {...getPersonDeletionText(environment, person)} />}
-            onEndReached={query.loadMore}
+            footer={
+              <>
+                {history.action && <Button variant="muted" {...history.action} />}
+                <DeleteButton record={person} {...getPersonDeletionText(environment, person)} />
+              </>
+            }
+            onEndReached={history.onEndReached}
           />
         )}
       </QueryContent>

@@ -124,3 +124,16 @@ test('dials the phone number', async () => {
   await pressButton('Call');
   expect(openedUrls).toEqual(['tel:600000101']);
 });
+
+test('shows the older part of a long history on request', async () => {
+  const calls = [1, 2, 3, 4, 5].map((day) =>
+    putRecord('interaction', `call-${day}`, {
+      personId: 'ana',
+      type: 'call',
+      at: `2027-01-0${day}T17:00:00.000Z`,
+    }),
+  );
+  await renderApp({ records: [...records, ...calls], path: 'record/person/ana' });
+  await pressButton('Show all');
+  expect(await screen.findByText(/New job/)).toBeOnTheScreen();
+});

@@ -22,6 +22,7 @@ import {
 import { addDays } from '../../../domain/dates/localDate';
 import { useCheckOff, useCommit } from '../../../hooks/useCommit';
 import { useDataQuery } from '../../../hooks/useDataQuery';
+import { useDoubleTapGuard } from '../../../hooks/useDoubleTapGuard';
 import { useEnvironment } from '../../../hooks/useEnvironment';
 import { joinDetails } from '../../../utils/text';
 import type { DetailProps } from '../../routeDefinition';
@@ -47,6 +48,22 @@ function TaskTags({ task }: { task: Task }) {
       <Tag tone={isOverdue ? 'danger' : 'info'} label={label} />
       {task.repeat !== 'none' && <Tag label={t(`repeat.${task.repeat}`)} />}
     </>
+  );
+}
+
+function CompletionButton({ task }: { task: Task }) {
+  const { t } = useEnvironment();
+  const commit = useCommit();
+  const checkOff = useCheckOff();
+  const handlePress = useDoubleTapGuard(() =>
+    task.doneAt
+      ? commit(reopenTask(task.id), t('tasks.reopened'))
+      : checkOff(getTaskCompletion(task), task.title),
+  );
+  return task.doneAt ? (
+    <Button label={t('tasks.reopen')} variant="outlined" onPress={handlePress} />
+  ) : (
+    <Button label={t('tasks.markDone')} icon="checkmark" onPress={handlePress} />
   );
 }
 
@@ -80,8 +97,6 @@ function RescheduleSection({ task }: { task: Task }) {
 export function TaskDetailScreen({ record: task }: DetailProps<'task'>) {
   const { t } = useEnvironment();
   const navigation = useNavigation();
-  const commit = useCommit();
-  const checkOff = useCheckOff();
   const linkedIds = [task.personId, task.projectId, task.tripId].filter((id) => id !== null);
   const { data: linkedRecords = [] } = useDataQuery(['records', linkedIds], ({ reader }) =>
     reader.getRecords(linkedIds),
@@ -100,22 +115,8 @@ export function TaskDetailScreen({ record: task }: DetailProps<'task'>) {
           <TaskTags task={task} />
         </Inline>
         <NotesCard text={task.notes} />
-        {task.doneAt ? (
-          <Button
-            label={t('tasks.reopen')}
-            variant="outlined"
-            onPress={() => commit(reopenTask(task.id), t('tasks.reopened'))}
-          />
-        ) : (
-          <>
-            <Button
-              label={t('tasks.markDone')}
-              icon="checkmark"
-              onPress={() => checkOff(getTaskCompletion(task), task.title)}
-            />
-            <RescheduleSection task={task} />
-          </>
-        )}
+        <CompletionButton task={task} />
+        {!task.doneAt && <RescheduleSection task={task} />}
         <RowGroup>
           {linkedRecords.map((record) => (
             <RecordRow key={record.id} record={record} />

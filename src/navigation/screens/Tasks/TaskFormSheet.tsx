@@ -10,10 +10,18 @@ import { TextField } from '../../../components/Form/TextField';
 import { saveTask, type Task } from '../../../domain/areas/tasks/commands';
 import { taskSchema } from '../../../domain/areas/tasks/schema';
 import { REPEAT_RULES } from '../../../domain/dates/recurrence';
+import { dismissInsight } from '../../../domain/insights/loadInsights';
+import type { RecordChange } from '../../../domain/records/changes';
 import { useRecordForm, useRecordId } from '../../../hooks/useRecordForm';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { readDateParameter } from '../../linkParameters';
 import type { RouteParams, RouteProps } from '../../routeDefinition';
+
+/** An insight whose suggested task is saved has been acted on. */
+function dismissSourceInsight(params: RouteParams['TaskForm']): RecordChange[] {
+  const date = readDateParameter(params?.insightDate);
+  return params?.insightKey && date ? dismissInsight({ key: params.insightKey, date }) : [];
+}
 
 function TaskForm({ task, params }: { task: Task | undefined; params: RouteParams['TaskForm'] }) {
   const { t } = useTranslation();
@@ -39,7 +47,12 @@ function TaskForm({ task, params }: { task: Task | undefined; params: RouteParam
     <FormSheet
       title={t(task ? 'tasks.edit' : 'tasks.new')}
       form={form}
-      onSubmit={(fields) => commitChanges((context) => saveTask(context, id, fields))}
+      onSubmit={(fields) =>
+        commitChanges(async (context) => [
+          ...(await saveTask(context, id, fields)),
+          ...dismissSourceInsight(params),
+        ])
+      }
     >
       <TextField control={control} name="title" label={t('fields.title')} autoFocus={!task} />
       <DateField control={control} name="dueDate" label={t('fields.dueDate')} isOptional />

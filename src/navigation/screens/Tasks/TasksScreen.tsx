@@ -8,8 +8,13 @@ import { Page } from '../../../components/UI/Page';
 import { QueryContent } from '../../../components/UI/QueryContent';
 import { RecordList } from '../../../components/UI/RecordList';
 import { SegmentedControl } from '../../../components/UI/SegmentedControl';
-import { getTaskGroup, listDoneTasks, listOpenTasks } from '../../../domain/areas/tasks/queries';
-import { usePagedQuery } from '../../../hooks/useDataQuery';
+import {
+  getTaskGroup,
+  hasDoneTasks,
+  listDoneTasks,
+  listOpenTasks,
+} from '../../../domain/areas/tasks/queries';
+import { useDataQuery, usePagedQuery } from '../../../hooks/useDataQuery';
 import { useEnvironment } from '../../../hooks/useEnvironment';
 import { groupBy } from '../../../utils/collections';
 
@@ -20,6 +25,7 @@ export function TasksScreen() {
   const navigation = useNavigation();
   const [filter, setFilter] = useState<(typeof FILTERS)[number]>('open');
   const query = usePagedQuery(['tasks', filter], filter === 'open' ? listOpenTasks : listDoneTasks);
+  const { data: hasHistory } = useDataQuery(['tasks', 'hasDone'], hasDoneTasks);
   const addAction = { label: t('tasks.add'), onPress: () => navigation.navigate('TaskForm') };
 
   return (
@@ -36,7 +42,7 @@ export function TasksScreen() {
         />
       }
     >
-      <QueryContent query={query}>
+      <QueryContent query={query} variant="rows">
         {(tasks) => (
           <RecordList
             key={filter}
@@ -52,6 +58,7 @@ export function TasksScreen() {
             empty={
               <Notice
                 area="tasks"
+                title={filter === 'open' && hasHistory ? t('tasks.allDone') : undefined}
                 message={t(`tasks.empty.${filter}`)}
                 action={filter === 'open' ? addAction : undefined}
               />

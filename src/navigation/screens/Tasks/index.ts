@@ -7,9 +7,18 @@ import { TasksScreen } from './TasksScreen';
 declare global {
   namespace ReactNavigation {
     interface RootParamList {
-      /** With `id` it edits that task. The other parameters fill in a new one. */
+      /** With `id` it edits that task. The other parameters fill in a new one, and saving it dismisses `insightKey`. */
       TaskForm:
-        { id?: string; title?: string; dueDate?: string; projectId?: string; personId?: string } | undefined;
+        | {
+            id?: string;
+            title?: string;
+            dueDate?: string;
+            projectId?: string;
+            personId?: string;
+            insightKey?: string;
+            insightDate?: string;
+          }
+        | undefined;
     }
   }
 }

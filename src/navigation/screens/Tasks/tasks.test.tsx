@@ -5,6 +5,7 @@ import {
   pickDateTime,
   pickOption,
   pressButton,
+  pressControl,
   renderApp,
   waitUntilTextIsGone,
 } from '../../../../test/renderApp';
@@ -62,4 +63,33 @@ test('keeps the typed text when the disk is full', async () => {
   await pressButton('Save');
   await screen.findByText(/^Couldn’t save/);
   expect(screen.getByDisplayValue('Buy stamps')).toBeOnTheScreen();
+});
+
+test('advances a repeating task by one occurrence on a double tap', async () => {
+  const task = putRecord('task', 'plants', {
+    title: 'Water the plants',
+    dueDate: '2027-01-12',
+    repeat: 'weekly',
+  });
+  const { reader } = await renderApp({ records: [task], path: 'record/task/plants' });
+  await pressButton('Mark as done');
+  await screen.findByText('January 19');
+  await pressButton('Mark as done');
+  expect(await reader.getRecord('task', 'plants')).toMatchObject({ dueDate: '2027-01-19' });
+});
+
+test('leaves a task done on a double tap', async () => {
+  const { reader } = await renderApp({ records, path: 'record/task/lease' });
+  await pressButton('Mark as done');
+  await pressButton('Mark as not done');
+  expect(await reader.countRecords('task', { isActive: true })).toBe(0);
+});
+
+test.each([
+  ['the Tasks card', undefined],
+  ['the list', 'area/tasks'],
+])('says on %s that all is done once the last task is checked off', async (_, path) => {
+  await renderApp({ records, path });
+  await pressControl('checkbox', 'Send the lease');
+  expect(await screen.findByText('All done')).toBeOnTheScreen();
 });

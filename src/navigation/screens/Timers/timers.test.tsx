@@ -35,6 +35,14 @@ test('starts a preset with one tap', async () => {
   expect(await screen.findByRole('button', { name: 'Pause: 5 min timer' })).toBeOnTheScreen();
 });
 
+test('starts one timer for a double tap on a preset', async () => {
+  const { reader } = await renderApp({ path: 'area/timers' });
+  await pressButton('Start 5 minutes');
+  await pressButton('Start 5 minutes');
+  await screen.findAllByRole('timer');
+  expect(await reader.countRecords('timer')).toBe(1);
+});
+
 test.each(['area/timers', 'record/timer/rice'])(
   'says on %s that the lock screen has no countdown',
   async (path) => {

@@ -1,6 +1,5 @@
 import { memo } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
-import { useWindowDimensions } from 'react-native';
 
 import { AreaCard } from '../../../components/Areas/AreaCard';
 import { Columns } from '../../../components/UI/Columns';
@@ -8,10 +7,8 @@ import { LoadFailure } from '../../../components/UI/QueryContent';
 import { Stack } from '../../../components/UI/Stack';
 import type { AreaKey } from '../../../domain/areas/areaKeys';
 import { useSettings } from '../../../hooks/useEnvironment';
+import { useIsNarrowScreen } from '../../../hooks/useIsNarrowScreen';
 import { areaViews } from '../../areaViews';
-
-// Below this, half a row is too narrow for a title such as "Temporizadores".
-const MIN_PAIRING_WIDTH = 360;
 
 function isHalfWidth(area: AreaKey): boolean {
   return areaViews[area].cardWidth === 'half';
@@ -53,7 +50,7 @@ interface AreaCardsProps {
 /** With two columns, rows are dealt to them in turn, so the user's order still reads from the top. */
 export const AreaCards = memo(function AreaCards({ part, columnCount = 1 }: AreaCardsProps) {
   const { enabledAreas } = useSettings();
-  const allRows = arrangeRows(enabledAreas, useWindowDimensions().width >= MIN_PAIRING_WIDTH);
+  const allRows = arrangeRows(enabledAreas, !useIsNarrowScreen());
   const splitIndex = Math.ceil(allRows.length * 0.75);
   const rows = { all: allRows, first: allRows.slice(0, splitIndex), last: allRows.slice(splitIndex) }[part];
   return (

@@ -49,6 +49,8 @@ export function HorizonAgenda({ horizon, range, header, footer, onScroll }: Hori
   const queryClient = useQueryClient();
   const isToday = horizon === 'today';
   const agenda = useAgenda(range);
+  const isComplete = agenda.failedAreas.length === 0;
+  const attentionItems = agenda.isLoading ? undefined : listAttentionItems(agenda.items);
   const periods = useMemo(
     () => (isToday ? [] : buildTimeline(agenda.items, horizon, range)),
     [agenda.items, horizon, isToday, range],
@@ -66,14 +68,12 @@ export function HorizonAgenda({ horizon, range, header, footer, onScroll }: Hori
           {!isToday && <LoadStrip horizon={horizon} periods={periods} />}
           <AgendaFailure agenda={agenda} />
           <FailedVoiceActions />
-          <NeedsYou
-            key={horizon}
-            items={agenda.isLoading ? undefined : listAttentionItems(agenda.items)}
-            isCollapsed={!isToday}
-          />
+          {(isComplete || attentionItems?.length !== 0) && (
+            <NeedsYou key={horizon} items={attentionItems} isCollapsed={!isToday} />
+          )}
         </>
       }
-      empty={!isToday && <EmptyTimeline isLoading={agenda.isLoading} />}
+      empty={!isToday && isComplete && <EmptyTimeline isLoading={agenda.isLoading} />}
       footer={footer}
       onRefresh={() => queryClient.invalidateQueries()}
       onScroll={onScroll}

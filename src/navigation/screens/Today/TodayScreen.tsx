@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { TodayInsights } from '../../../components/Insights/TodayInsights';
 import { IconButton } from '../../../components/UI/IconButton';
@@ -9,13 +9,15 @@ import { Page, PageScroll } from '../../../components/UI/Page';
 import { SegmentedControl } from '../../../components/UI/SegmentedControl';
 import { getHorizonRange, HORIZONS, type Horizon } from '../../../domain/dates/horizon';
 import { useEnvironment } from '../../../hooks/useEnvironment';
-import { useLayoutClass } from '../../../hooks/useLayout';
+import { useIsWide } from '../../../hooks/useLayout';
 import { space } from '../../../theme/measurements';
 import { capitalizeText } from '../../../utils/text';
 import { AreaCards } from './AreaCards';
 import { HorizonAgenda } from './HorizonAgenda';
 
 const COMPACT_HEADER_OFFSET = 40;
+// Fits the sidebar and three columns that are each as wide as a phone.
+const MIN_THREE_COLUMN_WIDTH = 1340;
 
 // One element, so that it does not render again on a change of horizon.
 const INSIGHTS = (
@@ -31,7 +33,8 @@ export function TodayScreen() {
   // The control and the title change at once, and the list follows.
   const horizon = useDeferredValue(selectedHorizon);
   const [isScrolled, setIsScrolled] = useState(false);
-  const layoutClass = useLayoutClass();
+  const isWide = useIsWide();
+  const cardColumnCount = useWindowDimensions().width >= MIN_THREE_COLUMN_WIDTH ? 2 : 1;
   const range = useMemo(() => getHorizonRange(horizon, today), [horizon, today]);
 
   return (
@@ -76,16 +79,16 @@ export function TodayScreen() {
             footer={
               <>
                 {INSIGHTS}
-                <AreaCards part={layoutClass === 'phone' ? 'all' : 'last'} />
+                <AreaCards part={isWide ? 'last' : 'all'} />
               </>
             }
             onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > COMPACT_HEADER_OFFSET)}
           />
         </View>
-        {layoutClass !== 'phone' && (
-          <View style={layoutClass === 'desktop' ? styles.wideCards : styles.cards}>
+        {isWide && (
+          <View style={[styles.cards, { flex: cardColumnCount }]}>
             <PageScroll>
-              <AreaCards part="first" columnCount={layoutClass === 'desktop' ? 2 : 1} />
+              <AreaCards part="first" columnCount={cardColumnCount} />
             </PageScroll>
           </View>
         )}
@@ -97,6 +100,5 @@ export function TodayScreen() {
 const styles = StyleSheet.create({
   columns: { flex: 1, flexDirection: 'row' },
   agenda: { flex: 1 },
-  cards: { flex: 1, marginLeft: -space.lg },
-  wideCards: { flex: 2, marginLeft: -space.lg },
+  cards: { marginLeft: -space.lg },
 });

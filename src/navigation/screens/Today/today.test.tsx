@@ -65,3 +65,9 @@ test('leaves a corrupt record out of Needs you', async () => {
   await render(<App services={services} />);
   expect(await screen.findByText('All clear')).toBeOnTheScreen();
 });
+
+test('offers the trash for a record that is missing', async () => {
+  await renderApp({ path: 'record/task/unknown' });
+  await pressButton('Trash');
+  expect(await screen.findByText('The trash is empty')).toBeOnTheScreen();
+});
