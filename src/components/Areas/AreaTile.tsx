@@ -27,7 +27,6 @@ export function AreaTile({ area, isFullWidth }: AreaTileProps) {
       <Card style={[styles.fill, styles.card, isFullWidth && styles.row]}>
         <IconTile area={area} size={36} />
         <View style={styles.text}>
-          {' '}
           <Typography weight="semibold">{t(`areas.${area}`)}</Typography>
           <QueryContent query={query} variant="caption">
             {(summary) => (
