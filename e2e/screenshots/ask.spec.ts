@@ -29,6 +29,7 @@ defineScreenshots('ask', {
   searchResults: { path: 'search', prepare: fillSearch('lis') },
   searchTypo: { path: 'search', prepare: fillSearch('lsibo') },
   searchCalendar: { path: 'search', prepare: fillSearch('sala goya') },
+  searchAreas: { path: 'search', prepare: fillSearch('pro') },
   searchNoResults: { path: 'search', prepare: fillSearch('zzzz') },
   unsupportedStart: { path: 'ask', scenario: 'unsupported' },
   noAnswer: { path: 'ask', prepare: (page, t) => submitQuestion(page, t, 'Zzzz?') },

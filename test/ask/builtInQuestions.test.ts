@@ -105,6 +105,27 @@ test('answers a Spanish question while the app is in English', async () => {
   expect((await answerBuiltInQuestion(contexts.en, '¿Cuánto pagué en mayo?')).figure).toBe('€1,029.50');
 });
 
+test.each([
+  ['What am I reading?', ['Stoner']],
+  ['What am I watching?', ['The Bear']],
+  ['When is the registration due?', ['Civic registration']],
+])('cites the record that %j asks about', async (question, expectedTitles) => {
+  const records = [
+    putRecord('libraryItem', 'stoner', { title: 'Stoner', format: 'book', status: 'inProgress' }),
+    putRecord('libraryItem', 'dune', { title: 'Dune', format: 'book', status: 'queued' }),
+    putRecord('libraryItem', 'bear', { title: 'The Bear', format: 'series', status: 'inProgress' }),
+    putRecord('vehicle', 'civic', {
+      name: 'Civic',
+      distanceUnit: 'km',
+      volumeUnit: 'L',
+      registrationDue: '2027-07-19',
+    }),
+  ];
+  const { context } = await createTestRuntime({ records });
+  const { citations } = await answerBuiltInQuestion(context, question);
+  expect(citations.map(({ title }) => title)).toEqual(expectedTitles);
+});
+
 test('counts every record of a long answer and cites the first 30', async () => {
   const records = Array.from({ length: 35 }, (_, index) =>
     putRecord('task', `task${index}`, { title: 'Late', dueDate: '2027-01-01' }),

@@ -1,9 +1,10 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { searchAreas } from '../../domain/search/searchAreas';
 import { filterCalendarEntries, loadCalendarEntries } from '../../domain/search/searchCalendar';
 import { searchRecords, type SearchResults } from '../../domain/search/searchRecords';
 import { useDataQuery } from '../../hooks/useDataQuery';
+import { useEnvironment } from '../../hooks/useEnvironment';
 import { Button } from '../UI/Button';
 import { InlineNotice } from '../UI/InlineNotice';
 import { Notice } from '../UI/Notice';
@@ -27,7 +28,8 @@ export const SearchResultList = memo(function SearchResultList({
   request: { text, limit },
   onChangeRequest,
 }: SearchResultListProps) {
-  const { t } = useTranslation();
+  const environment = useEnvironment();
+  const { t } = environment;
   // The results carry their own text, because the previous ones stay in view while the next load.
   const query = useDataQuery(['search', text, limit], async (context) => ({
     ...(await searchRecords(context, text, limit)),
@@ -57,11 +59,10 @@ export const SearchResultList = memo(function SearchResultList({
     return (
       <RecordList<SearchResult>
         key={searchedText}
-        sections={orderedGroups.map(({ area, hits }) => ({
-          key: area,
-          title: t(`areas.${area}`),
-          items: hits,
-        }))}
+        sections={[
+          { key: 'areas', title: t('tabs.areas'), items: searchAreas(environment, searchedText) },
+          ...orderedGroups.map(({ area, hits }) => ({ key: area, title: t(`areas.${area}`), items: hits })),
+        ]}
         getKey={(result) => ('record' in result ? result.record.id : result.key)}
         renderItem={(result) => <SearchResultRow result={result} terms={termGroups.flat()} />}
         header={

@@ -4,6 +4,7 @@ import { getRecordDestination } from '../../domain/agenda/agendaItem';
 import { describeRecord } from '../../domain/records/collections';
 import type { Localizer } from '../../domain/records/defineCollection';
 import { createExcerpt, hasMatch } from '../../domain/search/highlight';
+import type { AreaSearchEntry } from '../../domain/search/searchAreas';
 import { describeCalendarEntry, type CalendarSearchEntry } from '../../domain/search/searchCalendar';
 import type { SearchHit } from '../../domain/search/searchHit';
 import { useEnvironment } from '../../hooks/useEnvironment';
@@ -17,9 +18,13 @@ import { HighlightedText } from './HighlightedText';
 
 const EXCERPT_LENGTH = 80;
 
-export type SearchResult = SearchHit | CalendarSearchEntry;
+export type SearchResult = SearchHit | CalendarSearchEntry | AreaSearchEntry;
 
 function describeResult(localizer: Localizer, result: SearchResult) {
+  if ('subtitle' in result) {
+    const { area, section, title, subtitle } = result;
+    return { area, destination: { type: 'area', area, section } as const, title, subtitle, body: '' };
+  }
   if (!('record' in result)) {
     const subtitle = describeCalendarEntry(localizer, result);
     return {

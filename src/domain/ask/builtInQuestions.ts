@@ -13,6 +13,7 @@ import { lastServiceTopic, mileageTopic, vehicleSpendTopic } from './topics/gara
 import { sleepTopic, stepsTopic } from './topics/health';
 import { itemDateTopic } from './topics/itemDate';
 import { journalTopic } from './topics/journal';
+import { libraryTopic } from './topics/library';
 import { notesTopic } from './topics/notes';
 import { billAmountTopic, owedTopic } from './topics/owed';
 import { paidTopic, pastCostTopic } from './topics/paid';
@@ -31,6 +32,7 @@ const TOPICS: readonly QuestionTopic[] = [
   birthdayListTopic,
   reconnectTopic,
   lastContactTopic,
+  libraryTopic,
   streakTopic,
   sleepTopic,
   stepsTopic,

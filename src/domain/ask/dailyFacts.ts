@@ -21,7 +21,14 @@ export interface DayOverview {
 const MAX_TITLE_COUNT = 3;
 const MAX_TITLE_LENGTH = 60;
 
-const DUE_KINDS: readonly AgendaKind[] = ['task', 'reminder', 'bill', 'registration', 'project', 'content'];
+export const DUE_KINDS: readonly AgendaKind[] = [
+  'task',
+  'reminder',
+  'bill',
+  'registration',
+  'project',
+  'content',
+];
 
 function formatTitles({ t, formatter }: QueryContext, items: readonly AgendaItem[]): string {
   const titles = items.slice(0, MAX_TITLE_COUNT).map(({ title }) => truncateText(title, MAX_TITLE_LENGTH));

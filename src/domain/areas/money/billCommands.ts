@@ -1,4 +1,5 @@
 import type { CommandContext } from '../../context';
+import { assertNotFuture } from '../../dates/assertNotFuture';
 import { getMonthRange, getMonthStart, type LocalDate } from '../../dates/localDate';
 import { CommandError } from '../../errors';
 import { deleteRecord, deriveRecordId, putRecord, type RecordChange } from '../../records/changes';
@@ -7,6 +8,14 @@ import { findUnpaidDate, loadBillSchedule, type Bill, type BillPayment } from '.
 
 export function putBillPayment(fields: FieldsOf<'billPayment'>): RecordChange {
   return putRecord('billPayment', deriveRecordId('billPayment', fields.billId, fields.dueDate), fields);
+}
+
+export function saveBillPayment(
+  { t, today }: CommandContext,
+  fields: FieldsOf<'billPayment'>,
+): RecordChange[] {
+  assertNotFuture(fields.paidOn, today, { field: 'paidOn', userMessage: t('money.errors.futureDate') });
+  return [putBillPayment(fields)];
 }
 
 function listPaymentsInMonth({ reader }: CommandContext, billId: string, date: LocalDate) {

@@ -42,7 +42,7 @@ export async function saveSalesDay(
   previousId: string | undefined,
   fields: FieldsOf<'salesDay'>,
 ): Promise<RecordChange[]> {
-  assertNotFuture(fields.date, today, { field: 'date', userMessage: t('money.sales.errors.futureDate') });
+  assertNotFuture(fields.date, today, { field: 'date', userMessage: t('money.errors.futureDate') });
   const change = putSalesDay(fields);
   if (change.id === previousId) return [change];
   if (await reader.getRecord('salesDay', change.id)) {

@@ -15,6 +15,7 @@ import {
   titleSchema,
 } from '../../records/fieldSchemas';
 
+export const MONEY_SECTIONS = ['bills', 'watchlist', 'sales', 'retirement'] as const;
 export const BILL_REPEAT_RULES = ['none', 'monthly', 'yearly'] as const;
 
 export const billSchema = z.object({

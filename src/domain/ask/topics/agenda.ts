@@ -12,7 +12,7 @@ const MAX_DAY_COUNT = 366;
 
 const TASK_WORDS = 'tasks?|to ?dos|reminders?|tareas?|recordatorios?';
 export const EVENT_WORDS = 'events?|meetings?|appointments?|eventos?|reunion(?:es)?|citas?';
-export const TASK_KINDS: readonly AgendaKind[] = ['task', 'reminder'];
+const TASK_KINDS: readonly AgendaKind[] = ['task', 'reminder'];
 export const EVENT_KINDS: readonly AgendaKind[] = ['event', 'appointment'];
 
 export function describeFailedAreas({ t, formatter }: QueryContext, failedAreas: readonly AreaKey[]): string {

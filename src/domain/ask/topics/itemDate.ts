@@ -4,9 +4,10 @@ import type { QueryContext } from '../../context';
 import { getHorizonRange } from '../../dates/horizon';
 import { toDate } from '../../dates/localDate';
 import { citeAgendaItem, createAnswer, joinSentences } from '../answer';
+import { DUE_KINDS } from '../dailyFacts';
 import { createPattern, PAST_TENSE, type QuestionTopic } from '../questionTopic';
 import { filterBySubject } from '../subject';
-import { describeFailedAreas, EVENT_KINDS, EVENT_WORDS, TASK_KINDS } from './agenda';
+import { describeFailedAreas, EVENT_KINDS, EVENT_WORDS } from './agenda';
 import { BIRTHDAY_WORDS } from './birthdays';
 
 const NEXT_EVENT = createPattern(
@@ -33,7 +34,7 @@ export const itemDateTopic: QuestionTopic = {
       subject.length === 0
         ? matches.find((match) => isUpcomingEvent(context, match))
         : (matches.find(({ kind }) => EVENT_KINDS.includes(kind)) ??
-          matches.find(({ kind }) => TASK_KINDS.includes(kind)));
+          matches.find(({ kind }) => DUE_KINDS.includes(kind)));
     if (!item) return null;
     const day = formatter.formatOnDay(item.date);
     const figure = item.time

@@ -1,4 +1,4 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,8 +7,9 @@ import { InitialFormData } from '../../../components/Form/InitialFormData';
 import { Notice } from '../../../components/UI/Notice';
 import { SheetPanel } from '../../../components/UI/SheetPanel';
 import type { LogCollection, Vehicle } from '../../../domain/areas/garage/logs';
-import { listVehicleChoices } from '../../../domain/areas/garage/queries';
+import { findMainVehicle, listVehicleChoices } from '../../../domain/areas/garage/queries';
 import type { FieldsOf, RecordOf } from '../../../domain/records/collections';
+import { useDataQuery } from '../../../hooks/useDataQuery';
 import { useToday } from '../../../hooks/useEnvironment';
 import { readDateParameter, readNumberParameter } from '../../linkParameters';
 
@@ -35,17 +36,26 @@ interface VehicleLogSheetProps<Name extends LogCollection> {
   children(formProps: LogFormProps<Name>): ReactNode;
 }
 
-function NoVehicleSheet({ title }: { title: string }) {
+interface RequiredVehiclesProps {
+  title: string;
+  vehicles: Vehicle[];
+  children(vehicles: VehicleChoices): ReactNode;
+}
+
+/** Asks for a vehicle while `vehicles` is empty, and continues to the log once one has been added. */
+function RequiredVehicles({ title, vehicles, children }: RequiredVehiclesProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const onPress = () => navigation.dispatch(StackActions.replace('VehicleForm'));
+  const { data: addedVehicle } = useDataQuery(['garage', 'mainVehicle'], findMainVehicle);
+  const [firstVehicle = addedVehicle, ...otherVehicles] = vehicles;
+  if (firstVehicle) return children([firstVehicle, ...otherVehicles]);
   return (
     <SheetPanel title={title} onClose={navigation.goBack}>
       <Notice
         area="garage"
         title={t('garage.noVehicleTitle')}
         message={t('garage.noVehicleMessage')}
-        action={{ label: t('garage.vehicle.add'), onPress }}
+        action={{ label: t('garage.vehicle.add'), onPress: () => navigation.navigate('VehicleForm') }}
       />
     </SheetPanel>
   );
@@ -62,14 +72,13 @@ export function VehicleLogSheet<Name extends LogCollection>({
   const logCollection: LogCollection = collection;
   const title = t(`garage.${logCollection}.add`);
 
-  function renderForm(log: RecordOf<Name> | undefined, [firstVehicle, ...otherVehicles]: Vehicle[]) {
-    if (!firstVehicle) return <NoVehicleSheet title={title} />;
+  function renderForm(log: RecordOf<Name> | undefined, vehicles: VehicleChoices) {
     const initialReading = {
-      vehicleId: firstVehicle.id,
+      vehicleId: vehicles[0].id,
       date: readDateParameter(params?.date) ?? today,
       odometer: readNumberParameter(params?.odometer),
     };
-    return children({ log, vehicles: [firstVehicle, ...otherVehicles], initialReading });
+    return children({ log, vehicles, initialReading });
   }
 
   return (
@@ -82,7 +91,11 @@ export function VehicleLogSheet<Name extends LogCollection>({
             dataKey={['vehicleChoices', vehicleId]}
             load={(context) => listVehicleChoices(context, vehicleId)}
           >
-            {(vehicles) => renderForm(log, vehicles)}
+            {(vehicles) => (
+              <RequiredVehicles title={title} vehicles={vehicles}>
+                {(choices) => renderForm(log, choices)}
+              </RequiredVehicles>
+            )}
           </InitialFormData>
         );
       }}

@@ -4,7 +4,7 @@ import { DateField } from '../../../components/Form/DateTimeFields';
 import { EditedRecord } from '../../../components/Form/EditedRecord';
 import { FormSheet } from '../../../components/Form/FormSheet';
 import { MoneyField } from '../../../components/Form/NumberField';
-import { putBillPayment, reopenPayment } from '../../../domain/areas/money/billCommands';
+import { reopenPayment, saveBillPayment } from '../../../domain/areas/money/billCommands';
 import type { BillPayment } from '../../../domain/areas/money/billOccurrences';
 import { billPaymentSchema } from '../../../domain/areas/money/schema';
 import { useCommit } from '../../../hooks/useCommit';
@@ -22,7 +22,7 @@ function BillPaymentForm({ payment }: { payment: BillPayment }) {
     <FormSheet
       title={t('money.bills.editPayment')}
       form={form}
-      onSubmit={(fields) => commitChanges([putBillPayment(fields)])}
+      onSubmit={(fields) => commitChanges((context) => saveBillPayment(context, fields))}
       onDelete={() => commit(reopenPayment(payment), t('money.bills.paymentDeleted'))}
     >
       <MoneyField

@@ -6,6 +6,7 @@ import { AddButton } from '../../../components/Records/HeaderButtons';
 import { IconButton } from '../../../components/UI/IconButton';
 import { Page } from '../../../components/UI/Page';
 import { SegmentedControl } from '../../../components/UI/SegmentedControl';
+import { MONEY_SECTIONS } from '../../../domain/areas/money/schema';
 import { readChoiceParameter } from '../../linkParameters';
 import type { AreaScreenProps } from '../../routeDefinition';
 import { BillsSection } from './BillsSection';
@@ -14,7 +15,6 @@ import { SalesSection } from './SalesSection';
 import { useSourceRefresh } from './useSourceRefresh';
 import { WatchlistSection } from './WatchlistSection';
 
-const SECTIONS = ['bills', 'watchlist', 'sales', 'retirement'] as const;
 const FORM_ROUTES = {
   bills: 'BillForm',
   watchlist: 'WatchItemForm',
@@ -22,7 +22,7 @@ const FORM_ROUTES = {
   retirement: 'RetirementPlanForm',
 } as const;
 
-function MoneyPage({ initialSection }: { initialSection: (typeof SECTIONS)[number] }) {
+function MoneyPage({ initialSection }: { initialSection: (typeof MONEY_SECTIONS)[number] }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [section, setSection] = useState(initialSection);
@@ -51,7 +51,7 @@ function MoneyPage({ initialSection }: { initialSection: (typeof SECTIONS)[numbe
       toolbar={
         <SegmentedControl
           accessibilityLabel={t('areas.money')}
-          options={SECTIONS}
+          options={MONEY_SECTIONS}
           value={section}
           getLabel={(option) => t(`money.sections.${option}`)}
           onChange={setSection}
@@ -68,7 +68,7 @@ function MoneyPage({ initialSection }: { initialSection: (typeof SECTIONS)[numbe
 
 export function MoneyScreen({ section }: AreaScreenProps) {
   // The key lets a link change the section of a screen that is already open.
-  return <MoneyPage key={section} initialSection={readChoiceParameter(section, SECTIONS) ?? 'bills'} />;
+  return <MoneyPage key={section} initialSection={readChoiceParameter(section, MONEY_SECTIONS) ?? 'bills'} />;
 }
 
 export function SalesScreen() {

@@ -77,6 +77,14 @@ describe('bills', () => {
     expect(await screen.findByText('$912.50')).toBeOnTheScreen();
   });
 
+  test('shows an error for a payment date after today', async () => {
+    await renderApp({ records, path: 'record/bill/rent' });
+    await pressButton(/Paid on Dec 19/);
+    await pickDateTime('Paid on', '2027-01-13');
+    await pressButton('Save');
+    expect(await screen.findByText('Choose today or an earlier day.')).toBeOnTheScreen();
+  });
+
   test('restores a deleted bill and its payment with Undo', async () => {
     await renderApp({ records, path: 'area/money' });
     await pressButton(/^Rent, January 20/);
@@ -143,6 +151,12 @@ describe('sales', () => {
     expect(await screen.findByRole('button', { name: 'Tue, Jan 12, 7 units, $21.00' })).toBeOnTheScreen();
   });
 
+  test('opens Import from the empty sales list', async () => {
+    await renderApp({ path });
+    await pressButton('Import a report');
+    expect(await screen.findByText('App Store sales')).toBeOnTheScreen();
+  });
+
   test('edits a day', async () => {
     await renderApp({ records, path });
     await pressButton(/^Mon, Jan 11/);
@@ -192,10 +206,4 @@ describe('retirement', () => {
     await pressButton('Delete');
     expect(await screen.findByRole('button', { name: 'Make a plan' })).toBeOnTheScreen();
   });
-});
-
-test('opens Import from the empty sales list', async () => {
-  await renderApp({ path: 'area/money?section=sales' });
-  await pressButton('Import a report');
-  expect(await screen.findByText('App Store sales')).toBeOnTheScreen();
 });
