@@ -1,8 +1,11 @@
+import { findFocusedRoute } from '@react-navigation/native';
+
 import { getSampleId } from '../dev/sample/sampleContext';
 import { AREA_KEYS } from '../src/domain/areas/areaKeys';
 import { areaViews } from '../src/navigation/areaViews';
+import { createLinking } from '../src/navigation/linking';
 
-const DETAIL_COLLECTIONS = Object.values(areaViews).flatMap(({ detailScreens }) =>
+export const DETAIL_COLLECTIONS = Object.values(areaViews).flatMap(({ detailScreens }) =>
   Object.keys(detailScreens),
 );
 
@@ -33,4 +36,10 @@ export async function listRouteLinks(app, { name, path }) {
   if (!LINK_BUILDERS[name])
     throw new Error(`LINK_BUILDERS has no entry for route "${name}" (path "${path}")`);
   return LINK_BUILDERS[name](app);
+}
+
+/** The name and parameters of the route that `mirador://<path>` opens. */
+export function resolveLink(path) {
+  const { getStateFromPath, config } = createLinking({});
+  return findFocusedRoute(getStateFromPath(path, config));
 }
