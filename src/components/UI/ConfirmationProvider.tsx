@@ -6,6 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ConfirmContext, type Confirmation } from '../../hooks/useConfirm';
 import { Button } from './Button';
 import { SheetPanel } from './SheetPanel';
+import { TouchBlocker } from './TouchBlocker';
 import { Typography } from './Typography';
 
 interface PendingConfirmation extends Confirmation {
@@ -59,6 +60,7 @@ export function ConfirmationProvider({ children }: { children: ReactNode }) {
             >
               <Typography tone="secondaryText">{pending.message}</Typography>
             </SheetPanel>
+            <TouchBlocker />
           </GestureHandlerRootView>
         </Modal>
       )}

@@ -133,7 +133,7 @@ const useStyles = createStyleHook((palette) => ({
     backgroundColor: palette.outline,
   },
   header: { flexDirection: 'row', alignItems: 'center', paddingLeft: space.lg, paddingRight: 6 },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: space.sm },
   body: { flexGrow: 0 },
   content: { gap: space.md, paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.md },
   footer: { gap: space.sm, paddingHorizontal: space.lg, paddingTop: space.xs },
