@@ -56,8 +56,20 @@ test.each(QUEUED_TYPES)('%s has a handler that accepts its fixture', async (type
   expect(listFailureReasons()).toEqual([]);
 });
 
-test.each(QUESTION_TYPES)('%s is answered from the catalog, behind the unlock check', (type) => {
-  expect(getIntentSource(type)).toContain('try loadCatalog()');
+test('every intent in the source is one of the actions', () => {
+  expect(source.match(/^struct \w+Intent\b/gm)).toHaveLength(ACTION_TYPES.length);
+});
+
+// The build reads the policy from each type's own declaration, and the default allows a locked device.
+test.each(ACTION_TYPES)('the %s intent declares that it needs this device unlocked', (type) => {
+  expect(getIntentSource(type)).toContain(
+    'static let authenticationPolicy: IntentAuthenticationPolicy = .requiresLocalDeviceAuthentication',
+  );
+});
+
+test('every entity query starts with the unlock check', () => {
+  const firstCalls = [...source.matchAll(/func (?:entities|suggestedEntities)\(.*\n\s*try await (\w+)/g)];
+  expect(firstCalls.map((match) => match[1])).toEqual(Array(3).fill('loadQueryCatalog'));
 });
 
 test.each(ENTITY_TYPES)('%s has an entity', (type) => {

@@ -8,7 +8,10 @@ import type { Services } from '../services/services';
 const TASK_NAME = 'mirador-refresh';
 const MIN_INTERVAL_MINUTES = 60;
 
-/** Call it at module scope of the entry point: the system may start the bundle without mounting a view. */
+/**
+ * Call it at module scope of the entry point: Android may start the bundle without mounting a view.
+ * iOS starts the bundle only with a scene, so there the task does not run once the app is terminated.
+ */
 export function registerBackgroundTask(services: Services): void {
   defineTask(TASK_NAME, async () => {
     try {

@@ -17,6 +17,8 @@ export async function refreshInBackground(runtime: Runtime): Promise<void> {
       updateNotifications(runtime),
       updateWidgets(runtime),
       updateLiveTimers(runtime),
+      // Again, so that a record that another device deleted leaves Spotlight in this run.
+      updateVoice(runtime),
       getWatchLink(runtime).publishState(),
     ])),
   ];

@@ -6,6 +6,7 @@ import { cacheRecordLists } from './cacheRecordLists';
 import { createConnection } from './connection';
 import { eraseRecords } from './eraseRecords';
 import { migrateDatabase } from './migrations';
+import { createRecordPages, type RecordPages } from './recordPages';
 import { RECORD_COLUMNS, toStoredRecord, writeRecordRows, type RecordRow } from './recordRows';
 import type { Repository } from './repository';
 import { createSearchReader } from './searchIndex';
@@ -18,11 +19,17 @@ const CHANGE_BATCH_SIZE = 500;
 export interface LocalRepository extends Repository {
   reader: RecordReader;
   search: SearchReader;
+  pages: RecordPages;
   syncStore: SyncStore;
   /** One transaction, which is rolled back when `onProgress` throws. */
   saveRecords(records: readonly StoredRecord[], onProgress?: ProgressListener): Promise<void>;
   /** The stored form of these records by ID, tombstones and unreadable records included. */
   getStoredRecords(ids: readonly string[]): Promise<Map<string, StoredRecord>>;
+  /**
+   * Removes bookkeeping records from this device without a tombstone. The latest write is kept: sync
+   * marks uploads by sequence number, and the next write would reuse that one.
+   */
+  discardRecords(ids: readonly string[]): Promise<void>;
   /** IDs of the records that queries have left out because they fail their schema. They stay stored. */
   unreadableRecordIds: ReadonlySet<string>;
 }
@@ -40,6 +47,7 @@ export async function openLocalRepository(database: SqlDatabase): Promise<LocalR
   return {
     reader: cacheRecordLists(reader, connection),
     search: createSearchReader(connection),
+    pages: createRecordPages(connection),
     syncStore,
     unreadableRecordIds,
 
@@ -58,6 +66,16 @@ export async function openLocalRepository(database: SqlDatabase): Promise<LocalR
       }));
       return connection.runTransaction((transaction) =>
         writeRecordRows(transaction, versions, { syncState: 'pending', unreadableRecordIds, onProgress }),
+      );
+    },
+
+    async discardRecords(ids) {
+      await connection.runTransaction((transaction) =>
+        transaction.runAsync(
+          `DELETE FROM record
+           WHERE id IN (SELECT value FROM json_each(?)) AND sequence < (SELECT max(sequence) FROM record)`,
+          [JSON.stringify(ids)],
+        ),
       );
     },
 

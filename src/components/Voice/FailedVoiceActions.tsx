@@ -1,11 +1,9 @@
-import { useLinkTo } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { toClockTime, toLocalDate } from '../../domain/dates/localDate';
 import { parseVoiceAction } from '../../domain/voice/actions';
-import { describeVoiceAction } from '../../domain/voice/describeAction';
-import { buildFormPath } from '../../domain/voice/links';
+import { buildFormLink } from '../../domain/voice/links';
 import { showToast } from '../../hooks/toast';
 import { useUndoableAction } from '../../hooks/useCommit';
 import { useDeviceValue } from '../../hooks/useDeviceValue';
@@ -22,20 +20,19 @@ import { joinDetails } from '../../utils/text';
 import { Button } from '../UI/Button';
 import { Card } from '../UI/Card';
 import { Section } from '../UI/Section';
-import { Stack } from '../UI/Stack';
 import { Typography } from '../UI/Typography';
+import { ActionSummary } from './ActionSummary';
+import { useCorrectionForm } from './useCorrectionForm';
 
 function FailureCard({ entry }: { entry: FailedEntry }) {
   const { t } = useTranslation();
   const { formatter } = useEnvironment();
   const runtime = useRuntime();
   const runAction = useUndoableAction();
-  const openPath = useLinkTo();
+  const openForm = useCorrectionForm(entry);
   const action = parseVoiceAction(entry.json);
-  const description = action && describeVoiceAction({ t, formatter }, action);
-  const title = description?.title ?? t('voice.failures.unknownAction');
-  const spokenAt = action && new Date(action.spokenAt);
-  const formPath = action && buildFormPath(action);
+  const title = t(action ? `voice.actions.${action.type}` : 'voice.failures.unknownAction');
+  const formLink = action && buildFormLink(action);
 
   async function retryAction() {
     const reason = await retryFailedEntry(runtime, entry).catch(() => t('common.saveFailed'));
@@ -46,6 +43,9 @@ function FailureCard({ entry }: { entry: FailedEntry }) {
     await storeOutcome(runtime, entry, null);
     return () => storeOutcome(runtime, entry, entry.reason);
   }
+
+  const formatSpokenTime = (spokenAt: Date) =>
+    joinDetails(formatter.formatDay(toLocalDate(spokenAt)), formatter.formatTime(toClockTime(spokenAt)));
 
   const renderButton = (label: string, onPress: () => void, variant?: 'muted') => (
     <Button
@@ -59,24 +59,20 @@ function FailureCard({ entry }: { entry: FailedEntry }) {
 
   return (
     <Card style={styles.card}>
-      <Stack gap="xs">
-        <Typography weight="semibold">{title}</Typography>
-        <Typography selectable>{description?.details ?? entry.json}</Typography>
-        {spokenAt && (
-          <Typography variant="caption" tone="secondaryText">
-            {joinDetails(
-              formatter.formatDay(toLocalDate(spokenAt)),
-              formatter.formatTime(toClockTime(spokenAt)),
-            )}
-          </Typography>
-        )}
-      </Stack>
+      {action ? (
+        <ActionSummary action={action} caption={formatSpokenTime(new Date(action.spokenAt))} />
+      ) : (
+        <>
+          <Typography weight="semibold">{title}</Typography>
+          <Typography selectable>{entry.json}</Typography>
+        </>
+      )}
       <Typography variant="label" weight="regular" tone="danger">
         {entry.reason}
       </Typography>
       <View style={styles.buttons}>
-        {formPath && renderButton(t('common.edit'), () => openPath(formPath))}
-        {action && !formPath && renderButton(t('common.retry'), () => void retryAction())}
+        {formLink && renderButton(t('common.edit'), () => openForm(formLink))}
+        {action && !formLink && renderButton(t('common.retry'), () => void retryAction())}
         {renderButton(
           t('voice.failures.dismiss'),
           () => void runAction(dismissFailure, t('voice.failures.dismissed')),
@@ -102,6 +98,6 @@ export function FailedVoiceActions() {
 }
 
 const styles = StyleSheet.create({
-  card: { paddingBottom: space.sm },
+  card: { paddingBottom: space.md },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
 });

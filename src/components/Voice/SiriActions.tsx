@@ -1,34 +1,34 @@
 import { useTranslation } from 'react-i18next';
 
-import type { AreaKey } from '../../domain/areas/areaKeys';
 import type { ActionType } from '../../domain/voice/actions';
 import { Footnote } from '../UI/Footnote';
 import { Row } from '../UI/Row';
 import { RowGroup } from '../UI/RowGroup';
 import { Section } from '../UI/Section';
+import { ACTION_ICONS } from './actionIcons';
 
 /** The App Shortcuts of modules/mirador-voice. The system allows ten. */
 const SPOKEN_ACTIONS = [
-  ['capture', 'notes'],
-  ['finishTask', 'tasks'],
-  ['logRoutine', 'routines'],
-  ['logContact', 'people'],
-  ['listReconnects', 'people'],
-  ['logFuel', 'garage'],
-  ['addPackingItem', 'travel'],
-  ['checkCountdown', 'countdowns'],
-  ['markDeliveryArrived', 'deliveries'],
-  ['listHealthRecords', 'health'],
-] as const satisfies [ActionType, AreaKey][];
+  'capture',
+  'finishTask',
+  'logRoutine',
+  'logContact',
+  'listReconnects',
+  'logFuel',
+  'addPackingItem',
+  'checkCountdown',
+  'markDeliveryArrived',
+  'listHealthRecords',
+] as const satisfies ActionType[];
 
-const OTHER_ACTIONS: [ActionType, AreaKey][] = [
-  ['createNote', 'notes'],
-  ['appendToNote', 'notes'],
-  ['createTrip', 'travel'],
-  ['addTripTodo', 'travel'],
-  ['logService', 'garage'],
-  ['updateMileage', 'garage'],
-  ['setUnreadMailCount', 'email'],
+const OTHER_ACTIONS: ActionType[] = [
+  'createNote',
+  'appendToNote',
+  'createTrip',
+  'addTripTodo',
+  'logService',
+  'updateMileage',
+  'setUnreadMailCount',
 ];
 
 export function SiriActions() {
@@ -37,12 +37,11 @@ export function SiriActions() {
     <>
       <Section title={t('voice.settings.phrases')}>
         <RowGroup>
-          {SPOKEN_ACTIONS.map(([type, area]) => (
+          {SPOKEN_ACTIONS.map((type) => (
             <Row
               key={type}
-              area={area}
-              icon={type === 'capture' ? 'add' : undefined}
-              title={`“${t(`voice.phrases.${type}`)}”`}
+              {...ACTION_ICONS[type]}
+              title={t('voice.quotation', { text: t(`voice.phrases.${type}`) })}
             />
           ))}
         </RowGroup>
@@ -50,8 +49,8 @@ export function SiriActions() {
       </Section>
       <Section title={t('voice.settings.otherActions')}>
         <RowGroup>
-          {OTHER_ACTIONS.map(([type, area]) => (
-            <Row key={type} area={area} title={t(`voice.actions.${type}`)} />
+          {OTHER_ACTIONS.map((type) => (
+            <Row key={type} {...ACTION_ICONS[type]} title={t(`voice.actions.${type}`)} />
           ))}
         </RowGroup>
         <Footnote>{t('voice.settings.otherActionsFootnote')}</Footnote>

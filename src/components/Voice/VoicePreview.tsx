@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { getCollectionDefinition } from '../../domain/records/collections';
-import { buildVoiceCatalog, ENTITY_TYPES, type VoiceCatalog } from '../../domain/voice/catalog';
+import { summarizeCatalog, type TypeSummary } from '../../domain/voice/summarizeCatalog';
 import { useLockSettings } from '../../hooks/useAppLock';
 import { useDataQuery } from '../../hooks/useDataQuery';
 import { useEnvironment } from '../../hooks/useEnvironment';
@@ -13,8 +13,15 @@ import { QueryContent } from '../UI/QueryContent';
 import { Row } from '../UI/Row';
 import { RowGroup } from '../UI/RowGroup';
 
-const EXAMPLE_COUNT = 3;
-const MAX_EXAMPLE_LENGTH = 28;
+const MAX_EXAMPLES_LENGTH = 52;
+
+/** As many whole titles as fit. Only a first title that is too long by itself is cut. */
+function joinExamples(titles: string[]): string {
+  const text = joinDetails(...titles);
+  if (text.length <= MAX_EXAMPLES_LENGTH || titles.length === 1)
+    return truncateText(text, MAX_EXAMPLES_LENGTH);
+  return joinExamples(titles.slice(0, -1));
+}
 
 function PreviewNotice({ message }: { message: string }) {
   return (
@@ -24,41 +31,33 @@ function PreviewNotice({ message }: { message: string }) {
   );
 }
 
-function CatalogRows({ catalog }: { catalog: VoiceCatalog }) {
+function CatalogRows({ summaries }: { summaries: TypeSummary[] }) {
   const { t } = useTranslation();
   const { formatter } = useEnvironment();
-  if (catalog.entities.length === 0) return <PreviewNotice message={t('voice.preview.empty')} />;
+  if (summaries.length === 0) return <PreviewNotice message={t('voice.preview.empty')} />;
   return (
     <RowGroup testID="voice-preview">
-      {ENTITY_TYPES.map((type) => {
-        const entities = catalog.entities.filter((entity) => entity.type === type);
-        const examples = entities
-          .slice(0, EXAMPLE_COUNT)
-          .map(({ title }) => truncateText(title, MAX_EXAMPLE_LENGTH));
-        return (
-          entities.length > 0 && (
-            <Row
-              key={type}
-              area={getCollectionDefinition(type).area ?? undefined}
-              title={t(`voice.types.${type}`, { count: entities.length })}
-              subtitle={joinDetails(...examples)}
-              detail={formatter.formatNumber(entities.length)}
-            />
-          )
-        );
-      })}
+      {summaries.map(({ type, recordCount, exampleTitles }) => (
+        <Row
+          key={type}
+          area={getCollectionDefinition(type).area ?? undefined}
+          title={t(`voice.types.${type}`, { count: recordCount })}
+          subtitle={joinExamples(exampleTitles)}
+          detail={formatter.formatNumber(recordCount)}
+        />
+      ))}
     </RowGroup>
   );
 }
 
 function CatalogPreview() {
-  const lockSettings = useLockSettings();
-  const query = useDataQuery(['voiceCatalog', lockSettings], (context) =>
-    buildVoiceCatalog(context, lockSettings),
+  const { includeHealthInVoice } = useLockSettings();
+  const query = useDataQuery(['voiceCatalog', includeHealthInVoice], (context) =>
+    summarizeCatalog(context, { includeHealthInVoice, enabledAreas: context.settings.enabledAreas }),
   );
   return (
     <QueryContent query={query} variant="inline">
-      {(catalog) => <CatalogRows catalog={catalog} />}
+      {(summaries) => <CatalogRows summaries={summaries} />}
     </QueryContent>
   );
 }

@@ -1,35 +1,49 @@
-import catalogFixture from '../../../modules/mirador-voice/ios/Core/Fixtures/catalog.json';
 import { createVoiceRuntime } from '../../../test/voiceFixtures';
 import { putRecord } from '../records/changes';
-import { buildVoiceCatalog } from './catalog';
+import { buildEntities } from './catalog';
 import { exposeRecord } from './exposure';
+import { summarizeCatalog } from './summarizeCatalog';
 
-const WITH_HEALTH = { lockEnabled: false, includeHealthInVoice: true };
+async function buildEntity(type, fields) {
+  const { context, reader } = await createVoiceRuntime({ records: [putRecord(type, 'subject', fields)] });
+  const policy = { includeHealthInVoice: true, enabledAreas: context.settings.enabledAreas };
+  const [entity] = await buildEntities(context, policy, type, await reader.getRecords(['subject']));
+  return entity;
+}
 
-test('builds the catalog that the Swift tests read', async () => {
-  const { context } = await createVoiceRuntime();
-  expect(await buildVoiceCatalog(context, WITH_HEALTH)).toEqual(catalogFixture);
+test.each([
+  ['task', { title: 'Done', doneAt: '2027-01-10T10:00:00.000Z' }, '2027-01-10'],
+  ['delivery', { label: 'Lamp', arrivedOn: '2027-01-05' }, '2027-01-05'],
+  ['project', { title: 'Shed', status: 'done' }, '2027-01-12'],
+  ['trip', { name: 'Rome', startDate: '2025-03-01', endDate: '2025-05-01' }, '2025-06-01'],
+  ['countdown', { title: 'Party', targetDate: '2025-05-01' }, '2025-06-01'],
+  ['appointment', { name: 'Dentist', date: '2025-05-01' }, '2025-05-02'],
+])('a finished %s stays in the catalog, archived', async (type, fields, expectedDate) => {
+  expect((await buildEntity(type, fields)).archivedOn).toBe(expectedDate);
 });
 
-test('requires an unlocked device while app lock is on', async () => {
-  const { context } = await createVoiceRuntime();
-  const catalog = await buildVoiceCatalog(context, { ...WITH_HEALTH, lockEnabled: true });
-  expect(catalog.requiresUnlock).toBe(true);
+test('a journal entry without a title is named by its type and date, and not by its text', async () => {
+  const { title, subtitle } = await buildEntity('journalEntry', { date: '2027-01-05', body: 'Private' });
+  expect([title, subtitle]).toEqual(['Journal entry', 'January 5']);
 });
 
-test('leaves out a completed task', async () => {
-  const { context } = await createVoiceRuntime({
-    records: [putRecord('task', 'done', { title: 'Done', doneAt: '2027-01-10T10:00:00.000Z' })],
+describe('the summary', () => {
+  test('counts the records beyond its examples', async () => {
+    const { context } = await createVoiceRuntime({ records: [putRecord('person', 'zoe', { name: 'Zoe' })] });
+    expect(
+      await summarizeCatalog(context, { includeHealthInVoice: false, enabledAreas: ['people'] }),
+    ).toEqual([{ type: 'person', recordCount: 4, exampleTitles: ['Zoe', 'Lucía Gómez', 'Leo'] }]);
   });
-  const { entities } = await buildVoiceCatalog(context, WITH_HEALTH);
-  expect(entities.filter(({ type }) => type === 'task').map(({ id }) => id)).toEqual(['rent']);
-});
 
-test('leaves out the areas that are switched off', async () => {
-  const { context } = await createVoiceRuntime();
-  const settings = { ...context.settings, enabledAreas: ['garage'] };
-  const { entities } = await buildVoiceCatalog({ ...context, settings }, WITH_HEALTH);
-  expect(entities.map(({ id }) => id)).toEqual(['civic']);
+  test('leaves out the health records of relatives', async () => {
+    const { context } = await createVoiceRuntime();
+    expect(await summarizeCatalog(context, { includeHealthInVoice: true, enabledAreas: ['health'] })).toEqual(
+      [
+        { type: 'medication', recordCount: 1, exampleTitles: ['Iron'] },
+        { type: 'appointment', recordCount: 1, exampleTitles: ['Dentist'] },
+      ],
+    );
+  });
 });
 
 test.each([

@@ -1,13 +1,13 @@
 import { joinDetails } from '../../utils/text';
-import { loadMileage } from '../areas/garage/logs';
-import { listBillSchedules } from '../areas/money/billOccurrences';
+import { loadMileage, LOG_COLLECTIONS } from '../areas/garage/logs';
+import type { Person } from '../areas/people/commands';
 import { listContactStatuses } from '../areas/people/contact';
 import type { QueryContext } from '../context';
-import { addDays, type LocalDate } from '../dates/localDate';
-import type { LockSettings } from '../lock/lockRules';
-import type { RecordOf } from '../records/collections';
-import { exposeRecord, type ExposedRecord } from './exposure';
+import { addDays, toLocalDate, type LocalDate } from '../dates/localDate';
+import type { AnyRecord, CollectionName } from '../records/collections';
+import { exposeRecord, type ExposedRecord, type ExposurePolicy } from './exposure';
 
+/** Each has an App Intents entity in modules/mirador-voice. */
 export const ENTITY_TYPES = [
   'task',
   'note',
@@ -22,10 +22,26 @@ export const ENTITY_TYPES = [
   'medication',
   'appointment',
 ] as const;
-type EntityType = (typeof ENTITY_TYPES)[number];
 
-const MAX_NOTE_COUNT = 500;
-const RECENT_DAY_COUNT = 30;
+/** Every kind of record that has a screen of its own. Those without an entity are only in Spotlight. */
+export const CATALOG_TYPES = [
+  ...ENTITY_TYPES,
+  'journalEntry',
+  'libraryItem',
+  'contentItem',
+  'watchItem',
+  'timer',
+] as const;
+export type CatalogType = (typeof CATALOG_TYPES)[number];
+
+/** The children from which `buildEntities` derives a reconnect date or a mileage. */
+export const CHILD_COLLECTIONS: Partial<Record<CatalogType, readonly CollectionName[]>> = {
+  person: ['interaction'],
+  vehicle: LOG_COLLECTIONS,
+};
+
+/** How many days after its end a trip or a countdown is archived. */
+const ARCHIVE_DELAY_DAYS = 31;
 
 /** What the intents need to answer or check a request while JavaScript is not running. */
 interface EntityFacts {
@@ -33,6 +49,8 @@ interface EntityFacts {
   date?: LocalDate;
   /** A vehicle's highest odometer reading. */
   mileage?: number;
+  /** From this day on, Siri finds the record by name or ID and no longer suggests it. */
+  archivedOn?: LocalDate;
 }
 
 export interface VoiceEntity extends ExposedRecord, EntityFacts {
@@ -40,85 +58,78 @@ export interface VoiceEntity extends ExposedRecord, EntityFacts {
   subtitle: string;
 }
 
-export interface VoiceCatalog {
-  requiresUnlock: boolean;
-  entities: VoiceEntity[];
+interface RecordFacts extends EntityFacts {
+  /** The second part of the subtitle. */
+  detail?: string;
 }
 
-interface Candidate extends EntityFacts {
-  record: RecordOf<EntityType>;
-  detail?: string | null;
-}
-
-async function listPeople(context: QueryContext): Promise<Candidate[]> {
-  const people = await context.reader.listRecords('person');
+async function loadReconnectDates(context: QueryContext, people: Person[]): Promise<Map<string, LocalDate>> {
   const peopleWithInterval = people.filter((person) => person.reconnectEveryDays !== null);
+  if (peopleWithInterval.length === 0) return new Map();
   const statuses = await listContactStatuses(context, peopleWithInterval);
-  const reconnectDates = new Map(
+  return new Map(
     statuses.map(({ person, lastContactDate }) => [
       person.id,
       lastContactDate ? addDays(lastContactDate, person.reconnectEveryDays ?? 0) : context.today,
     ]),
   );
-  return people.map((record) => ({ record, date: reconnectDates.get(record.id) }));
 }
 
-async function listVehicles(context: QueryContext): Promise<Candidate[]> {
-  const vehicles = await context.reader.listRecords('vehicle');
-  return Promise.all(
-    vehicles.map(async (record) => ({
-      record,
-      mileage: (await loadMileage(context, record.id)) ?? undefined,
-    })),
-  );
-}
+function getOwnFacts({ t, formatter }: QueryContext, record: AnyRecord): RecordFacts {
+  const describeDate = (date: LocalDate | null) =>
+    date ? { date, detail: formatter.formatCalendarDate(date) } : {};
 
-async function listCandidates(context: QueryContext, type: EntityType): Promise<Candidate[]> {
-  const { reader, formatter, today } = context;
-  const recentDates = { from: addDays(today, -RECENT_DAY_COUNT) };
-  const addDate = (record: Candidate['record'], date: LocalDate | null): Candidate =>
-    date ? { record, date, detail: formatter.formatCalendarDate(date) } : { record };
-
-  switch (type) {
-    case 'person':
-      return listPeople(context);
-    case 'vehicle':
-      return listVehicles(context);
+  switch (record.collection) {
     case 'task':
-      return (await reader.listRecords(type, { isActive: true })).map((task) => addDate(task, task.dueDate));
-    case 'bill':
-      return (await listBillSchedules(context)).map(({ bill }) => ({ record: bill }));
+      return record.doneAt
+        ? { detail: t('tasks.done'), archivedOn: toLocalDate(new Date(record.doneAt)) }
+        : describeDate(record.dueDate);
     case 'trip':
-      return (await reader.listRecords(type, recentDates)).map((trip) => addDate(trip, trip.startDate));
+      return { ...describeDate(record.startDate), archivedOn: addDays(record.endDate, ARCHIVE_DELAY_DAYS) };
     case 'countdown':
-      return (await reader.listRecords(type, recentDates)).map((item) => addDate(item, item.targetDate));
+      return {
+        ...describeDate(record.targetDate),
+        archivedOn: addDays(record.targetDate, ARCHIVE_DELAY_DAYS),
+      };
     case 'appointment':
-      return (await reader.listRecords(type, { from: today })).map((item) => addDate(item, item.date));
-    case 'note':
-      return (await reader.listRecords(type, { order: 'desc', limit: MAX_NOTE_COUNT })).map((record) => ({
-        record,
-      }));
+      return { ...describeDate(record.date), archivedOn: addDays(record.date, 1) };
+    case 'delivery':
+      return { archivedOn: record.arrivedOn ?? undefined };
+    case 'project':
+      return record.status === 'done' ? { archivedOn: toLocalDate(new Date(record.updatedAt)) } : {};
+    case 'journalEntry':
+      return describeDate(record.date);
     default:
-      return (await reader.listRecords(type, { isActive: true })).map((record) => ({ record }));
+      return {};
   }
 }
 
-/** Everything that Siri, Shortcuts and Spotlight can read, in the order of `ENTITY_TYPES`. */
-export async function buildVoiceCatalog(
+/** What Siri, Shortcuts and Spotlight can read of `records`, which are all of `type`. */
+export async function buildEntities(
   context: QueryContext,
-  { lockEnabled, includeHealthInVoice }: LockSettings,
-): Promise<VoiceCatalog> {
-  const policy = { includeHealthInVoice, enabledAreas: context.settings.enabledAreas };
-  const entityGroups = await Promise.all(
-    ENTITY_TYPES.map(async (type) => {
-      const typeLabel = context.t(`voice.types.${type}`, { count: 1 });
-      return (await listCandidates(context, type)).flatMap(({ record, detail, ...facts }) => {
-        const exposedRecord = exposeRecord(record, policy);
-        return exposedRecord
-          ? [{ ...exposedRecord, ...facts, subtitle: joinDetails(typeLabel, detail) }]
-          : [];
-      });
-    }),
-  );
-  return { requiresUnlock: lockEnabled, entities: entityGroups.flat() };
+  policy: ExposurePolicy,
+  type: CatalogType,
+  records: readonly AnyRecord[],
+): Promise<VoiceEntity[]> {
+  const typeLabel = context.t(`voice.types.${type}`, { count: 1 });
+  const people = records.filter((record) => record.collection === 'person');
+  const reconnectDates = await loadReconnectDates(context, people);
+
+  async function loadFacts(record: AnyRecord): Promise<RecordFacts> {
+    if (record.collection === 'person') return { date: reconnectDates.get(record.id) };
+    if (record.collection !== 'vehicle') return getOwnFacts(context, record);
+    return { mileage: (await loadMileage(context, record.id)) ?? undefined };
+  }
+
+  const entities: VoiceEntity[] = [];
+  for (const record of records) {
+    const exposedRecord = exposeRecord(record, policy);
+    if (!exposedRecord) continue;
+    const { detail, ...facts } = await loadFacts(record);
+    // A journal entry or a timer may have no title.
+    const { title } = exposedRecord;
+    const subtitle = joinDetails(title && typeLabel, detail);
+    entities.push({ ...exposedRecord, ...facts, title: title || typeLabel, subtitle });
+  }
+  return entities;
 }

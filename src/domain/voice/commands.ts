@@ -44,7 +44,11 @@ async function appendToNote(context: CommandContext, { target, text }: ActionOf<
   return [patchRecord('note', note.id, { body: [note.body, text].filter(Boolean).join('\n') })];
 }
 
-async function runCommand(presentContext: CommandContext, action: RecordAction): Promise<RecordChange[]> {
+/** Runs the action's command as of `spokenAt`. */
+export async function runVoiceAction(
+  presentContext: CommandContext,
+  action: RecordAction,
+): Promise<RecordChange[]> {
   const now = new Date(action.spokenAt);
   const context = { ...presentContext, now, today: toLocalDate(now) };
   const { createId } = context;
@@ -82,9 +86,18 @@ async function runCommand(presentContext: CommandContext, action: RecordAction):
   }
 }
 
-/** Runs the action's command as of `spokenAt`. Its receipt is among the changes, so a second run has none. */
-export async function runVoiceAction(context: CommandContext, action: RecordAction): Promise<RecordChange[]> {
-  const receiptId = deriveRecordId('voiceReceipt', action.id);
+export function getReceiptId(actionId: string): string {
+  return deriveRecordId('voiceReceipt', actionId);
+}
+
+/** For an action that may be delivered again. Its receipt is among the changes, so a second run has none. */
+export async function runVoiceActionOnce(
+  context: CommandContext,
+  action: RecordAction,
+  origin: 'watch' | null = null,
+): Promise<RecordChange[]> {
+  const receiptId = getReceiptId(action.id);
   if (await context.reader.getRecord('voiceReceipt', receiptId)) return [];
-  return [...(await runCommand(context, action)), putRecord('voiceReceipt', receiptId, {})];
+  // The receipt is written first, because the latest write cannot be discarded.
+  return [putRecord('voiceReceipt', receiptId, { origin }), ...(await runVoiceAction(context, action))];
 }

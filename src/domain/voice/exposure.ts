@@ -5,7 +5,7 @@ import { buildDestinationUrl } from '../widget/links';
 
 const MAX_EXPOSED_TITLE_LENGTH = 120;
 
-interface ExposurePolicy {
+export interface ExposurePolicy {
   includeHealthInVoice: boolean;
   enabledAreas: readonly AreaKey[];
 }

@@ -1,35 +1,42 @@
 import type { QueryContext } from '../context';
 import { toLocalDate } from '../dates/localDate';
-import { describeRecord } from '../records/collections';
+import { describeRecord, type CollectionName } from '../records/collections';
 import { voiceActionSchema, type VoiceAction } from './actions';
 
-function buildPath(path: string, parameters: Record<string, string | number>): string {
-  const pairs = Object.entries(parameters).map(([name, value]) => `${name}=${encodeURIComponent(value)}`);
-  return `/${path}?${pairs.join('&')}`;
+export interface FormLink {
+  path: string;
+  /** Saving the form writes a record of this collection. */
+  collection: CollectionName;
 }
 
-/** The link path of the form that holds the action's values. Null for an action that has no form. */
-export function buildFormPath(action: VoiceAction): string | null {
+function buildLink(collection: CollectionName, parameters: Record<string, string | number>): FormLink {
+  const pairs = Object.entries(parameters).map(([name, value]) => `${name}=${encodeURIComponent(value)}`);
+  const screenPath = collection === 'captureItem' ? 'capture' : `form/${collection}`;
+  return { path: `/${screenPath}?${pairs.join('&')}`, collection };
+}
+
+/** The link to the form that holds the action's values. Null for an action that has no form. */
+export function buildFormLink(action: VoiceAction): FormLink | null {
   const date = toLocalDate(new Date(action.spokenAt));
   switch (action.type) {
     case 'capture':
-      return buildPath('capture', { text: action.text });
+      return buildLink('captureItem', { text: action.text });
     case 'logFuel': {
       const { target, odometer, volume, cost } = action;
-      return buildPath('form/fuelLog', { vehicleId: target.id, date, odometer, volume, cost });
+      return buildLink('fuelLog', { vehicleId: target.id, date, odometer, volume, cost });
     }
     case 'logService': {
       const { target, odometer, text, cost } = action;
-      return buildPath('form/serviceLog', { vehicleId: target.id, date, odometer, description: text, cost });
+      return buildLink('serviceLog', { vehicleId: target.id, date, odometer, description: text, cost });
     }
     case 'updateMileage':
-      return buildPath('form/mileageLog', { vehicleId: action.target.id, date, odometer: action.odometer });
+      return buildLink('mileageLog', { vehicleId: action.target.id, date, odometer: action.odometer });
     case 'createTrip': {
       const { text, startDate, endDate } = action;
-      return buildPath('form/trip', { name: text, destination: text, startDate, endDate });
+      return buildLink('trip', { name: text, destination: text, startDate, endDate });
     }
     case 'createNote':
-      return buildPath('form/note', { title: action.text });
+      return buildLink('note', { title: action.text });
     default:
       return null;
   }

@@ -5,7 +5,7 @@ import { MAX_CAPTURE_LENGTH } from '../capture/analyzeCapture';
 import type { CommandContext } from '../context';
 import { deriveRecordId, putRecord, type RecordChange } from '../records/changes';
 import { instantSchema } from '../records/fieldSchemas';
-import { runVoiceAction } from '../voice/commands';
+import { runVoiceActionOnce } from '../voice/commands';
 import { checkOffSchema } from '../widget/snapshot';
 
 const NOTE_TITLE_LENGTH = 60;
@@ -34,7 +34,7 @@ export async function saveWatchCapture(
   { id, createdAt, text }: z.output<typeof captureSchema>,
 ): Promise<RecordChange[]> {
   if (text.length <= MAX_CAPTURE_LENGTH) {
-    return runVoiceAction(context, { type: 'capture', id, spokenAt: createdAt, text });
+    return runVoiceActionOnce(context, { type: 'capture', id, spokenAt: createdAt, text }, 'watch');
   }
   const noteId = deriveRecordId('note', id);
   if (await context.reader.getRecord('note', noteId)) return [];

@@ -2,8 +2,11 @@ import { Mutex } from 'async-mutex';
 import { z } from 'zod';
 
 import { CommandError } from '../../domain/errors';
+import type { CollectionName } from '../../domain/records/collections';
 import { parseVoiceAction, type VoiceAction } from '../../domain/voice/actions';
+import { getReceiptId, runVoiceActionOnce } from '../../domain/voice/commands';
 import { compareStrings } from '../../utils/collections';
+import type { Unsubscribe } from '../../utils/emitter';
 import { memoizeByObject } from '../../utils/memoizeByObject';
 import { defineDeviceValue } from '../deviceValues';
 import type { Runtime } from '../runtime';
@@ -23,7 +26,7 @@ async function attemptAction(runtime: Runtime, action: VoiceAction | null): Prom
   const { t, reader } = runtime.createContext();
   if (!action) return t('voice.failures.unreadable');
   try {
-    await applyVoiceAction(runtime, action);
+    await applyVoiceAction(runtime, action, runVoiceActionOnce);
     return null;
   } catch (error) {
     if (error instanceof z.ZodError) return t('voice.failures.outOfRange');
@@ -44,6 +47,14 @@ export function storeOutcome({ deviceValues }: Runtime, { id, json }: QueueEntry
   );
 }
 
+/** Call once every applied entry has left the queue. Only a failed entry can then be applied again. */
+async function pruneReceipts({ repository, deviceValues, writeLock }: Runtime): Promise<void> {
+  const retainedIds = new Set(deviceValues.get(failedEntriesValue).map(({ id }) => getReceiptId(id)));
+  const receipts = await repository.reader.listRecords('voiceReceipt', { where: { origin: null } });
+  const prunedIds = receipts.map(({ id }) => id).filter((id) => !retainedIds.has(id));
+  if (prunedIds.length > 0) await writeLock.runExclusive(() => repository.discardRecords(prunedIds));
+}
+
 /** Applies the queued actions, oldest first. An entry leaves the queue only after its outcome is stored. */
 export function drainActionQueue(runtime: Runtime): Promise<void> {
   const { voice } = runtime.services;
@@ -58,14 +69,39 @@ export function drainActionQueue(runtime: Runtime): Promise<void> {
       if (reason !== null) await storeOutcome(runtime, entry, reason);
       await voice.acknowledgeEntry(entry.id);
     }
+    await pruneReceipts(runtime);
   });
 }
 
 /** Resolves to null on success, and otherwise to the reason. */
-export async function retryFailedEntry(runtime: Runtime, entry: FailedEntry): Promise<string | null> {
-  const reason = await attemptAction(runtime, parseVoiceAction(entry.json));
-  await storeOutcome(runtime, entry, reason);
-  return reason;
+export function retryFailedEntry(runtime: Runtime, entry: FailedEntry): Promise<string | null> {
+  return getQueueLock(runtime).runExclusive(async () => {
+    // After a second tap the entry is gone, and its receipt may be too.
+    if (!runtime.deviceValues.get(failedEntriesValue).some(({ id }) => id === entry.id)) return null;
+    const reason = await attemptAction(runtime, parseVoiceAction(entry.json));
+    try {
+      await storeOutcome(runtime, entry, reason);
+    } catch (error) {
+      // The entry returns at the next launch, so it stays listed, which retains its receipt.
+      await storeOutcome(runtime, entry, entry.reason).catch(() => undefined);
+      throw error;
+    }
+    return reason;
+  });
+}
+
+/** Removes the failure of `entry` when the user saves a record of `collection`. The result stops watching. */
+export function watchForCorrection(
+  runtime: Runtime,
+  entry: QueueEntry,
+  collection: CollectionName,
+): Unsubscribe {
+  return runtime.dataChanges.subscribe(({ origin, topics }) => {
+    // A write that has a receipt came from Siri or the watch, and not from the form.
+    const isFormWrite = origin === 'local' && topics !== 'all' && !topics.has('voiceReceipt');
+    // When the removal cannot be stored, the card returns at the next launch and can be dismissed.
+    if (isFormWrite && topics.has(collection)) storeOutcome(runtime, entry, null).catch(() => undefined);
+  });
 }
 
 export function clearActionQueue(runtime: Runtime): Promise<void> {

@@ -1,51 +1,39 @@
 import { Mutex } from 'async-mutex';
 
-import { buildVoiceCatalog, type VoiceCatalog } from '../../domain/voice/catalog';
+import { CATALOG_TYPES } from '../../domain/voice/catalog';
+import { awaitAll } from '../../utils/awaitAll';
 import { memoizeByObject } from '../../utils/memoizeByObject';
 import { readLockSettings } from '../lock/lockSettings';
 import type { Runtime } from '../runtime';
-import type { VoiceService } from './voiceService';
+import { createTypePublisher } from './typePublisher';
 
-interface Publication {
-  lock: Mutex;
-  /** Null while the contents of the system's stores are unknown: at launch, and after a failure. */
-  catalog: VoiceCatalog | null;
-}
+const getPublication = memoizeByObject((runtime: Runtime) => {
+  const stepLock = new Mutex();
+  return {
+    settingsLock: new Mutex(),
+    publishers: CATALOG_TYPES.map((type) => createTypePublisher(runtime, type, stepLock)),
+  };
+});
 
-const getPublication = memoizeByObject((_runtime: Runtime): Publication => ({
-  lock: new Mutex(),
-  catalog: null,
-}));
-
-async function updateSearchIndex(voice: VoiceService, previous: VoiceCatalog | null, next: VoiceCatalog) {
-  if (!previous) await voice.clearIndex();
-  const previousEntities = new Map(previous?.entities.map((entity) => [entity.url, entity]));
-  const nextUrls = new Set(next.entities.map(({ url }) => url));
-  const removedUrls = [...previousEntities.keys()].filter((url) => !nextUrls.has(url));
-  const changedEntities = next.entities.filter(({ url, title, subtitle }) => {
-    const entity = previousEntities.get(url);
-    return entity?.title !== title || entity.subtitle !== subtitle;
-  });
-  if (removedUrls.length > 0) await voice.removeFromIndex(removedUrls);
-  if (changedEntities.length > 0) await voice.indexEntities(changedEntities);
-}
-
-/** Brings the catalog and Spotlight up to date. Calls run in turn, so an older catalog never replaces a newer one. */
-export function publishCatalog(runtime: Runtime): Promise<void> {
+/**
+ * Brings the catalog and Spotlight up to date. The types advance side by side, so hiding health records
+ * never waits for thousands of notes.
+ */
+export async function publishCatalog(runtime: Runtime): Promise<void> {
   const { voice, lock } = runtime.services;
-  const publication = getPublication(runtime);
-  return publication.lock.runExclusive(async () => {
-    const previous = publication.catalog;
-    const catalog = await buildVoiceCatalog(runtime.createContext(), await readLockSettings(lock));
-    if (JSON.stringify(catalog) === JSON.stringify(previous)) return;
-    publication.catalog = null;
-    // Each store is updated even when the other fails, because either may hold a record that is now hidden.
-    const results = await Promise.allSettled([
-      voice.publishCatalog(catalog),
-      updateSearchIndex(voice, previous, catalog),
-    ]);
-    const failure = results.find((result) => result.status === 'rejected');
-    if (failure) throw failure.reason;
-    publication.catalog = catalog;
+  const { settingsLock, publishers } = getPublication(runtime);
+  // The updates are queued under the lock, so that older settings never follow newer ones.
+  const updates = await settingsLock.runExclusive(async () => {
+    const { lockEnabled, includeHealthInVoice } = await readLockSettings(lock);
+    const policy = { includeHealthInVoice, enabledAreas: runtime.createContext().settings.enabledAreas };
+    const settingsUpdate = voice.writeCatalogSettings({ requiresUnlock: lockEnabled });
+    await Promise.allSettled([settingsUpdate]);
+    return [settingsUpdate, ...publishers.map((publisher) => publisher.publish(policy))];
   });
+  await awaitAll(updates).finally(() => voice.refreshShortcuts());
+}
+
+/** Empties the catalog and Spotlight type by type, which is faster than publishing each emptied page. */
+export function clearCatalog(runtime: Runtime): Promise<void> {
+  return awaitAll(getPublication(runtime).publishers.map((publisher) => publisher.clear()));
 }

@@ -2,7 +2,6 @@ import { createVoiceRuntime, fixtureActions } from '../../../test/voiceFixtures'
 import { deleteRecord, patchRecord } from '../../domain/records/changes';
 import { deleteAllData } from '../backup/deleteAllData';
 import { updateLockSettings } from '../lock/lockSettings';
-import { publishCatalog } from './publishCatalog';
 import { startVoice, updateVoice } from './startVoice';
 
 const RENAME_NOTE = patchRecord('note', 'wifi', { title: 'Lodge wifi' });
@@ -47,7 +46,7 @@ test('applies and publishes without a debounce when an intent signals', async ()
   const { voice } = await startApp();
   voice.enqueueAction(fixtureActions.updateMileage);
   await flushPendingWork();
-  expect(voice.catalog.entities.find(({ id }) => id === 'civic').mileage).toBe(50_400);
+  expect(voice.listEntities().find(({ id }) => id === 'civic').mileage).toBe(50_400);
 });
 
 test('publishes nothing as part of a commit', async () => {
@@ -62,7 +61,7 @@ test('indexes only the changed record after the debounce', async () => {
   const indexEntities = jest.spyOn(voice, 'indexEntities');
   await runtime.commitChanges([RENAME_NOTE]);
   await flushDebounce();
-  expect(indexEntities.mock.calls).toEqual([[[expect.objectContaining({ title: 'Lodge wifi' })]]]);
+  expect(indexEntities.mock.calls).toEqual([['note.0', [expect.objectContaining({ title: 'Lodge wifi' })]]]);
 });
 
 test('removes a deleted record from Spotlight', async () => {
@@ -72,8 +71,10 @@ test('removes a deleted record from Spotlight', async () => {
   expect(voice.searchIndex.has(NOTE_URL)).toBe(false);
 });
 
-test('removes Spotlight items that an earlier process left behind', async () => {
-  const { voice } = await startApp({ beforeStart: ({ voice }) => voice.searchIndex.set('stale', {}) });
+test('removes Spotlight items that an earlier version left behind', async () => {
+  const { voice } = await startApp({
+    beforeStart: ({ voice }) => voice.searchIndex.set('stale', { domain: 'note' }),
+  });
   expect(voice.searchIndex.has('stale')).toBe(false);
 });
 
@@ -82,7 +83,7 @@ test('purges health records without the debounce when they are switched off', as
     beforeStart: ({ services }) => updateLockSettings(services.lock, { includeHealthInVoice: true }),
   });
   const listMedications = () =>
-    [...voice.catalog.entities, ...voice.searchIndex.values()].filter(({ type }) => type === 'medication');
+    [...voice.listEntities(), ...voice.searchIndex.values()].filter(({ type }) => type === 'medication');
   expect(listMedications()).toHaveLength(2);
 
   await updateLockSettings(services.lock, { includeHealthInVoice: false });
@@ -94,12 +95,12 @@ test('purges health records without the debounce when they are switched off', as
 test('Delete all clears the catalog, the queue, Spotlight and the activity', async () => {
   const { runtime, voice } = await startApp();
   voice.queue.push({ id: 'createNote', json: JSON.stringify(fixtureActions.createNote) });
-  await voice.setActivity(voice.catalog.entities[0]);
+  await voice.setActivity(voice.listEntities()[0]);
 
   await deleteAllData(runtime, 'device');
   await flushPendingWork();
 
-  expect([voice.catalog.entities, voice.queue, voice.searchIndex.size, voice.activity]).toEqual([
+  expect([voice.listEntities(), voice.queue, voice.searchIndex.size, voice.activity]).toEqual([
     [],
     [],
     0,
@@ -107,16 +108,8 @@ test('Delete all clears the catalog, the queue, Spotlight and the activity', asy
   ]);
 });
 
-test('the next publication repairs a failed Spotlight update', async () => {
-  const { runtime, voice } = await createVoiceRuntime();
-  jest.spyOn(voice, 'indexEntities').mockRejectedValueOnce(new Error('unavailable'));
-  await expect(publishCatalog(runtime)).rejects.toThrow('unavailable');
-  await publishCatalog(runtime);
-  expect(voice.searchIndex.has(NOTE_URL)).toBe(true);
-});
-
 test('publishes nothing on an unsupported device', async () => {
   const { runtime, voice } = await startApp({ beforeStart: ({ voice }) => (voice.isSupported = false) });
   await updateVoice(runtime);
-  expect(voice.catalog).toBeNull();
+  expect(voice.catalogSettings).toBeNull();
 });

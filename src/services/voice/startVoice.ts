@@ -5,7 +5,7 @@ import { subscribeToLockSettings } from '../lock/lockSettings';
 import { preferencesValue } from '../preferences';
 import type { Runtime } from '../runtime';
 import { clearActionQueue, drainActionQueue } from './actionQueue';
-import { publishCatalog } from './publishCatalog';
+import { clearCatalog, publishCatalog } from './publishCatalog';
 
 /** For the background task: applies the queued actions and publishes the result. */
 export async function updateVoice(runtime: Runtime): Promise<void> {
@@ -29,9 +29,14 @@ export function startVoice(runtime: Runtime): Unsubscribe {
   }
 
   function handleDataChange({ origin, isErasure }: DataChange) {
-    if (isErasure)
-      ignoreFailures(clearActionQueue(runtime), voice.setActivity(null), publishCatalog(runtime));
-    else if (origin !== 'source') update.request();
+    if (isErasure) {
+      ignoreFailures(
+        clearActionQueue(runtime),
+        voice.setActivity(null),
+        clearCatalog(runtime),
+        publishCatalog(runtime),
+      );
+    } else if (origin !== 'source') update.request();
   }
 
   const stopFunctions = [

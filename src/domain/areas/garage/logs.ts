@@ -6,7 +6,7 @@ import type { RecordOf } from '../../records/collections';
 import type { Page, RecordFilter } from '../../records/recordReader';
 import { findHighestReading } from './odometer';
 
-const LOG_COLLECTIONS = ['mileageLog', 'fuelLog', 'serviceLog'] as const;
+export const LOG_COLLECTIONS = ['mileageLog', 'fuelLog', 'serviceLog'] as const;
 
 export type LogCollection = (typeof LOG_COLLECTIONS)[number];
 export type Vehicle = RecordOf<'vehicle'>;

@@ -42,7 +42,7 @@ export const timerCollections = {
       // An active timer keeps its position when it is paused; the others sort by last use.
       sortKey: isTimerActive(timer) ? timer.createdAt : timer.updatedAt,
     }),
-    getSearchDocument: ({ label }) => (label ? createGeneralDocument(label) : null),
+    getSearchDocument: ({ label }) => createGeneralDocument(label),
     describe: (timer, localizer) => ({
       title: getTimerName(localizer, timer),
       subtitle: joinDetails(

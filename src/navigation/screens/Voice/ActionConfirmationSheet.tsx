@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/UI/Button';
@@ -9,31 +9,15 @@ import { Notice } from '../../../components/UI/Notice';
 import { QueryContent } from '../../../components/UI/QueryContent';
 import { SheetPanel } from '../../../components/UI/SheetPanel';
 import { Stack } from '../../../components/UI/Stack';
-import { Typography } from '../../../components/UI/Typography';
+import { ActionSummary } from '../../../components/Voice/ActionSummary';
 import type { VoiceAction } from '../../../domain/voice/actions';
-import { describeVoiceAction } from '../../../domain/voice/describeAction';
+import { runVoiceAction } from '../../../domain/voice/commands';
 import { readLinkedAction } from '../../../domain/voice/links';
 import { useUndoableAction } from '../../../hooks/useCommit';
 import { useDataQuery } from '../../../hooks/useDataQuery';
-import { useEnvironment } from '../../../hooks/useEnvironment';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { applyVoiceAction } from '../../../services/voice/applyVoiceAction';
 import type { RouteProps } from '../../routeDefinition';
-
-function ActionSummary({ action }: { action: VoiceAction }) {
-  const { t } = useTranslation();
-  const { formatter } = useEnvironment();
-  const { title, details } = describeVoiceAction({ t, formatter }, action);
-  return (
-    <Stack gap="md">
-      <Card variant="muted">
-        <Typography variant="heading">{title}</Typography>
-        <Typography>{details}</Typography>
-      </Card>
-      <Footnote>{t('voice.confirmation.footnote')}</Footnote>
-    </Stack>
-  );
-}
 
 /** Opened by a link to an action that has no form. Nothing changes until the user confirms. */
 export function ActionConfirmationSheet({ route }: RouteProps<'ActionConfirmation'>) {
@@ -42,29 +26,32 @@ export function ActionConfirmationSheet({ route }: RouteProps<'ActionConfirmatio
   const runtime = useRuntime();
   const runAction = useUndoableAction();
   const [isSaving, setIsSaving] = useState(false);
-  // One ID for the life of the sheet, so that a double tap applies the action once.
-  const actionId = useMemo(() => runtime.services.createId(), [runtime]);
-  const query = useDataQuery(['linkedAction', actionId, route.params], (context) =>
-    readLinkedAction(context, actionId, route.params),
+  // A second tap can arrive before the render that disables the button.
+  const hasStartedSaving = useRef(false);
+  const query = useDataQuery(['linkedAction', route.key, route.params], (context) =>
+    readLinkedAction(context, route.key, route.params),
   );
   const closeSheet = () => navigation.isFocused() && navigation.goBack();
 
   async function confirmAction(action: VoiceAction) {
+    if (hasStartedSaving.current) return;
+    hasStartedSaving.current = true;
     setIsSaving(true);
     const isUndoable = action.type !== 'setUnreadMailCount';
     const isApplied = await runAction(
       async () => {
-        const inverseChanges = await applyVoiceAction(runtime, action);
+        const inverseChanges = await applyVoiceAction(runtime, action, runVoiceAction);
         return () => runtime.commitChanges(inverseChanges);
       },
       isUndoable ? t('voice.saved') : undefined,
     );
-    if (isApplied) closeSheet();
-    else setIsSaving(false);
+    if (isApplied) return closeSheet();
+    hasStartedSaving.current = false;
+    setIsSaving(false);
   }
 
   const linkedAction = query.data;
-  const footer = linkedAction && (
+  const confirmButton = linkedAction && (
     <Button
       label={t('voice.confirmation.confirm')}
       isBusy={isSaving}
@@ -75,12 +62,23 @@ export function ActionConfirmationSheet({ route }: RouteProps<'ActionConfirmatio
     <SheetPanel
       title={t(linkedAction === null ? 'voice.confirmation.link' : 'voice.confirmation.title')}
       onClose={closeSheet}
-      footer={footer}
+      footer={
+        linkedAction === null ? (
+          <Button label={t('voice.confirmation.acknowledge')} variant="muted" onPress={closeSheet} />
+        ) : (
+          confirmButton
+        )
+      }
     >
       <QueryContent query={query} variant="inline">
         {(action) =>
           action ? (
-            <ActionSummary action={action} />
+            <Stack gap="md">
+              <Card variant="muted">
+                <ActionSummary action={action} />
+              </Card>
+              <Footnote>{t('voice.confirmation.footnote')}</Footnote>
+            </Stack>
           ) : (
             <Notice
               icon="link-outline"

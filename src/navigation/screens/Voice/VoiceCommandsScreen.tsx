@@ -15,7 +15,7 @@ import { StatusCard } from '../../../components/UI/StatusCard';
 function PrivacySection() {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const { lockEnabled, includeHealthInVoice } = useLockSettings();
+  const { includeHealthInVoice } = useLockSettings();
   return (
     <Section title={t('voice.settings.privacy')}>
       <RowGroup>
@@ -27,7 +27,7 @@ function PrivacySection() {
           onPress={() => navigate('LockSettings')}
         />
       </RowGroup>
-      <Footnote>{t(lockEnabled ? 'voice.settings.lockOn' : 'voice.settings.lockOff')}</Footnote>
+      <Footnote>{t('voice.settings.unlockFootnote')}</Footnote>
     </Section>
   );
 }

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
@@ -19,7 +19,7 @@ const EXAMPLES = {
   'confirm/finishTask': ['confirm/finishTask?id=rent', 'Complete a task'],
   'confirm/logRoutine': ['confirm/logRoutine?id=stretch', 'Log a routine'],
   'confirm/markDeliveryArrived': ['confirm/markDeliveryArrived?id=lamp', 'Mark a delivery arrived'],
-  'confirm/appendToNote': ['confirm/appendToNote?id=wifi&text=Router', 'Cabin wifi · “Router”'],
+  'confirm/appendToNote': ['confirm/appendToNote?id=wifi&text=Router', '“Router”'],
   'confirm/setUnreadMailCount': ['confirm/setUnreadMailCount?count=7', '7 unread'],
 };
 
@@ -48,6 +48,14 @@ test('a confirmation link changes nothing by itself', async () => {
   const { reader } = await renderLink('confirm/finishTask?id=rent');
   await screen.findByRole('button', { name: 'Confirm' });
   expect((await reader.getRecord('task', 'rent')).doneAt).toBeNull();
+});
+
+test('a double tap on Confirm applies the action once', async () => {
+  const { reader } = await renderLink('confirm/appendToNote?id=wifi&text=Router');
+  const button = await screen.findByRole('button', { name: 'Confirm' });
+  await act(() => [button.props.onClick({ nativeEvent: {} }), button.props.onClick({ nativeEvent: {} })]);
+  await screen.findByText('Saved');
+  expect((await reader.getRecord('note', 'wifi')).body).toBe('Password: pinecone\nRouter');
 });
 
 test.each(documentedLinks.filter(({ linkPath }) => /^(form|confirm|capture)/.test(linkPath)))(
