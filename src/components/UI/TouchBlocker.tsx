@@ -1,7 +1,8 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-const BLOCK_DURATION_MS = 400;
+/** Android's double-tap timeout. */
+const BLOCK_DURATION_MS = 300;
 
 /**
  * Covers its parent for `BLOCK_DURATION_MS` after it mounts. Mount it with content that replaces a pressed
