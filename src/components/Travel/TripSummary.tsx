@@ -31,9 +31,11 @@ export function TripSummary({ trip, title }: { trip: Trip; title: string }) {
       {title !== '' && (
         <View style={styles.heading}>
           <IconTile area="travel" />
-          <Typography weight="semibold" numberOfLines={3} style={styles.title}>
-            {title}
-          </Typography>
+          <View style={styles.title}>
+            <Typography weight="semibold" numberOfLines={3}>
+              {title}
+            </Typography>
+          </View>
         </View>
       )}
       <Figure
