@@ -9,7 +9,7 @@ const selectHorizon = (horizon) => (page, t) =>
 
 defineScreenshots('today', {
   today: {},
-  cards: { height: 3000 },
+  cards: { height: 3200 },
   week: { prepare: selectHorizon('week') },
   month: { prepare: selectHorizon('month') },
   year: { prepare: selectHorizon('year') },

@@ -1,7 +1,12 @@
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
-import type { ClockTime, LocalDate } from '../../domain/dates/localDate';
+import {
+  countDaysBetween,
+  splitLocalDate,
+  type ClockTime,
+  type LocalDate,
+} from '../../domain/dates/localDate';
 import { useEnvironment } from '../../hooks/useEnvironment';
 import { DateTimePickerPanel } from '../Form/DateTimeInput';
 import { FieldFrame } from '../Form/FieldFrame';
@@ -26,8 +31,15 @@ export function DateAndTimeInput({
   errorMessage,
   onChange,
 }: DateAndTimeInputProps) {
-  const { t, formatter } = useEnvironment();
+  const { t, formatter, today } = useEnvironment();
   const [openMode, setOpenMode] = useState<'date' | 'time' | null>(null);
+
+  // Half a row has no room for "29 de septiembre".
+  function formatShortDay(): string {
+    if (Math.abs(countDaysBetween(today, date)) <= 1) return formatter.formatDay(date);
+    const isCurrentYear = splitLocalDate(date).year === splitLocalDate(today).year;
+    return formatter.formatDate(date, isCurrentYear ? 'short' : 'shortWithYear');
+  }
 
   function renderBox(mode: 'date' | 'time', text: string) {
     return (
@@ -48,7 +60,7 @@ export function DateAndTimeInput({
   return (
     <FieldFrame label={t(`calendar.form.${bound}.label`)} errorMessage={errorMessage}>
       <Columns>
-        {renderBox('date', formatter.formatDay(date))}
+        {renderBox('date', formatShortDay())}
         {isTimeShown && renderBox('time', formatter.formatTime(time))}
       </Columns>
       {openMode && (isTimeShown || openMode === 'date') && (

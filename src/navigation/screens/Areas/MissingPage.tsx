@@ -14,7 +14,7 @@ export function MissingPage() {
         icon="help-circle-outline"
         title={t('record.missingTitle')}
         message={t('record.missingMessage')}
-        action={{ label: t('settings.trash.title'), onPress: () => navigation.navigate('Trash') }}
+        action={{ label: t('record.openTrash'), onPress: () => navigation.navigate('Trash') }}
       />
     </Page>
   );

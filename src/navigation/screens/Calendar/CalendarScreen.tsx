@@ -122,6 +122,7 @@ export function CalendarScreen() {
         renderItem={({ row }) => row}
         footer={
           <>
+            <CalendarPermissionPrompt kind="event" />
             <Inline>
               <Chip icon="add" label={t('calendar.add.event')} onPress={openEventForm} />
               {settings.enabledAreas.includes('tasks') && (
@@ -139,7 +140,6 @@ export function CalendarScreen() {
                 />
               )}
             </Inline>
-            <CalendarPermissionPrompt kind="event" />
           </>
         }
         onRefresh={reloadPage}

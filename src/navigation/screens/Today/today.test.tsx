@@ -68,6 +68,6 @@ test('leaves a corrupt record out of Needs you', async () => {
 
 test('offers the trash for a record that is missing', async () => {
   await renderApp({ path: 'record/task/unknown' });
-  await pressButton('Trash');
+  await pressButton('Open the trash');
   expect(await screen.findByText('The trash is empty')).toBeOnTheScreen();
 });
