@@ -7,13 +7,20 @@ import { Typography } from './Typography';
 export interface InlineNoticeProps {
   message: string;
   action?: { label: string; accessibilityLabel?: string; onPress(): void };
+  /** Wraps a long message beside the action. By default the action moves below it. */
+  isActionBeside?: boolean;
 }
 
 /** `Notice` in one line, for a card or a section. */
-export function InlineNotice({ message, action }: InlineNoticeProps) {
+export function InlineNotice({ message, action, isActionBeside }: InlineNoticeProps) {
   return (
     <View style={styles.notice}>
-      <Typography variant="label" weight="regular" tone="secondaryText" style={styles.message}>
+      <Typography
+        variant="label"
+        weight="regular"
+        tone="secondaryText"
+        style={isActionBeside ? styles.wrappedMessage : styles.message}
+      >
         {message}
       </Typography>
       {action && <Button variant="muted" size="small" {...action} />}
@@ -30,4 +37,5 @@ const styles = StyleSheet.create({
     columnGap: space.xs,
   },
   message: { flexShrink: 1 },
+  wrappedMessage: { flex: 1 },
 });

@@ -12,6 +12,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { space } from '../../theme/measurements';
 import { Card } from './Card';
 import { InlineNotice } from './InlineNotice';
@@ -58,9 +59,15 @@ export function useSharedFailure({ message, onRetry }: Failure): boolean {
 
 function FailureCard({ message, onRetry, style }: Failure & { style?: StyleProp<ViewStyle> }) {
   const { t } = useTranslation();
+  const action = useRetryAction(onRetry);
+  const isLargeText = useIsLargeText();
   return (
     <Card role="alert" style={[styles.card, style]}>
-      <InlineNotice message={message ?? t('common.loadFailedPartly')} action={useRetryAction(onRetry)} />
+      <InlineNotice
+        message={message ?? t('common.loadFailedPartly')}
+        action={action}
+        isActionBeside={!isLargeText}
+      />
     </Card>
   );
 }

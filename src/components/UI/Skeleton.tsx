@@ -123,7 +123,7 @@ const useStyles = createStyleHook((palette) => ({
   pageBody: { flexShrink: 1, overflow: 'hidden', paddingHorizontal: space.lg, paddingVertical: space.xs },
   line: { justifyContent: 'center' },
   // Translucent, so that it shows on a muted or grey card too.
-  bar: { borderRadius: cornerRadius.full, backgroundColor: tintColor(palette.secondaryText) },
+  bar: { borderRadius: cornerRadius.full, backgroundColor: tintColor(palette.secondaryText, 0.16) },
   row: {
     flexDirection: 'row',
     alignItems: 'center',
