@@ -57,6 +57,38 @@ test('stops reporting a record once a readable version replaces it', async () =>
   expect(repository.unreadableRecordIds.size).toBe(0);
 });
 
+describe('after a save that is rolled back', () => {
+  function cancelSave() {
+    throw new Error('Cancelled');
+  }
+
+  async function openWithCancelledSave(storedTitle, cancelledTitle) {
+    const repository = await openLocalRepository(openNodeDatabase());
+    await repository.saveRecords([buildNoteVersion('a', storedTitle)]);
+    await repository.reader.listRecords('note');
+    await repository.saveRecords([buildNoteVersion('a', cancelledTitle)], cancelSave).catch(() => undefined);
+    return repository;
+  }
+
+  test('still reports the unreadable record that it would have replaced', async () => {
+    expect([...(await openWithCancelledSave('', 'Lease')).unreadableRecordIds]).toEqual(['a']);
+  });
+
+  test('does not report the unreadable record that it would have written', async () => {
+    expect([...(await openWithCancelledSave('Lease', '')).unreadableRecordIds]).toEqual([]);
+  });
+
+  test('lists the stored version', async () => {
+    const { reader } = await openWithCancelledSave('Lease', 'Groceries');
+    expect(await reader.listRecords('note')).toMatchObject([{ title: 'Lease' }]);
+  });
+
+  test('indexes only the stored text', async () => {
+    const { search } = await openWithCancelledSave('Lease', 'Groceries');
+    expect(await search.filterIndexedTerms(['lease', 'groceries'])).toEqual(['lease']);
+  });
+});
+
 test('keeps the device ID and the sync checkpoint across a restart', async () => {
   const database = openNodeDatabase();
   const { syncStore } = await openLocalRepository(database);

@@ -7,7 +7,13 @@ import { createConnection } from './connection';
 import { eraseRecords } from './eraseRecords';
 import { migrateDatabase } from './migrations';
 import { createRecordPages, type RecordPages } from './recordPages';
-import { RECORD_COLUMNS, toStoredRecord, writeRecordRows, type RecordRow } from './recordRows';
+import {
+  RECORD_COLUMNS,
+  toStoredRecord,
+  updateUnreadableIds,
+  writeRecordRows,
+  type RecordRow,
+} from './recordRows';
 import type { Repository } from './repository';
 import { createSearchReader } from './searchIndex';
 import type { SqlDatabase } from './sqlDatabase';
@@ -59,14 +65,15 @@ export async function openLocalRepository(database: SqlDatabase): Promise<LocalR
       return new Map(rows.map((row) => [row.id, toStoredRecord(row)]));
     },
 
-    saveRecords(records, onProgress) {
+    async saveRecords(records, onProgress) {
       const versions = records.map((record) => ({
         ...record,
         versionVector: { [syncStore.getDeviceId()]: record.updatedAt },
       }));
-      return connection.runTransaction((transaction) =>
-        writeRecordRows(transaction, versions, { syncState: 'pending', unreadableRecordIds, onProgress }),
+      const writtenRecords = await connection.runTransaction((transaction) =>
+        writeRecordRows(transaction, versions, { syncState: 'pending', onProgress }),
       );
+      updateUnreadableIds(unreadableRecordIds, writtenRecords);
     },
 
     async discardRecords(ids) {

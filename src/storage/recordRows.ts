@@ -79,27 +79,40 @@ function prepareRecord(stored: VersionedRecord) {
 export interface WriteOptions {
   /** A pending write adds its version vector to the stored one; a synced write replaces it. */
   syncState: Exclude<SyncState, 'unconfirmed'>;
-  /** Kept up to date with the records that are written. */
-  unreadableRecordIds: Set<string>;
   /** Called after each batch. */
   onProgress?: ProgressListener;
+}
+
+export interface WrittenRecord {
+  id: string;
+  isUnreadable: boolean;
 }
 
 /** Writes the records, their indexed columns and their search rows. Call inside a transaction, with distinct IDs. */
 export async function writeRecordRows(
   database: SqlDatabase,
   records: readonly VersionedRecord[],
-  { syncState, unreadableRecordIds, onProgress }: WriteOptions,
-): Promise<void> {
+  { syncState, onProgress }: WriteOptions,
+): Promise<WrittenRecord[]> {
+  const writtenRecords: WrittenRecord[] = [];
   for (const [index, batch] of splitIntoChunks(records, WRITE_BATCH_SIZE).entries()) {
     if (index > 0) await yieldToEventLoop();
     const entries = batch.map(prepareRecord);
     await database.runAsync(UPSERT_RECORDS, [syncState, JSON.stringify(entries.map(({ values }) => values))]);
     await writeSearchEntries(database, entries);
-    for (const { id, isUnreadable } of entries) {
-      if (isUnreadable) unreadableRecordIds.add(id);
-      else unreadableRecordIds.delete(id);
-    }
-    onProgress?.((index * WRITE_BATCH_SIZE + batch.length) / records.length);
+    for (const { id, isUnreadable } of entries) writtenRecords.push({ id, isUnreadable });
+    onProgress?.(writtenRecords.length / records.length);
+  }
+  return writtenRecords;
+}
+
+/** Call after the commit, since a rollback cannot undo a change to `unreadableRecordIds`. */
+export function updateUnreadableIds(
+  unreadableRecordIds: Set<string>,
+  writtenRecords: readonly WrittenRecord[],
+): void {
+  for (const { id, isUnreadable } of writtenRecords) {
+    if (isUnreadable) unreadableRecordIds.add(id);
+    else unreadableRecordIds.delete(id);
   }
 }

@@ -7,9 +7,11 @@ import { eraseRecords } from './eraseRecords';
 import {
   RECORD_COLUMNS,
   toStoredRecord,
+  updateUnreadableIds,
   writeRecordRows,
   type RecordRow,
   type SyncState,
+  type WrittenRecord,
 } from './recordRows';
 import type { SqlDatabase } from './sqlDatabase';
 
@@ -105,16 +107,21 @@ export async function createSyncStore(
       );
     },
 
-    applyMerge: ({ winners, confirmedIds, conflictCopies }, changes) =>
-      commitWithCheckpoint(changes, async (transaction) => {
-        await writeRecordRows(transaction, winners, { syncState: 'synced', unreadableRecordIds });
-        await writeRecordRows(transaction, conflictCopies, { syncState: 'pending', unreadableRecordIds });
+    async applyMerge({ winners, confirmedIds, conflictCopies }, changes) {
+      let writtenRecords: WrittenRecord[] = [];
+      await commitWithCheckpoint(changes, async (transaction) => {
+        writtenRecords = [
+          ...(await writeRecordRows(transaction, winners, { syncState: 'synced' })),
+          ...(await writeRecordRows(transaction, conflictCopies, { syncState: 'pending' })),
+        ];
         await transaction.runAsync(
           `UPDATE record SET sync_state = 'synced'
            WHERE id IN (SELECT value FROM json_each(?)) AND sync_state <> 'synced'`,
           [JSON.stringify(confirmedIds)],
         );
-      }),
+      });
+      updateUnreadableIds(unreadableRecordIds, writtenRecords);
+    },
 
     async countPendingRecords() {
       const [row] = await connection.query<{ rowCount: number }>(
