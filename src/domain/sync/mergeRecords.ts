@@ -44,7 +44,8 @@ function buildConflictCopy(
   if (record.title === winner.data.title && record.body === winner.data.body) return null;
 
   const suffix = t('sync.conflictSuffix');
-  const title = `${record.title.slice(0, MAX_TITLE_LENGTH - suffix.length - 1)} ${suffix}`.trim();
+  const titleCodePoints = [...record.title].slice(0, MAX_TITLE_LENGTH - suffix.length - 1);
+  const title = `${titleCodePoints.join('')} ${suffix}`.trim();
   return {
     ...loser,
     id: deriveRecordId(record.collection, 'conflict', loser.id, JSON.stringify(loser.versionVector)),
@@ -77,7 +78,8 @@ export function mergeRecords(
     } else if (order > 0) {
       result.winners.push(remote);
       const wasWrittenHere = local.record.versionVector[deviceId] === local.record.updatedAt;
-      if (wasWrittenHere) keepLosingText(local.record, remote);
+      // A pending edit can carry an earlier `deviceId`, as after a restore from a system backup.
+      if (wasWrittenHere || local.isPending) keepLosingText(local.record, remote);
     } else if (local.isPending) {
       keepLosingText(remote, local.record);
     }

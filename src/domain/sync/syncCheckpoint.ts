@@ -1,10 +1,9 @@
 import { z } from 'zod';
 
-import type { Instant } from '../dates/localDate';
+import { DAY_MS, type Instant } from '../dates/localDate';
 import { TOMBSTONE_RETENTION_DAYS } from '../records/storedRecord';
 import type { VersionedRecord } from './versionedRecord';
 
-const DAY_MS = 86_400_000;
 const RETENTION_MS = TOMBSTONE_RETENTION_DAYS * DAY_MS;
 const FIRST_RETRY_DELAY_MS = 5000;
 const MAX_RETRY_DELAY_MS = 15 * 60_000;

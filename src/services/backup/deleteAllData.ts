@@ -3,8 +3,8 @@ import { buildErasureRecord, createCheckpoint, type SyncCheckpoint } from '../..
 import { applyTimeout } from '../../utils/timeout';
 import type { Runtime } from '../runtime';
 import { CloudError } from '../sync/cloudService';
-import { getSyncEngine, openCloudAccount } from '../sync/syncEngine';
-import { CLOUD_TIMEOUT_MS } from '../sync/syncPass';
+import { getSyncEngine } from '../sync/syncEngine';
+import { CLOUD_TIMEOUT_MS, openCloudAccount } from '../sync/syncPass';
 import { clearDeviceData } from './clearDeviceData';
 
 export type DeletionScope = 'device' | 'everywhere';

@@ -54,6 +54,23 @@ describe('merging', () => {
     await expectTitlesOnBoth(['Earlier (other version)', 'Later']);
   });
 
+  test('keeps the losing text of an unsent edit that was made under an earlier device ID', async () => {
+    await phone.editNote('a', { title: 'Earlier' });
+    phone.services.cloud.getDeviceId = async () => 'replacement-phone';
+    advanceClocks(HOUR_MS);
+    await tablet.editNote('a', { title: 'Later' });
+    await syncInOrder(tablet, phone, tablet);
+    await expectTitlesOnBoth(['Earlier (other version)', 'Later']);
+  });
+
+  test('keeps the whole of a losing title of 1,500 emoji', async () => {
+    await phone.editNote('a', { title: '🎉'.repeat(1500) });
+    advanceClocks(HOUR_MS);
+    await tablet.editNote('a', { title: 'Later' });
+    await syncInOrder(tablet, phone, tablet);
+    await expectTitlesOnBoth(['Later', `${'🎉'.repeat(1500)} (other version)`]);
+  });
+
   test('keeps the losing text of a journal entry', async () => {
     await phone.runtime.commitChanges([putRecord('journalEntry', 'j', { date: '2027-01-12', body: 'Rain' })]);
     advanceClocks(HOUR_MS);

@@ -4,10 +4,10 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Instant } from '../../domain/dates/localDate';
 import { createCheckpoint } from '../../domain/sync/syncCheckpoint';
 import { memoizeByObject } from '../../utils/memoizeByObject';
-import { applyTimeout, TimeoutError } from '../../utils/timeout';
+import { TimeoutError } from '../../utils/timeout';
 import type { Runtime } from '../runtime';
-import { CloudError, type CloudAccount } from './cloudService';
-import { CLOUD_TIMEOUT_MS, purgeTombstones, runSyncPass } from './syncPass';
+import { CloudError } from './cloudService';
+import { openCloudAccount, purgeTombstones, runSyncPass } from './syncPass';
 
 type SyncPhase = 'disabled' | 'signedOut' | 'accountChanged' | 'syncing' | 'synced' | 'failed';
 
@@ -37,10 +37,6 @@ export interface SyncEngine {
 function toCloudError(error: unknown): CloudError {
   if (error instanceof CloudError) return error;
   return new CloudError(error instanceof TimeoutError ? 'offline' : 'unknown', { cause: error });
-}
-
-export function openCloudAccount({ services }: Runtime): Promise<CloudAccount | null> {
-  return applyTimeout(services.cloud.openAccount(), CLOUD_TIMEOUT_MS);
 }
 
 function createSyncEngine(runtime: Runtime): SyncEngine {

@@ -20,6 +20,10 @@ export interface SyncPass {
   isCancelled(): boolean;
 }
 
+export function openCloudAccount({ services }: Runtime): Promise<CloudAccount | null> {
+  return applyTimeout(services.cloud.openAccount(), CLOUD_TIMEOUT_MS);
+}
+
 async function applyBatch(runtime: Runtime, batch: ChangeBatch<VersionedRecord>): Promise<void> {
   const { syncStore } = runtime.repository;
   const remoteRecords = keepLatestVersions(batch.records).filter(({ id }) => id !== ERASURE_ID);
@@ -97,7 +101,7 @@ async function pushChanges({ runtime, account, isCancelled }: SyncPass): Promise
     const batch = await syncStore.listPendingRecords(UPLOAD_BATCH_SIZE);
     if (batch.records.length === 0) break;
     // The user can switch accounts in the middle of a long upload.
-    const currentAccount = await applyTimeout(runtime.services.cloud.openAccount(), CLOUD_TIMEOUT_MS);
+    const currentAccount = await openCloudAccount(runtime);
     if (currentAccount?.id !== account.id) throw new CloudError('refused');
     await applyTimeout(account.repository.saveRecords(batch.records), CLOUD_TIMEOUT_MS);
     await syncStore.markBatchSent(batch);
