@@ -62,6 +62,14 @@ test('a person whom the user typed in is not duplicated', async () => {
   });
 });
 
+test('a saved person is recognized after a page of people that holds an unreadable record', async () => {
+  const records = [putRecord('person', 'zoe', { name: 'Zoe' })];
+  const { runtime, database } = await createTestRuntime({ records });
+  await importFile(runtime, buildGuestCards(500));
+  await database.execAsync(`UPDATE record SET data = '{}' WHERE data ->> 'name' = 'Guest 0'`);
+  expect((await importFile(runtime, buildCard('FN:Zoe'))).plan.newRecords).toEqual([]);
+});
+
 test('a namesake with another birthday is a new person', async () => {
   const records = [putRecord('person', 'noor', { name: 'Noor', birthday: { month: 1, day: 1 } })];
   expect((await previewFile(buildCard('FN:Noor', 'BDAY:--0314'), { records })).records).toHaveLength(1);

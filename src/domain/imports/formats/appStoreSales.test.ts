@@ -45,3 +45,15 @@ test('leaves out a day with an unreadable row, and keeps the other days', async 
     ],
   });
 });
+
+test.each([
+  ['a tab', 'Tides\tPro'],
+  ['a line break', 'Tides\nPro'],
+])('saves no total for a day when %s in a title has shifted one of its rows', async (_, title) => {
+  const file = [
+    'SKU\tTitle\tProduct Type Identifier\tUnits\tDeveloper Proceeds\tBegin Date\tEnd Date\tCurrency of Proceeds\tClient',
+    'tides\tTides\t1\t5\t.5\t01/05/2027\t01/05/2027\tUSD\t ',
+    `tides\t${title}\t1\t90\t.5\t01/05/2027\t01/05/2027\tUSD\t `,
+  ].join('\n');
+  expect((await previewFile(file)).records).toEqual([]);
+});

@@ -83,10 +83,8 @@ async function readSales(table: Table, context: ParseContext): Promise<ImportBat
   const days = new Map<string, DayTotal>();
   const skippedRows = await visitRows(rows, context.onProgress, (row) => {
     assertAlignedCells(table, row);
-    if (requireCell(row, columns.beginDate) !== requireCell(row, columns.endDate)) {
-      throw new RowError('notDailyReport');
-    }
     const date = readDate(row, columns.beginDate);
+    if (date !== readDate(row, columns.endDate)) throw new RowError('notDailyReport');
     const units = readNumber(row, columns.units);
     if (!Number.isInteger(units)) throw createCellError('invalidNumber', row, columns.units);
     const unitProceeds = readNumber(row, columns.unitProceeds);

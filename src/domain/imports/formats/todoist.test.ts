@@ -34,6 +34,17 @@ test('asks about a date that could start with the day or the month', async () =>
   });
 });
 
+test.each(['tomorrow at 9.30', 'mañana a las 17.00'])(
+  'does not take the time in "%s" as evidence of the date order',
+  async (dateText) => {
+    await expect(previewFile(buildTodoistFile(`Call,${dateText}`, 'Sweep,03/04/2027'))).rejects.toMatchObject(
+      {
+        refusal: 'ambiguousDate',
+      },
+    );
+  },
+);
+
 test('adds comments to the notes of the task above, and ignores sections', async () => {
   const file = 'TYPE,CONTENT,DESCRIPTION,DATE\nsection,Yard,,\ntask,Sweep,Patio,\nnote,"Broom, not rake",,';
   expect(await previewFile(file)).toMatchObject({

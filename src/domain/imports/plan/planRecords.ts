@@ -39,11 +39,12 @@ export async function listAllRecords<Name extends CollectionName>(
   filter: RecordFilter<Name> = {},
 ): Promise<RecordOf<Name>[]> {
   const pages: RecordOf<Name>[][] = [];
+  // A page is short when it holds an unreadable record, so only an empty page marks the end.
   do {
     await yieldToEventLoop();
     const page = { limit: RECORDS_PER_PAGE, offset: pages.length * RECORDS_PER_PAGE };
     pages.push(await reader.listRecords(collection, { ...filter, ...page }));
-  } while (pages.at(-1)?.length === RECORDS_PER_PAGE);
+  } while (pages.at(-1)?.length !== 0);
   return pages.flat();
 }
 

@@ -3,21 +3,22 @@ import { padNumber, type LocalDate } from '../../dates/localDate';
 import { localDateSchema } from '../../records/fieldSchemas';
 import { ImportError } from '../importErrors';
 import type { DateOrder, ParseContext } from '../importTypes';
-import { inferFromCells } from './numberCells';
 import type { TableRow } from './parseRows';
-import { createCellError, describeCell, requireCell, type Column } from './table';
+import { createCellError, describeCell, inferFromCells, requireCell, type Column } from './table';
 
 const MONTH_COUNT = 12;
 const YEAR_FIRST_DATE = /^(\d{4})[-/.](\d{1,2})[-/.](\d{1,2})(?:$|[ T])/;
 const YEAR_LAST_DATE = /^(\d{1,2})[-/.](\d{1,2})[-/.](\d{4})(?:$|[ T])/;
 const DAY_AND_MONTH = /(?:^| )(\d{1,2})[-/.](\d{1,2})(?:$|[-/. ])/;
+const DOTTED_TIME = /\b(?:at|las?) \d{1,2}\.\d{2}\b/gi;
 
 /** For `parseDateText`, which takes the order from a region. */
 export const DATE_ORDER_LOCALES: Record<DateOrder, string> = { dayFirst: 'en-GB', monthFirst: 'en-US' };
 
 /** The order that `text` proves, as 31/01/2024 does and 01/02/2024 does not. */
 function inferDateOrder(text: string): DateOrder | null {
-  const [first = 0, second = 0] = DAY_AND_MONTH.exec(text)?.slice(1).map(Number) ?? [];
+  const [first = 0, second = 0] =
+    DAY_AND_MONTH.exec(text.replace(DOTTED_TIME, ''))?.slice(1).map(Number) ?? [];
   if (first > MONTH_COUNT === second > MONTH_COUNT) return null;
   return first > MONTH_COUNT ? 'dayFirst' : 'monthFirst';
 }

@@ -2,7 +2,7 @@ import { parseDecimal } from '../../numbers/parseDecimal';
 import { ImportError } from '../importErrors';
 import type { DecimalSeparator, Notation } from '../importTypes';
 import type { TableRow } from './parseRows';
-import { createCellError, describeCell, readCell, requireCell, type Column } from './table';
+import { createCellError, describeCell, inferFromCells, requireCell, type Column } from './table';
 
 const MAX_NUMBER_LENGTH = 32;
 const AMBIGUOUS_NUMBER = /^-?[1-9]\d{0,2}[.,]\d{3}$/;
@@ -19,18 +19,6 @@ function inferSeparator(text: string): DecimalSeparator | null {
   if (AMBIGUOUS_NUMBER.test(text)) return null;
   if (/^-?[\d\s,]*\.\d+$/.test(text)) return 'point';
   return /^-?[\d\s.]*,\d+$/.test(text) ? 'comma' : null;
-}
-
-/** The one value that all of `rows` agree on, or null when they give none or several. */
-export function inferFromCells<Value>(
-  rows: readonly TableRow[],
-  columns: readonly (Column | null)[],
-  infer: (text: string) => Value | null,
-): Value | null {
-  const values = new Set(
-    rows.flatMap((row) => columns.flatMap((column) => infer(readCell(row, column)) ?? [])),
-  );
-  return values.size === 1 ? ([...values][0] ?? null) : null;
 }
 
 /** A number such as 1.234 is read as the other numbers in `columns` are written, or as `notation` says. */

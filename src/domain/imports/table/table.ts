@@ -47,6 +47,18 @@ export function readCell({ cells }: TableRow, column: Column | null): string {
   return (quotedText?.replaceAll('""', '"') ?? cell).trim();
 }
 
+/** The one value that all of `rows` agree on, or null when they give none or several. */
+export function inferFromCells<Value>(
+  rows: readonly TableRow[],
+  columns: readonly (Column | null)[],
+  infer: (text: string) => Value | null,
+): Value | null {
+  const values = new Set(
+    rows.flatMap((row) => columns.flatMap((column) => infer(readCell(row, column)) ?? [])),
+  );
+  return values.size === 1 ? ([...values][0] ?? null) : null;
+}
+
 export function describeCell(row: TableRow, column: Column) {
   return { rowNumber: row.rowNumber, column: column.name, value: readCell(row, column) };
 }
