@@ -8,6 +8,7 @@ import { storedRecordSchema, timestampSchema } from '../sync/versionedRecord';
 const FORMAT_NAME = 'mirador-export';
 const FORMAT_VERSION = 1;
 const FILE_START = new RegExp(`^\\{\\s*"format"\\s*:\\s*"${FORMAT_NAME}"`);
+const FILE_END = /\]\s*\}$/;
 
 export const MAX_EXPORT_MEGABYTES = 200;
 
@@ -44,14 +45,15 @@ function parseJson(text: string): unknown {
   try {
     return JSON.parse(text);
   } catch {
-    throw new ExportFileError(FILE_START.test(text) ? 'truncated' : 'foreign');
+    if (!FILE_START.test(text)) throw new ExportFileError('foreign');
+    throw new ExportFileError(FILE_END.test(text) ? 'damaged' : 'truncated');
   }
 }
 
 /** Checks everything but the records, which `parseExportedRecord` checks. Throws `ExportFileError`. */
 export function parseExportFile(text: string): { exportedAt: Instant; records: unknown[] } {
   // Trimming also drops the byte order mark that an editor may have added.
-  const json = parseJson(text.trimStart());
+  const json = parseJson(text.trim());
   const identity = identitySchema.safeParse(json);
   if (!identity.success) throw new ExportFileError('foreign');
   if (identity.data.version > FORMAT_VERSION) throw new ExportFileError('newer');

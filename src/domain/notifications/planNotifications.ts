@@ -1,5 +1,6 @@
 import { compareStrings } from '../../utils/collections';
 import { getRecordDestination } from '../agenda/agendaItem';
+import { DAY_MS } from '../dates/localDate';
 import {
   listItemNotifications,
   listSummaryNotifications,
@@ -19,7 +20,7 @@ import type { PlanData } from './planData';
 /** iOS silently drops any more than this. */
 const MAX_PENDING_COUNT = 64;
 // Later doses compete by time, or two weeks of them would push out this afternoon's task.
-const DOSE_PRIORITY_WINDOW_MS = 3 * 24 * 60 * 60_000;
+const DOSE_PRIORITY_WINDOW_MS = 3 * DAY_MS;
 
 export interface PlanInput extends PlanData {
   preferences: NotificationPreferences;

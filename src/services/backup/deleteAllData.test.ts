@@ -59,6 +59,15 @@ describe('with a notification for a timed task', () => {
     expect(await services.notifications.listPending()).toEqual([]);
   });
 
+  test('cancels it when the system still holds it after its time', async () => {
+    const { runtime, services, clock } = await createAppWithNotification();
+    const pending = await services.notifications.listPending();
+    clock.setLocalTime('2027-01-12T11:05');
+    Object.assign(services.notifications, { listPending: async () => pending, cancel: jest.fn() });
+    await deleteAllData(runtime, 'device');
+    expect(services.notifications.cancel).toHaveBeenCalledWith('task:lease:2027-01-12');
+  });
+
   test('dismisses it once it has been delivered', async () => {
     const { runtime, services, clock } = await createAppWithNotification();
     clock.setLocalTime('2027-01-12T11:05');

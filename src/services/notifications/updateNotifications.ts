@@ -1,5 +1,6 @@
 import { Mutex } from 'async-mutex';
 
+import { DAY_MS } from '../../domain/dates/localDate';
 import { isDue, type AlertLog, type LocalNotification } from '../../domain/notifications/notification';
 import { loadPlanData } from '../../domain/notifications/planData';
 import { planNotifications } from '../../domain/notifications/planNotifications';
@@ -7,7 +8,7 @@ import { memoizeByObject } from '../../utils/memoizeByObject';
 import type { Runtime } from '../runtime';
 import { alertLogValue, notificationPreferencesValue } from './notificationValues';
 
-const ALERT_LOG_RETENTION_MS = 2 * 24 * 60 * 60_000;
+const ALERT_LOG_RETENTION_MS = 2 * DAY_MS;
 
 // Two updates at once would both find a weather alert undelivered.
 const getUpdateLock = memoizeByObject((_runtime: Runtime) => new Mutex());
