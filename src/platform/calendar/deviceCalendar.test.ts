@@ -1,5 +1,6 @@
 import {
   ExpoCalendar,
+  ExpoCalendarEvent,
   ExpoCalendarReminder,
   getCalendars,
   getDefaultCalendarSync,
@@ -14,6 +15,7 @@ jest.mock('expo-calendar', () => ({
   EventStatus: { CANCELED: 'canceled' },
   ReminderStatus: { INCOMPLETE: 'incomplete' },
   ExpoCalendar: { get: jest.fn() },
+  ExpoCalendarEvent: { get: jest.fn() },
   ExpoCalendarReminder: { get: jest.fn() },
   getCalendars: jest.fn(),
   getDefaultCalendarSync: jest.fn(),
@@ -141,11 +143,14 @@ describe('reading events', () => {
 describe('writing events', () => {
   const event = { ...fields, id: '7' };
   const recurrenceRule = { frequency: 'daily' };
+  const alarms = [{ relativeOffset: -10, method: 'alert' }];
 
   function mockAndroidSeries() {
     setPlatform('android');
     const cancellation = { delete: jest.fn() };
     const series = buildNativeEvent({ recurrenceRule, getOccurrenceSync: jest.fn(() => cancellation) });
+    // A calendar's own `listEvents` gives every event empty `alarms` on Android.
+    ExpoCalendarEvent.get.mockResolvedValue({ ...series, alarms });
     return { series, cancellation, calendar: mockCalendar([series]) };
   }
 
@@ -172,6 +177,12 @@ describe('writing events', () => {
     expect(await source.updateEvent(event, { ...fields, title: 'Retro' })).toBe('8');
     expect(cancellation.delete).toHaveBeenCalledTimes(1);
     expect(series.update).not.toHaveBeenCalled();
+  });
+
+  test('keeps the alarms of an edited occurrence on Android', async () => {
+    const { calendar } = mockAndroidSeries();
+    await source.updateEvent(event, { ...fields, title: 'Retro' });
+    expect(calendar.createEvent.mock.calls[0][0].alarms).toEqual(alarms);
   });
 
   test('does not write a location that is unchanged', async () => {

@@ -2,10 +2,10 @@ import {
   EntityTypes,
   EventStatus,
   ExpoCalendar,
+  ExpoCalendarEvent,
   getCalendars,
   getDefaultCalendarSync,
   listEvents,
-  type ExpoCalendarEvent,
 } from 'expo-calendar';
 import { Platform } from 'react-native';
 
@@ -78,8 +78,10 @@ async function updateEvent(event: DeviceEvent, fields: EventFields): Promise<str
   const { calendar, occurrence } = await findOccurrence(event);
   const details = toEventDetails(fields);
   if (isAndroidSeries(occurrence)) {
+    // On Android, `calendar.listEvents` does not load alarms.
+    const { alarms } = await ExpoCalendarEvent.get(occurrence.id);
     // The replacement is created first, so that a failure leaves a duplicate and never a gap.
-    const replacement = await calendar.createEvent({ ...details, alarms: occurrence.alarms });
+    const replacement = await calendar.createEvent({ ...details, alarms });
     await deleteOccurrence(occurrence);
     return replacement.id;
   }
