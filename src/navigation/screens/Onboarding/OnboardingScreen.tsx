@@ -44,7 +44,11 @@ export function OnboardingScreen() {
   const position = { stepIndex, stepCount: permissions.length + 1 };
   const permission = permissions[stepIndex - 1];
 
-  useHardwareBack(stepIndex > 0, () => setStepIndex(stepIndex - 1));
+  useHardwareBack(stepIndex > 0, showPreviousStep);
+
+  function showPreviousStep() {
+    setStepIndex(stepIndex - 1);
+  }
 
   function finishStep() {
     if (stepIndex < permissions.length) setStepIndex(stepIndex + 1);
@@ -59,6 +63,7 @@ export function OnboardingScreen() {
         title={t(`onboarding.pages.${permission}.title`)}
         message={t(`onboarding.pages.${permission}.message`)}
         buttons={<PermissionButtons key={permission} permission={permission} onFinish={finishStep} />}
+        onBack={showPreviousStep}
       />
     );
   }

@@ -9,6 +9,13 @@ test('continues in the chosen language', async () => {
   expect(await screen.findByText('Tu día de un vistazo')).toBeOnTheScreen();
 });
 
+test('returns to the language page', async () => {
+  await renderApp({ scenario: 'fresh' });
+  await pressButton('Continue');
+  await pressButton('Back');
+  expect(await screen.findByRole('radio', { name: 'Español' })).toBeOnTheScreen();
+});
+
 test('requests only the permission that is allowed', async () => {
   const { services } = await renderApp({ scenario: 'fresh' });
   await pressButton('Continue');
