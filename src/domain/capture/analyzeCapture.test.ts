@@ -58,10 +58,91 @@ test.each([
   ['hoy hemos pintado el pasillo', 'note'],
   ['the film Leo liked is called Paddington', 'note'],
   ['ring size 54', 'note'],
+  ['Oil change booked. Kwik Fit', 'note'],
+  ['Muy buen menú - Casa Paco', 'note'],
+  ['se me rompio la pantalla ayer', 'note'],
+  ['pharmacy opens Sundays at 10', 'note'],
+  ['fish tank 60 litres $80', 'note'],
+  ['tutoria con la profe de hugo mañana 2pm', 'task'],
+  ['electricista raul 611 22 33 44', 'person'],
+  ['yoga mondays 7am', 'task'],
+  ["we're out of dish soap", 'task'],
+  ['saca la ropa de la lavadora', 'task'],
+  ['ahorrar 100 euros al mes', 'task'],
+  ['the obstacle is the way - marcus aurelius', 'quote'],
+  ['einstein said imagination matters most', 'quote'],
+  ['el celular de pablo es 55 1234 5678', 'person'],
+  ['a lucia no le gusta el cilantro', 'person'],
   ['https://example.org/bread', 'note'],
 ])('proposes for "%s" the kind %s', (text, target) => {
   expect(proposeFor(text)).toMatchObject({ target, isUncertain: false });
 });
+
+function readProposedEntry(text) {
+  const analysis = analyzeCapture(text, environment);
+  return readEntry(analysis, proposeTarget(analysis).target);
+}
+
+test.each([
+  ['um call the vet', 'Call the vet'],
+  ['ok so i need to drop off the keys', 'Drop off the keys'],
+  ['oye recuérdame que tengo que llamar al casero', 'Llamar al casero'],
+  ['me toca limpiar el baño', 'Limpiar el baño'],
+  ['make sure to lock the shed', 'Lock the shed'],
+  ['dentist Friday, Mar 5', 'Dentist'],
+  ['necesito pilas', 'Necesito pilas'],
+  ['OK the budget', 'OK the budget'],
+  ['gym every Monday and Thursday', 'Gym every Monday and Thursday'],
+  ['bins every other Friday', 'Bins every other Friday'],
+])('titles the task "%s" as "%s"', (text, title) => {
+  expect(readTask(text).title).toBe(title);
+});
+
+test.each([
+  ['pastilla todas las noches a las diez', 'daily', '22:00'],
+  ['walk every day at 8', 'daily', '08:00'],
+  ['standup weekdays at 9:30', 'weekdays', '09:30'],
+  ['pilates los martes a las 7 de la tarde', 'weekly', '19:00'],
+  ['fichar entre semana a las 9', 'weekdays', '09:00'],
+  ['back up once a week', 'weekly', null],
+  ['cambiar la reunión de los lunes', 'none', null],
+  ['gym Mondays and Thursdays', 'none', null],
+])('repeats "%s" as %s at %s', (text, repeat, time) => {
+  expect(readTask(text)).toMatchObject({ repeat, time });
+});
+
+test.each([
+  [
+    'pay the card on the last day of every month',
+    { title: 'Pay the card', date: '2027-01-31', repeat: 'monthly' },
+  ],
+  ['gas forty dollars eleven gallons', { target: 'fuel', volume: 11, amount: 40 }],
+  ['petrol 38 litres 54 quid', { target: 'fuel', amount: 54, currency: 'GBP' }],
+  ['fuel 9.5 gallons at $3.20 a gallon', { target: 'fuel', amount: 30.4 }],
+  ['gas 10 gal $3.459/gal', { target: 'fuel', amount: null }],
+  ['gasolina 40 l a 1,559 €/l 62,36 €', { target: 'fuel', amount: 62.36 }],
+  ['gimnasio treinta y cinco euros al mes', { target: 'bill', name: 'Gimnasio', amount: 35 }],
+  ['icloud $2.99/mo', { target: 'bill', amount: 2.99, repeat: 'monthly' }],
+  ['timer for half an hour', { target: 'timer', label: '', minutes: 30 }],
+  ['cronómetro una hora y cuarto lavadora', { target: 'timer', label: 'Lavadora', minutes: 75 }],
+  ['berlin trip feb 26 to march 2', { target: 'trip', destination: 'Berlin' }],
+  ['new boots coming friday via ups', { target: 'delivery', carrier: 'UPS' }],
+  ['just got off the phone with Ana', { target: 'interaction', type: 'call' }],
+  ['fui a ver a la abuela el domingo', { target: 'interaction', type: 'visit', date: '2027-01-10' }],
+  ['met zainab at the party', { target: 'person', name: 'Zainab' }],
+  ['jakes birthday is march fourth', { target: 'person', name: 'Jake' }],
+])('reads "%s" as %j', (text, expectedEntry) => {
+  expect(readProposedEntry(text)).toMatchObject(expectedEntry);
+});
+
+test.each(['pack sandals for my trip to Lisboa', 'llevar sandals para el viaje a Lisboa'])(
+  'leaves the trip out of the packing item in "%s"',
+  (text) => {
+    const trips = [{ id: 'trip', name: 'Lisboa', destination: 'Lisboa' }];
+    const known = { ...environment.known, trips };
+    expect(analyzeCapture(text, { ...environment, known }).areaEntry.item).toBe('Sandals');
+  },
+);
 
 test('prefers a confident model to the rules', () => {
   expect(proposeFor('buy a boat', { kind: 'idea', confidence: 0.5 }).target).toBe('idea');
@@ -110,6 +191,9 @@ test.each([
   '3 de mayo ',
   'at 5 ',
   '€1,',
+  'one ',
+  '1 mil ',
+  'um ',
 ])('reads 2,000 repetitions of %j', (fragment) => {
   expect(readEveryEntry(`1${fragment.repeat(2000)}`)).toHaveLength(5);
 });

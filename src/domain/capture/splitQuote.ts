@@ -1,5 +1,5 @@
 import { capitalizeText, normalizeText } from '../../utils/text';
-import { ENGLISH_ACTION, SENTENCE_OPENER } from './kinds/lexicon';
+import { ENGLISH_ACTION, QUOTED_AUTHOR, SENTENCE_OPENER } from './kinds/lexicon';
 
 export interface QuoteParts {
   /** Without enclosing quotation marks. */
@@ -25,6 +25,7 @@ const SENTENCE_START = new RegExp(`^(?:${SENTENCE_OPENER}|${ENGLISH_ACTION})(?: 
 const ATTRIBUTION_PATTERNS = [
   `(?<words>${ENCLOSED_WORDS})[.,]?\\s?(?:${DASH}|by|said|dijo) ?(?<author>[^\\n"“”«»]{2,60})`,
   `(?<words>[^]+?)(?:\\s${DASH}|[–—―]) ?(?<author>${SOURCE})`,
+  `(?<words>[^]+?)\\s${DASH} ?(?<author>(?:[a-zà-ž]+ )?${QUOTED_AUTHOR})`,
   `(?<words>[^]+) \\((?<author>${SOURCE})\\)\\.?`,
   `(?<words>${ENCLOSED_WORDS}|[^]+?[a-zà-ž]{2}[.!?]|[^]+(?=\\n))[.,]?\\s(?<lastPhrase>${NAME})(?<![.])`,
   `(?<author>${NAME}): (?<words>${ENCLOSED_WORDS}\\.?)`,

@@ -9,7 +9,10 @@ const MAX_SHORT_YEAR_DISTANCE = 5;
 
 const SPANISH_VERB_NEXT =
   /^ (?:[a-z]+[aei]r(?:me|se|l[aeo]s?)?|tengo|tenemos|hay|toca|vence|llega|viene|voy|vamos)\b/;
+const PRICE_NEXT = /^ (?:[$€£]\d|\d+[.,]\d\d\b)/;
 const AFTER_WEEKDAY = new RegExp(`\\b${WEEKDAY},? $`);
+/** The start of a range that counts something other than days: "del capítulo 5 al 7". */
+const AFTER_COUNTED_NUMBER = new RegExp(`\\b(?!(?:del?|el|dia|${WEEKDAY}|${MONTH}) )[a-z]+ \\d+ $`);
 
 /** "On the 31st", "el 31", and the number in "Friday 13". */
 const dayOfMonthParser = defineParser(
@@ -18,10 +21,13 @@ const dayOfMonthParser = defineParser(
     const isEnglishDay = suffix !== undefined && (article !== undefined || /\b(?:on|by|due) $/.test(before));
     const isSpanishDay =
       article !== undefined && article !== 'the ' && !/\b(?:es|era|talla|numero) $/.test(before);
+    if (article === 'al ' && AFTER_COUNTED_NUMBER.test(before)) return null;
     const isDayBeforeTime = /\bon $/.test(before) && /^ at \d/.test(after);
     const isDay = isEnglishDay || isDayBeforeTime || isSpanishDay || AFTER_WEEKDAY.test(before);
     const isHour = /^ (?:in the|de la|y (?:media|cuarto)|en punto)\b/.test(after) && !suffix;
-    return isDay && !isHour && (isPhraseEnd(after) || (isSpanishDay && SPANISH_VERB_NEXT.test(after)))
+    return isDay &&
+      !isHour &&
+      (isPhraseEnd(after) || PRICE_NEXT.test(after) || (isSpanishDay && SPANISH_VERB_NEXT.test(after)))
       ? { day: Number(day) }
       : null;
   },
@@ -46,7 +52,7 @@ const monthNameParsers = [
   `${YEAR}(?:[ ./-]|, )${MONTH_NAME}[ ./-]${DAY}${ORDINAL_SUFFIX}?`,
 ].map((source) =>
   defineParser(source, ({ day, month = '', year }, { after }) =>
-    /^(?:[:.]\d| ?[ap]m\b)/.test(after)
+    /^(?:[:.]\d|(?:-\d\d?)? ?[ap]m\b)/.test(after)
       ? null
       : { day: Number(day), month: MONTHS.get(month), ...(year && { year: Number(year) }) },
   ),

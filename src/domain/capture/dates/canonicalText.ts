@@ -1,5 +1,5 @@
 import { normalizeText } from '../../../utils/text';
-import { buildAlternation, indexWords, MONTH, WEEKDAY } from './vocabulary';
+import { buildAlternation, CARDINALS, indexWords, MONTH, WEEKDAY } from './vocabulary';
 
 /** Text in the one spelling that the parsers read. */
 export interface CanonicalText {
@@ -7,18 +7,6 @@ export interface CanonicalText {
   /** For each index of `text`, and for its end, the index in the original text. */
   sourceIndexes: number[];
 }
-
-// prettier-ignore
-const CARDINALS = new Map([
-  ...indexWords([
-    'one uno', 'two dos', 'three tres', 'four cuatro', 'five cinco', 'six seis', 'seven siete', 'eight ocho',
-    'nine nueve', 'ten diez', 'eleven once', 'twelve doce', 'thirteen trece', 'fourteen catorce', 'fifteen quince',
-    'sixteen dieciseis', 'seventeen diecisiete', 'eighteen dieciocho', 'nineteen diecinueve', 'twenty veinte',
-    'veintiuno veintiun veintiuna', 'veintidos', 'veintitres', 'veinticuatro', 'veinticinco', 'veintiseis',
-    'veintisiete', 'veintiocho', 'veintinueve', 'thirty treinta',
-  ], 1),
-  ['forty', 40], ['cuarenta', 40], ['fifty', 50], ['cincuenta', 50],
-]);
 
 // prettier-ignore
 const ORDINALS = new Map([
@@ -31,7 +19,7 @@ const ORDINALS = new Map([
 ]);
 
 const SPANISH_ORDINALS = indexWords(['primero primer', 'segundo', 'tercero tercer'], 1);
-const TENS = 'twenty|thirty|forty|fifty|treinta|cuarenta|cincuenta';
+const TENS = buildAlternation(new Map([...CARDINALS].filter(([, value]) => value >= 20 && value % 10 === 0)));
 const ONES = buildAlternation(new Map([...CARDINALS, ...ORDINALS].filter(([, value]) => value < 10)));
 
 function spellInDigits([, tens = '', word = '']: RegExpMatchArray): string {
@@ -56,7 +44,19 @@ const REWRITES: readonly Rewrite[] = [
     new RegExp(`\\b${buildAlternation(SPANISH_ORDINALS)}(?= (?:dia )?del? (?:${MONTH}|mes|cada)\\b)`, 'g'),
     ([word]) => String(SPANISH_ORDINALS.get(word)),
   ],
-  [/\b(sabado|domingo)s\b/g, ([, weekday = '']) => weekday],
+  [/\b(sabado|domingo|(?:mon|tues|wednes|thurs|fri|satur|sun)day)s\b/g, ([, weekday = '']) => weekday],
+  [/\b(?:an|una) (?=hour\b|hora\b)/g, () => '1 '],
+  [/\b(?:half 1 hour|half hour|media hora)\b/g, () => '30 min'],
+  [
+    /\b(?:(3) |a |un )?(?:quarters? of 1 hour|cuartos? de hora)\b/g,
+    ([, count = '1']) => `${Number(count) * 15} min`,
+  ],
+  [
+    /\b(?<!las? )(?:(\d) |(?<!\d ))(?:hours? and a half|and a half hours|horas? y (?:media|(cuarto)))\b/g,
+    ([, hours = '1', quarter]) => `${Number(hours) * 60 + (quarter ? 15 : 30)} min`,
+  ],
+  [/(?<=\d) and a half(?= min)/g, () => '.5'],
+  [/(?<=\bat \d\d?) oh? (?=\d\b)/g, () => ':0'],
   [/\bla una\b/g, () => 'la 1'],
   [/\b2 (?:thousand|mil)(?: and)? (\d\d?)\b/g, ([, years]) => String(2000 + Number(years))],
   [/(?<=\d ?)([ap]) ?\.? ?m\b(?: ?\.)?/g, ([, letter]) => `${letter}m`],

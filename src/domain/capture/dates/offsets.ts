@@ -14,9 +14,9 @@ const UNITS: readonly { pattern: string; unit: ManipulateType; size: number }[] 
 ];
 const UNIT_MATCHERS = UNITS.map((unit) => ({ ...unit, matcher: new RegExp(`^(?:${unit.pattern})$`) }));
 
-/** "2 weeks", "half an hour", "una hora y media". Its groups are the input of `shiftDate`. */
+/** "2 weeks", "a couple of days", "un mes". Its groups are the input of `shiftDate`. */
 export const DURATION =
-  '(?:(?<count>\\d{1,3}(?:\\.\\d)?) ?|(?<half>half an? |media )|(?<couple>a couple (?:of )?|un par de )|(?:an?|una?) )' +
+  '(?:(?<count>\\d{1,3}(?:\\.\\d)?) ?|(?<couple>a couple (?:of )?|un par de )|(?:an?|una?) )' +
   `(?<unit>${UNITS.map(({ pattern }) => pattern).join('|')})(?<extraHalf> and a half| y medi[ao])?`;
 
 /** Moves `start` by a match of `DURATION`. The result has a time only when the unit is shorter than a day. */
@@ -26,7 +26,7 @@ export function shiftDate(
   sign: 1 | -1,
 ): DateParts | null {
   const unit = UNIT_MATCHERS.find(({ matcher }) => matcher.test(groups.unit ?? ''));
-  const wordCount = groups.half ? 0.5 : groups.couple ? 2 : 1;
+  const wordCount = groups.couple ? 2 : 1;
   const count = Number(groups.count ?? wordCount) + (groups.extraHalf ? 0.5 : 0);
   if (!unit || !Number.isInteger(count * unit.size)) return null;
   const end = dayjs(start).add(sign * count * unit.size, unit.unit);

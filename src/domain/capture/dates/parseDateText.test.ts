@@ -20,6 +20,9 @@ test.each([
   'Upgrade to 1.2.30',
   'Do it at once',
   'bike lock combination 12-7-30',
+  'Leer del capítulo 5 al 7',
+  'Increase the dose by 5',
+  'Count from 4 to 5',
   'Chase order 20270415',
   "Read Monday's minutes",
 ])('finds no date in "%s"', (text) => {
@@ -55,6 +58,27 @@ test.each([
   ['anoche a las 10', '2027-01-11', '22:00'],
   ['renew the visa 15 Mar 28', '2028-03-15', null],
   ['renew the visa by 20270415', '2027-04-15', null],
+  ['renew the insurance end of March', '2027-03-31', null],
+  ['call Gran a week on Saturday', '2027-01-23', null],
+  ['apagar el horno en hora y media', '2027-01-12', '11:30'],
+  ['vacuna de hoy en ocho', '2027-01-19', null],
+  ['bajar en un cuarto de hora', '2027-01-12', '10:15'],
+  ['flight at 22.40 on Sunday', '2027-01-17', '22:40'],
+  ['netflix on the 5th 15.49', '2027-02-05', null],
+  ['turno el veintidós de enero 15hs', '2027-01-22', '15:00'],
+  ['médico martes 19 16hs', '2027-01-19', '16:00'],
+  ['dentista mñn 5 y media', '2027-01-13', '17:30'],
+  ['soccer sat 9a', '2027-01-16', '09:00'],
+  ['doctor tomorrow at ten to five', '2027-01-13', '16:50'],
+  ['doctor at half four tomorrow', '2027-01-13', '16:30'],
+  ['train at eight oh five tomorrow', '2027-01-13', '08:05'],
+  ['leave before 6 tomorrow', '2027-01-13', '18:00'],
+  ['tomorrow at 7 call Bob', '2027-01-13', '07:00'],
+  ['piano el miércoles de 4 a 5', '2027-01-13', '16:00'],
+  ['open day 21 Jan 6-7pm', '2027-01-21', '18:00'],
+  ['wake up at 6 tomorrow', '2027-01-13', '06:00'],
+  ['quiz night Friday at 8', '2027-01-15', '20:00'],
+  ['buy night cream tomorrow at 10', '2027-01-13', '10:00'],
   ['facturas a fin de mes', '2027-01-31', null],
 ])('reads "%s" as %s %s', (text, date, time) => {
   expect(parseText(text)).toMatchObject({ date, time });
@@ -71,6 +95,11 @@ test.each([
 test.each([
   ['Llamar a Domingo el viernes', 'Llamar a Domingo'],
   ['Tomorrow, email Inés at 9:15 about the café', 'email Inés about the café'],
+  ['quiz night Friday', 'quiz night'],
+  ['my parents are coming Saturday', 'my parents are coming'],
+  ['turn the heating on tomorrow', 'turn the heating on'],
+  ['stop by tomorrow', 'stop by'],
+  ['llamar mañana a eso de las dos', 'llamar'],
   ['🎂 order the cake by the twenty-third', '🎂 order the cake'],
 ])('leaves of "%s" the remainder "%s"', (text, remainder) => {
   expect(parseText(text).remainder).toBe(remainder);
@@ -80,6 +109,9 @@ test.each([
   ['9–12 June', '2027-06-09', '2027-06-12'],
   ['del 9 al 12 de junio', '2027-06-09', '2027-06-12'],
   ['from 28 December to 3 January', '2027-12-28', '2028-01-03'],
+  ['from the 5th to the 9th of April', '2027-04-05', '2027-04-09'],
+  ['del 28 al 3 de marzo', '2027-02-28', '2027-03-03'],
+  ['del 30 al 2 de enero', '2027-12-30', '2028-01-02'],
   ['del viernes al lunes', '2027-01-15', '2027-01-18'],
 ])('reads the range "%s"', (text, date, endDate) => {
   expect(parseText(text)).toMatchObject({ date, endDate });

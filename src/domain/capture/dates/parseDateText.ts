@@ -6,12 +6,13 @@ import { MAX_TITLE_LENGTH } from '../../records/fieldSchemas';
 import { maskSpan, removeSpans, type TextSpan } from '../textSpan';
 import { calendarParsers } from './calendarParsers';
 import { canonicalizeText, type CanonicalText } from './canonicalText';
-import { getParts, getSurroundings } from './defineParser';
+import { getParts, getSurroundings, type DateParts } from './defineParser';
 import { holidayParsers } from './holidayParsers';
+import { findImpliedMeridiem } from './impliedMeridiem';
 import { getEndIndex, refiners } from './refiners';
 import { relativeParsers } from './relativeParsers';
 import { hasDateParts, resolveDate, resolveDateTime, type DateDirection } from './resolveParts';
-import { MERIDIEM, timeParsers } from './timeParsers';
+import { timeParsers } from './timeParsers';
 
 export interface DateTextOptions {
   now: Date;
@@ -21,6 +22,8 @@ export interface DateTextOptions {
   direction?: DateDirection;
   /** Text that is never a date, such as a person's name. */
   ignoredSpan?: TextSpan | null;
+  /** The repeat phrase that was removed from the text, such as "every night", lower-case and without diacritics. */
+  repeatPhrase?: string;
 }
 
 export interface ParsedDate {
@@ -37,9 +40,10 @@ export interface ParsedDate {
 const MONTH_FIRST_LOCALE = /-(?:US|PH|PR|GU|AS|VI)$/;
 const RANGE_CONNECTOR = /^ ?(?:[–—-]|to|until|till|through|al?|hasta)? ?(?:the |el )?$/;
 const INTRODUCTION =
-  /(?:\b(?:on|by|at|for|due|before|until|from|around|this|next|the|el|del?|este|proximo|para|antes|hasta|desde|al?|en|dia) ){1,3}$/;
+  /(?:\b(?:on|(?<!(?:stop|drop|swing|come|pop) )by|at|for|due|before|until|from|around|this|next|the|el|del?|este|proximo|para|xa|pa|tipo|antes|hasta|desde|al?|en|dia) ){1,3}$/;
 
-const EVENING_EVENT = /\b(?:dinner|supper|drinks|concert|cena|cenar|cenamos|copas|concierto)\b/;
+/** "On" cannot introduce these, so it belongs to the verb: "turn the heating on tomorrow". */
+const ADVERBIAL_DATE = /^(?:today|tonight|tomorrow|tmrw?|at|in)\b/;
 
 const getChrono = memoizeByKey((order: 'dayFirst' | 'monthFirst') => {
   const isDayFirst = order === 'dayFirst';
@@ -57,7 +61,8 @@ const getChrono = memoizeByKey((order: 'dayFirst' | 'monthFirst') => {
 });
 
 function getSourceSpan({ text, sourceIndexes }: CanonicalText, result: ParsingResult): TextSpan {
-  const introduction = INTRODUCTION.exec(getSurroundings(text, result.index, 0).before)?.[0] ?? '';
+  const words = INTRODUCTION.exec(getSurroundings(text, result.index, 0).before)?.[0] ?? '';
+  const introduction = ADVERBIAL_DATE.test(result.text) ? words.replace(/^on /, '') : words;
   return {
     start: sourceIndexes[result.index - introduction.length] ?? 0,
     end: sourceIndexes[getEndIndex(result)] ?? 0,
@@ -72,10 +77,17 @@ function selectDateResults(text: string, results: ParsingResult[]): ParsingResul
   return RANGE_CONNECTOR.test(text.slice(getEndIndex(first), second.index)) ? lastResults : [second];
 }
 
+/** "From the 5th to the 9th of April" and "del 28 al 3 de marzo" name only the month of their end. */
+function completeRangeStart(start: DateParts, { day: endDay, month, year }: DateParts): DateParts {
+  if (!start.day || !endDay || !month || (start.month ?? month) !== month) return start;
+  if (start.day <= endDay) return { year, ...start, month };
+  return month === 1 ? { ...start, month: 12, year: year && year - 1 } : { ...start, month: month - 1, year };
+}
+
 /** Finds the date and time in English or Spanish `text`. Null when there is none, or when it is in doubt. */
 export function parseDateText(
   text: string,
-  { now, locale, direction = 'future', ignoredSpan }: DateTextOptions,
+  { now, locale, direction = 'future', ignoredSpan, repeatPhrase }: DateTextOptions,
 ): ParsedDate | null {
   if (text === '' || text.length > MAX_TITLE_LENGTH) return null;
   const canonical = canonicalizeText(ignoredSpan ? maskSpan(text, ignoredSpan, 'x') : text);
@@ -90,21 +102,26 @@ export function parseDateText(
   );
   const parts = {
     // A written am, pm or part of the day replaces this.
-    ...(EVENING_EVENT.test(canonical.text) && { meridiem: MERIDIEM.pm }),
+    ...findImpliedMeridiem(`${repeatPhrase ?? ''} ${canonical.text}`),
     ...(dateResult && getParts(dateResult.start)),
     ...(timeResult && getParts(timeResult.start)),
   };
-  const start = resolveDateTime(parts, now, direction);
+  const end = endResult?.start ?? dateResult?.end;
+  const endParts = end && getParts(end);
+  const start = resolveDateTime(endParts ? completeRangeStart(parts, endParts) : parts, {
+    now,
+    direction,
+    isRepeating: repeatPhrase !== undefined,
+  });
   if (!start) return null;
 
-  const end = endResult?.start ?? dateResult?.end;
   const spans = [dateResult, timeResult].flatMap((result) =>
     result ? [getSourceSpan(canonical, result)] : [],
   );
   if (endResult && spans[0]) spans[0].end = getSourceSpan(canonical, endResult).end;
   return {
     ...start,
-    endDate: end ? resolveDate(getParts(end), start.date, 'future') : null,
+    endDate: endParts ? resolveDate(endParts, start.date, 'future') : null,
     hasYear: parts.year !== undefined,
     remainder: removeSpans(text, spans),
   };

@@ -82,10 +82,10 @@ function getWeight({ text, start }: ParsingResult): number {
 }
 
 const OFFSET_BEFORE_DATE = new RegExp(
-  `\\b${DURATION} (?:from|after|despues del?|a partir del?|desde|(?<earlier>before|antes del?)) (?:the |el )?$`,
+  `\\b${DURATION} (?:from|after|(?<=(?<!for |times |twice )a week )on|despues del?|a partir del?|desde|(?<earlier>before|antes del?)) (?:the |el )?$`,
 );
 
-/** "2 weeks from 15 January", "3 días antes del viernes". */
+/** "2 weeks from 15 January", "a week on Friday", "3 días antes del viernes". */
 const offsetApplier: Refiner = {
   refine: (context, results) =>
     results.map((result) => {

@@ -27,7 +27,7 @@ const namedDayParsers = [
   defineDayParser('today|hoy(?! en dia)', 0),
   // "La mañana" and "esta mañana" are the morning.
   defineDayParser(
-    'tomorrow|tomorow|tommorr?ow|tmrw?|(?<!\\b(?:la|esta|una|cada|media|(?:turno|horario) de) )manana',
+    'tomorrow|tomorow|tommorr?ow|tmrw?|mnn|mnna|(?<!\\b(?:la|esta|una|cada|media|(?:turno|horario) de) )manana',
     1,
   ),
   defineDayParser(
@@ -35,6 +35,8 @@ const namedDayParsers = [
     1,
   ),
   defineDayParser('(?:the )?day after (?:tomorrow|tmrw?)|pasado manana', 2),
+  // Spanish counts both ends: "de hoy en ocho" is a week from today.
+  defineDayParser('(?:de )?hoy en 8(?: dias)?(?! [a-z]+s\\b)', 7),
   defineDayParser('yesterday|ayer', -1),
   defineDayParser('(?:the )?day before yesterday|anteayer|antier|antes de ayer', -2),
 ];
@@ -54,8 +56,12 @@ const pastOffsetParser = defineParser(`(?<!desde )hace ${DURATION}`, (groups, { 
 );
 
 const monthEndParser = defineParser(
-  '(?:the )?end of (?:the |this |(?<next>next ))?month|(?:fin|final|finales) del? (?:este )?mes',
-  ({ next }, { today }) => toParts(getMonthRange(addMonths(today, next ? 1 : 0)).to),
+  `(?:(?:the )?(?:end|last day) of|(?:fin|final|finales|ultimo dia) del?) (?:(?:the |this |este |(?<next>next ))?(?:month|mes)|(?<month>${MONTH})(?!(?: de)? \\d{4}))`,
+  ({ next, month = '' }, { today }) => {
+    const currentMonth = splitLocalDate(today).month;
+    const monthCount = next ? 1 : ((MONTHS.get(month) ?? currentMonth) - currentMonth + 12) % 12;
+    return toParts(getMonthRange(addMonths(today, monthCount)).to);
+  },
 );
 
 /** `weekday` of the Monday-to-Sunday week that is `weekCount` weeks from today's. */
@@ -130,8 +136,10 @@ const qualifiedWeekdayParsers = [
   ...defineWeekdayParsers(precedeWeekday(LAST_WEEK), followWeekday(LAST_WEEK), (today, weekday) =>
     findWeekdayInWeek(today, weekday, -1),
   ),
-  ...defineWeekdayParsers('(?:this )?(?:up)?coming|este proximo', 'coming', (today, weekday) =>
-    addDays(today, (weekday - getWeekday(today) + 7) % 7 || 7),
+  ...defineWeekdayParsers(
+    '(?:this|the|on) coming|(?:this )?upcoming|este proximo',
+    'coming',
+    (today, weekday) => addDays(today, (weekday - getWeekday(today) + 7) % 7 || 7),
   ),
   ...defineWeekdayParsers('last|past|pasado', 'pasado', (today, weekday) =>
     addDays(today, -((getWeekday(today) - weekday + 7) % 7 || 7)),

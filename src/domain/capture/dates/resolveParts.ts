@@ -70,11 +70,16 @@ function listTimes({ hour, minute = 0, meridiem }: DateParts): ClockTime[] {
   });
 }
 
-/** A time with no date is the next one that the clock shows. */
+interface ResolveOptions {
+  now: Date;
+  direction: DateDirection;
+  isRepeating: boolean;
+}
+
+/** A time with no date is the next one that the clock shows. A repeating time does not depend on when it is typed. */
 export function resolveDateTime(
   parts: DateParts,
-  now: Date,
-  direction: DateDirection,
+  { now, direction, isRepeating }: ResolveOptions,
 ): { date: LocalDate; time: ClockTime | null } | null {
   const today = toLocalDate(now);
   const times = listTimes(parts);
@@ -82,7 +87,7 @@ export function resolveDateTime(
   const date = hasDateParts(parts) ? resolveDate(parts, today, direction) : likeliestTime && today;
   if (!date) return null;
   if (date !== today || direction === 'past' || likeliestTime === null) return { date, time: likeliestTime };
-  const laterTime = times.find((time) => time >= toClockTime(now));
+  const laterTime = (isRepeating ? [likeliestTime] : times).find((time) => time >= toClockTime(now));
   if (laterTime) return { date, time: laterTime };
   const isAfterMidnight = parts.meridiem === MERIDIEM.night && likeliestTime < '06:00';
   return { date: hasDateParts(parts) && !isAfterMidnight ? today : addDays(today, 1), time: likeliestTime };

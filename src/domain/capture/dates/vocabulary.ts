@@ -12,6 +12,19 @@ export function buildAlternation(words: Map<string, unknown>): string {
   return `(?:${[...words.keys()].sort((left, right) => right.length - left.length).join('|')})`;
 }
 
+// prettier-ignore
+export const CARDINALS = new Map([
+  ...indexWords([
+    'one uno', 'two dos', 'three tres', 'four cuatro', 'five cinco', 'six seis', 'seven siete', 'eight ocho',
+    'nine nueve', 'ten diez', 'eleven once', 'twelve doce', 'thirteen trece', 'fourteen catorce', 'fifteen quince',
+    'sixteen dieciseis', 'seventeen diecisiete', 'eighteen dieciocho', 'nineteen diecinueve', 'twenty veinte',
+    'veintiuno veintiun veintiuna', 'veintidos', 'veintitres', 'veinticuatro', 'veinticinco', 'veintiseis',
+    'veintisiete', 'veintiocho', 'veintinueve', 'thirty treinta',
+  ], 1),
+  ['forty', 40], ['cuarenta', 40], ['fifty', 50], ['cincuenta', 50], ['sixty', 60], ['sesenta', 60],
+  ['seventy', 70], ['setenta', 70], ['eighty', 80], ['ochenta', 80], ['ninety', 90], ['noventa', 90],
+]);
+
 export const WEEKDAYS = indexWords(
   [
     'sunday sun domingo dom',
@@ -52,7 +65,7 @@ const DATE_MARKER =
 const PHRASE_END = new RegExp(
   '^(?:$| ?[,.;:!?)@–—-](?!\\d)| (?:at|in|on|to|for|with|and|or|from|by|about|around|so|if|is|please|every|sharp|' +
     'this|next|today|tonight|tomorrow|morning|afternoon|evening|a|al|en|con|para|por|y|o|sin|sobre|es|este|esta|' +
-    `el|del|de la|de cada|cada|hoy|manana|pasado|${WEEKDAY}|\\d{1,2}(?::\\d\\d| ?[ap]m))\\b)`,
+    `el|del|de la|de cada|cada|hoy|manana|pasado|${WEEKDAY}|\\d{1,2}(?::\\d\\d| ?[ap]m| ?hs))\\b)`,
 );
 
 /** Whether the text before a match introduces a date, as "on" and "el" do. */

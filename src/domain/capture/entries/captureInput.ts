@@ -4,7 +4,7 @@ import { parseDateText, type DateTextOptions, type ParsedDate } from '../dates/p
 import type { KnownRecords } from '../knownRecords';
 import { findPersonMention, type PersonMention } from '../personMention';
 import { removeSpans } from '../textSpan';
-import { findRepeat, type RepeatPhrase } from './repeatPhrase';
+import { findRepeat, hasUnsupportedRepeat, type RepeatPhrase } from './repeatPhrase';
 
 export interface CaptureEnvironment extends Pick<QueryContext, 'now' | 'today' | 'settings'> {
   locale: string;
@@ -24,7 +24,7 @@ export interface CaptureInput extends CaptureEnvironment {
   repeat: RepeatPhrase | null;
   /** The coming date in `line`. Its remainder also lacks the repeat phrase. */
   schedule: ParsedDate | null;
-  /** `line` without its date and its repeat phrase. */
+  /** `line` without its date and its repeat phrase. A repetition that tasks do not have keeps `line` whole. */
   subject: string;
 }
 
@@ -41,9 +41,9 @@ export function countWords(text: string): number {
 export function findDate(
   text: string,
   { now, locale, known }: CaptureEnvironment,
-  direction?: DateTextOptions['direction'],
+  options: Pick<DateTextOptions, 'direction' | 'repeatPhrase'> = {},
 ): ParsedDate | null {
-  return parseDateText(text, { now, locale, direction, ignoredSpan: findPersonMention(text, known) });
+  return parseDateText(text, { now, locale, ...options, ignoredSpan: findPersonMention(text, known) });
 }
 
 export function buildCaptureInput(typedText: string, environment: CaptureEnvironment): CaptureInput {
@@ -53,7 +53,7 @@ export function buildCaptureInput(typedText: string, environment: CaptureEnviron
   const plainLine = foldText(line);
   const repeat = findRepeat(plainLine);
   const unrepeatedLine = repeat ? removeSpans(line, [repeat]) : line;
-  const schedule = findDate(unrepeatedLine, environment);
+  const schedule = findDate(unrepeatedLine, environment, { repeatPhrase: repeat?.words });
   return {
     ...environment,
     text,
@@ -63,6 +63,6 @@ export function buildCaptureInput(typedText: string, environment: CaptureEnviron
     mention: findPersonMention(line, environment.known),
     repeat,
     schedule,
-    subject: schedule?.remainder ?? unrepeatedLine,
+    subject: hasUnsupportedRepeat(plainLine) ? line : (schedule?.remainder ?? unrepeatedLine),
   };
 }

@@ -1,13 +1,16 @@
 import { capitalizeText } from '../../../utils/text';
 import { parseDecimal } from '../../numbers/parseDecimal';
 import type { EntryOf } from '../captureEntry';
-import { ENGLISH_ACTION, SPANISH_INFINITIVE } from '../kinds/lexicon';
-import { findSpan, removeSpans, type TextSpan } from '../textSpan';
+import { ACTION_VERB, CURRENCY_WORD } from '../kinds/lexicon';
+import { findSpan, maskSpan, removeSpans, type TextSpan } from '../textSpan';
 import { countWords, findDate, foldText, type CaptureInput } from './captureInput';
+import { writeFiguresInDigits } from './spelledFigures';
 
 const NUMBER = '(?<![\\d.,])\\d(?:[\\d.,]{0,14}\\d)?';
-const MONEY = new RegExp(
-  `[$€£] ?${NUMBER}(?![\\d.,]*\\/[lg])|${NUMBER} ?(?:[$€£]|(?:euros?|eur|dollars?|dolares|usd|pounds|gbp|pesos)\\b)(?! ?\\/ ?[lg])`,
+const MONEY_SOURCE = `[$€£] ?${NUMBER}|${NUMBER} ?(?:[$€£]|${CURRENCY_WORD}\\b)`;
+const MONEY = new RegExp(MONEY_SOURCE);
+const UNIT_PRICE = new RegExp(
+  `(?:${MONEY_SOURCE}|${NUMBER})(?: ?/ ?| (?:a|per|el|por) )(?:l|lit(?:ro|re|er)|g|gal|gallon|galon)\\b`,
 );
 /** A price with no currency has two decimals and no unit. */
 const BARE_PRICE =
@@ -16,16 +19,17 @@ const BARE_PRICE =
 const BARE_WHOLE_AMOUNT = /(?<=[a-z] )(?:\d{2,4}|\d{1,2}[.,]\d{3})(?=$| (?:due|vence)$)/;
 const VOLUME = new RegExp(`${NUMBER} ?(?:l|lts?|litros?|litres?|liters?|gal|gallons?|galones)\\b`);
 const DISTANCE = new RegExp(
-  `${NUMBER} ?(?:kms?|kilometros|mi|miles|millas)\\b|\\b(?:odo|odometer|mileage|km):? ${NUMBER}`,
+  `${NUMBER} ?(?:kms?|kilometros|mi|miles|millas)\\b|\\b(?:odo|odometer|mileage|km|kilometraje|odometro):? ${NUMBER}`,
 );
 const FUEL_WORD =
-  /\b(?:fuel(?:led|ed)?|gas|petrol|diesel|fill(?:ed)?[ -]up|gasolina|gasoil|gasoleo|nafta|combustible|repost[a-z]+)\b/;
+  /\b(?:fuel(?:led|ed)?|gas|petrol|diesel|unleaded|bencina|fill(?:ed)?[ -]up|(?:the|full) tank|llen[a-z]+ el (?:tanque|deposito)|gasolina|gasoil|gasoleo|nafta|combustible|repost[a-z]+)\b/;
 const BILL_NOUN =
-  /\b(?:bill|rent|mortgage|insurance|subscription|factura|recibo|alquiler|renta|hipoteca|seguro|cuota|suscripcion)\b/;
-const DUE_WORD = /\b(?:due|vence)\b/;
-const BILL_FILLER = /^(?:pay|pagar)(?: the| my| el| la)? |(?: (?:is|of|due|de|es|son|vence))+$/g;
+  /\b(?:bill|rent|mortgage|insurance|subscription|factura|recibo|alquiler|renta|hipoteca|seguro|cuota|suscripcion|membership|arriendo|expensas|colegiatura|mensualidad)\b/;
+const DUE_WORD = /\b(?:due|renews|vence|se renueva)\b/;
+const BILL_FILLER =
+  /^(?:pay|pagar)(?: the| my| el| la)? |(?: (?:is|of|due|de|es|son|vence|renews|se renueva))+$/g;
 const NOT_A_BILL = new RegExp(
-  `\\b(?:paid|was|went|pague|pagad[oa]|fue|subio)\\b|^(?!pay |pagar )(?:${ENGLISH_ACTION}|${SPANISH_INFINITIVE}) (?!bill\\b|[$€£\\d])`,
+  `\\b(?:save|lose|ahorrar|paid|was|went|pague|pagad[oa]|fue|subio)\\b|^(?!pay |pagar )${ACTION_VERB} (?!bill\\b|[$€£\\d])`,
 );
 const MAX_BILL_NAME_WORDS = 5;
 const DOLLAR_SIGN_CURRENCIES = [
@@ -60,17 +64,30 @@ function parseGroupedNumber(text: string, locale: string): number | null {
 function readMoney(moneyText: string, { settings, locale }: CaptureInput) {
   const amount = parseGroupedNumber(moneyText, locale);
   if (/€|eur/.test(moneyText)) return { amount, currency: 'EUR' };
-  if (/£|pounds|gbp/.test(moneyText)) return { amount, currency: 'GBP' };
+  if (/£|pounds|quid|libras|gbp/.test(moneyText)) return { amount, currency: 'GBP' };
   const isOwnCurrency =
-    !/\$|dol|usd/.test(moneyText) ||
+    !/\$|dol|bucks|usd/.test(moneyText) ||
     (!moneyText.includes('usd') && DOLLAR_SIGN_CURRENCIES.includes(settings.currency));
   return { amount, currency: isOwnCurrency ? settings.currency : 'USD' };
 }
 
+/** A pump shows up to three decimals, and never a thousand litres. */
+const parsePumpFigure = (text: string) => Number(getDigits(text).replace(',', '.')) || null;
+
+/** Null for a `unitPriceText` such as "$1.250", where three digits can be decimals or thousands. */
+function calculateFuelCost(volume: number | null, unitPriceText: string): number | null {
+  const unitPrice = /[.,]\d{3}/.test(unitPriceText) ? null : parsePumpFigure(unitPriceText);
+  return volume && unitPrice && Math.round(volume * unitPrice * 100) / 100;
+}
+
 /** "Gasolina 38,5 L 61,20 € 50.420 km": a fuel word and any two of the three figures. */
 export function readFuel(input: CaptureInput): EntryOf<'fuel'> | null {
-  const { line, plainLine, known, settings, today, locale } = input;
-  const spans = [findSpan(plainLine, VOLUME), findPrice(plainLine), findSpan(plainLine, DISTANCE)];
+  const { known, settings, today, locale } = input;
+  const line = writeFiguresInDigits(input.line);
+  const plainLine = foldText(line);
+  const unitPriceSpan = findSpan(plainLine, UNIT_PRICE);
+  const totalSpan = findPrice(unitPriceSpan ? maskSpan(plainLine, unitPriceSpan, ' ') : plainLine);
+  const spans = [findSpan(plainLine, VOLUME), totalSpan ?? unitPriceSpan, findSpan(plainLine, DISTANCE)];
   const foundSpans = spans.filter((span) => span !== null);
   if (foundSpans.length + Number(FUEL_WORD.test(plainLine)) < 3) return null;
 
@@ -87,14 +104,15 @@ export function readFuel(input: CaptureInput): EntryOf<'fuel'> | null {
   const typedVolumeUnit = volumeText && (volumeText.includes('gal') ? 'gal' : 'L');
   const typedDistanceUnit = /k/.test(distanceText) ? 'km' : /\d ?mi/.test(distanceText) && 'mi';
   const odometer = parseGroupedNumber(distanceText, locale);
+  const volume = parsePumpFigure(volumeText);
   return {
     target: 'fuel',
     vehicleId: vehicle?.id ?? null,
-    date: findDate(removeSpans(line, foundSpans), input, 'past')?.date ?? today,
-    // A pump shows up to three decimals, and never a thousand litres.
-    volume: Number(getDigits(volumeText).replace(',', '.')) || null,
+    date: findDate(removeSpans(line, foundSpans), input, { direction: 'past' })?.date ?? today,
+    volume,
     volumeUnit: typedVolumeUnit || (vehicle?.volumeUnit ?? (isImperial ? 'gal' : 'L')),
     ...readMoney(moneyText, input),
+    ...(!totalSpan && { amount: calculateFuelCost(volume, moneyText) }),
     odometer: odometer && Math.round(odometer),
     distanceUnit: typedDistanceUnit || (vehicle?.distanceUnit ?? (isImperial ? 'mi' : 'km')),
   };
@@ -102,7 +120,8 @@ export function readFuel(input: CaptureInput): EntryOf<'fuel'> | null {
 
 /** "Rent $1,250 every month on the 1st": an amount that repeats, or a bill word with an amount and a date. */
 export function readBill(input: CaptureInput): EntryOf<'bill'> | null {
-  const { subject, plainLine, schedule, today } = input;
+  const { plainLine, schedule, today } = input;
+  const subject = writeFiguresInDigits(input.subject);
   const repeat = input.repeat?.rule ?? 'none';
   const plainSubject = foldText(subject);
   const hasBillNoun = BILL_NOUN.test(plainLine);

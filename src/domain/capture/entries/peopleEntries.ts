@@ -3,7 +3,8 @@ import type { AnnualDate } from '../../areas/people/annualDate';
 import { splitLocalDate } from '../../dates/localDate';
 import type { EntryOf } from '../captureEntry';
 import { MONTHS, WEEKDAYS } from '../dates/vocabulary';
-import { ENGLISH_ACTION, RELATION, SENTENCE_OPENER, SPANISH_INFINITIVE } from '../kinds/lexicon';
+import { GIVEN_NAMES } from '../kinds/givenNames';
+import { ACTION_VERB, RELATION, SENTENCE_OPENER } from '../kinds/lexicon';
 import { isFamilyName } from '../knownRecords';
 import { findPersonMention } from '../personMention';
 import { countWords, findDate, foldText, type CaptureInput } from './captureInput';
@@ -16,14 +17,27 @@ const NOT_A_NAME = new RegExp(
 const NAME_MARKER = new RegExp(
   `\\b(?:called|named|name is|se llama|met|introduced to|conoci a|${RELATION}(?:,|:| is| es)?) $`,
 );
-const LOWER_CASE_NAME =
-  /\b(?:add|anadir|anade|agregar?) (?:a )?([a-z]+(?: [a-z]+)?) (?:to|as|a|como) |\b([a-z]+)'s |\b(?:cumple|cumpleanos) de (?:mi )?([a-z]+)/;
+const LOWER_CASE_NAME = new RegExp(
+  [
+    '\\b(?:add|anadir|anade|agregar?) (?:a )?([a-z]+(?: [a-z]+)?) (?:to|as|a|como) ',
+    `\\b(?:met|conoci a|is called|name is|se llama) (?!(?:${SENTENCE_OPENER}|up)\\b)([a-z]+)`,
+    "\\b([a-z]+)'s ",
+    '\\b(?:cumple|cumpleanos|numero|telefono|celular|movil) de (?:mi )?([a-z]+)',
+  ].join('|'),
+);
 const PHONE_NUMBER = /\+?\(?\d(?:[ ()-]{0,2}\d){6,14}/;
 const BIRTHDAY_WORD = /\b(?:birthday|bday|born|turns \d+|cumple|cumpleanos|nacio|nacid[oa])\b/;
-const OPENING_ACTION = new RegExp(`^(?:${ENGLISH_ACTION}|${SPANISH_INFINITIVE}) `);
+const OPENING_ACTION = new RegExp(`^${ACTION_VERB} `);
 const BIRTHDAY_STATEMENT =
   /^(?!(?:(?:it's|es) )?(?:my|mi) (?:birthday|bday|cumple))(?:\S+ ){1,3}(?:birthday|bday|born|cumple(?: anos)?|nacio)(?: is| es)?\W*$|^(?:el )?(?:cumple|cumpleanos) de(?: \S+){1,3}$/;
 const MAX_FALLBACK_NAME_WORDS = 3;
+
+/** Also a possessive that was typed with no apostrophe: "jakes birthday". */
+function findGivenName(plainLine: string): string | undefined {
+  return (plainLine.match(/[a-z]+/g) ?? [])
+    .flatMap((word) => [word, word.replace(/s$/, '')])
+    .find((word) => GIVEN_NAMES.has(word) || isFamilyName(word));
+}
 
 /** The name that the text is about: one that it introduces, or else the first. */
 function findName({ line, plainLine }: CaptureInput): string {
@@ -38,8 +52,8 @@ function findName({ line, plainLine }: CaptureInput): string {
   });
   const capitalizedName = (names.find(({ isIntroduced }) => isIntroduced) ?? names[0])?.name;
   if (capitalizedName) return capitalizedName;
-  const plainName = LOWER_CASE_NAME.exec(plainLine)?.slice(1).find(Boolean);
-  const start = plainName ? plainLine.search(new RegExp(`\\b${plainName}\\b`)) : 0;
+  const plainName = LOWER_CASE_NAME.exec(plainLine)?.slice(1).find(Boolean) ?? findGivenName(plainLine);
+  const start = plainName ? plainLine.search(new RegExp(`\\b${plainName}s?\\b`)) : 0;
   const name = plainName
     ? line.slice(start, start + plainName.length)
     : countWords(line) > MAX_FALLBACK_NAME_WORDS
@@ -83,10 +97,15 @@ export function readBirthday(input: CaptureInput): EntryOf<'person'> | null {
 }
 
 const INTERACTION_OPENINGS = Object.entries({
-  call: 'called|phoned|rang|(?:spoke|talked) (?:to|with)|(?:llame|he llamado) a|(?:hable|he hablado) con',
+  call:
+    'called|phoned|rang|facetimed|(?:spoke|talked|chatted) (?:to|with)|got off the phone with|' +
+    '(?:llame|he llamado|le (?:marque|hable)) al?|(?:hable|he hablado|platique|charle) con|me (?:llamo|ha llamado)',
   visit:
-    'visited|saw|met(?: up)?(?: with)?|had (?:lunch|dinner|coffee|drinks) with|(?:visite|vi|he visitado|he visto) a|(?:quede|comi|cene|estuve) con',
-  message: 'texted|messaged|emailed|wrote to|(?:le )?(?:escribi|he escrito) a',
+    'visited|saw|went to (?:see|visit)|met(?: up)?(?: with)?|(?:caught up|hung out) with|' +
+    'had (?:breakfast|brunch|lunch|dinner|(?:a )?coffee|drinks) with|(?:visite|vi|he visitado|he visto|fui a (?:ver|visitar)) al?|' +
+    '(?:quede|desayune|almorce|comi|cene|estuve|he (?:comido|cenado|estado)|tome (?:un )?cafe) con',
+  message:
+    'texted|messaged|emailed|wrote to|(?:le )?(?:escribi|he escrito|(?:mande|envie) un (?:mensaje|whatsapp|audio|correo)) al?',
 }).map(([type, source]) => ({
   type: type as EntryOf<'interaction'>['type'],
   pattern: new RegExp(`^(?:i )?(?:just )?(?:${source}) (?:my |mi |la )?`),
@@ -99,7 +118,7 @@ export function readInteraction(input: CaptureInput): EntryOf<'interaction'> | n
     ({ pattern }) => pattern.test(plainLine) || pattern.test(foldText(subject)),
   );
   if (!opening) return null;
-  const { date = today, remainder = line } = findDate(line, input, 'past') ?? {};
+  const { date = today, remainder = line } = findDate(line, input, { direction: 'past' }) ?? {};
   const nameStart = opening.pattern.exec(foldText(remainder))?.[0].length ?? 0;
   const mention = findPersonMention(remainder, known);
   const isKnown = mention?.start === nameStart && mention.personId !== null;

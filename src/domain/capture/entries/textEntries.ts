@@ -3,11 +3,22 @@ import { parseTags } from '../../areas/notes/tags';
 import { addDays } from '../../dates/localDate';
 import { findOccurrence } from '../../dates/recurrence';
 import type { EntryOf } from '../captureEntry';
+import { ACTION_VERB, FILLER_WORDS } from '../kinds/lexicon';
 import { splitQuote } from '../splitQuote';
 import { foldText, type CaptureInput } from './captureInput';
 
-const TASK_OPENING =
-  /^(?:please )?(?:(?:to ?-?do|task|tarea|pendiente|reminder|recordatorio): ?|(?:remind me|remember|(?:don'?t|do not) forget|i need|i have|need) to |(?:i )?gotta |(?:recuerdame|avisame de|acordarme de|no olvidar|(?:tengo|hay) q(?:ue)?) )/;
+const TASK_LABEL = '(?:to ?-?do|task|tarea|pendiente|reminder|recordatorio): ?';
+const TASK_REQUEST = [
+  "(?:(?:can|could) you (?:please )?)?remind me (?:to|about|that(?= i ))|(?:remember|make sure|i'?ve got|(?:don'?t|do not) forget) to",
+  '(?:(?:i|we) (?:really |still )?(?:need|have)|need) to|(?:i )?gotta',
+  '(?:recuerdame|recordame|recordarme)(?: que(?= tengo ))?|(?:avisame|acordarme) de|no olvidar(?:me de)?',
+  'q(?:ue)? no se me olvide|no te olvides de|(?:tengo|tenemos|hay) q(?:ue)?',
+].join('|');
+/** These also open a title of their own, such as "necesito pilas", so they go only before a verb. */
+const TASK_MODAL = 'i (?:must|should)(?: really)?|me toca|necesito|debo|deberia|recordar|apunta|anota';
+const TASK_OPENING = new RegExp(
+  `^${FILLER_WORDS}(?:(?:${TASK_LABEL}|(?:${TASK_REQUEST}) )+|(?:(?:${TASK_MODAL}) )?(?=${ACTION_VERB}\\b))`,
+);
 const NOTE_LABEL = /^(?:note|nota|idea|quote|cita|frase): ?/;
 const HASHTAG = /(?<=^|\s)#[A-Za-zÀ-ž][\wÀ-ž-]*/g;
 const TRAILING_HASHTAGS = /(?: #[A-Za-zÀ-ž][\wÀ-ž-]*)+$/;

@@ -5,8 +5,11 @@ import { canonicalizeText } from '../dates/canonicalText';
 import { removeSpans } from '../textSpan';
 import type { CaptureInput } from './captureInput';
 
-const TIMER_WORD =
-  /(?:^(?:set|start|pon|poner|inicia) (?:an? |un )?)?\b(?:timer|temporizador)\b|^(?:set|start) an? /g;
+const TIMER_NOUN = /\b(?:timer|temporizador|cronometro)\b/;
+const TIMER_WORD = new RegExp(
+  `^(?:set|start|pon(?:er|me)?|inicia) (?:an? |un |el |the )?|${TIMER_NOUN.source}`,
+  'g',
+);
 const DURATION =
   /(?:\b(?:for|de|and|y) )?(?<![\d.,])(\d{1,4}(?:[.,]\d)?)[ -]?(hours?|horas?|hrs?|h|minutes?|minutos?|mins?|m|seconds?|segundos?|secs?|seg|s)\b/g;
 const MINUTES_BY_INITIAL: Record<string, number> = { h: 60, m: 1, s: 1 / 60 };
@@ -16,7 +19,7 @@ const MAX_LINE_LENGTH = 60;
 export function readTimer({ line, plainLine }: CaptureInput): EntryOf<'timer'> | null {
   if (
     line.length > MAX_LINE_LENGTH ||
-    !/\b(?:timer|temporizador)\b/.test(plainLine) ||
+    !TIMER_NOUN.test(plainLine) ||
     /^(?:buy|comprar|fix)\b/.test(plainLine)
   )
     return null;

@@ -10,7 +10,7 @@ export const ideaCues: Cue[] = [
     (text) => !text.hasStatementVerb && !text.hasDigit && !text.isProse && text.wordCount >= 5,
   ],
   [8, matchPlain('^(?:[a-z]+ ){0,2}ideas? ?(?:[:,–—-]|(?:for|para|de)\\b)|^idea\\b')],
-  [6, matchOpening("what if|how about|what about|why not|why don't we|imagine (?:an?|if)")],
+  [6, matchOpening("what if|how about|what about|why not|why don'?t we|wouldn'?t it be|imagine (?:an?|if)")],
   [6, matchOpening('y si|que tal|por que no|imagina(?:te)? (?:una?|que)|que pasaria')],
   [
     4,

@@ -37,6 +37,8 @@ const ENGLISH_SPELLING = '[a-z]*(?:w|k|gh|th|sh|ph|ou|tt|pp|ss|mm|dd|ff)';
 
 export const SPANISH_INFINITIVE = `(?!${INFINITIVE_LOOKALIKE}\\b|${ENGLISH_SPELLING})(?:ir|[a-z]+(?:ar|er|ir))(?:me|te|se|nos|les?|l[oa]s?){0,2}`;
 
+export const ACTION_VERB = `(?:${ENGLISH_ACTION}|${SPANISH_INFINITIVE})`;
+
 export const RELATION = buildWordPattern(`
   wife husband partner girlfriend boyfriend fiancee? sister brother cousin aunt auntie uncle niece nephew son daughter
   kids grandma grandpa mother father friend neighbou?r colleague coworker boss manager classmate roommate flatmate
@@ -100,6 +102,21 @@ export const INVENTION = buildWordPattern(`
   calculator converter manager editor viewer clone dashboard system utility device feature mode channel club course
   aplicacion programa herramienta web plataforma servicio juego videojuego negocio suscripcion serie documental
   novela cuento relato articulo red canal curso taller tienda mapa sistema funcion modo boletin corto
+`);
+
+export const CURRENCY_WORD = buildWordPattern(`
+  euros? eur dollars? bucks dolares usd pounds quid libras gbp pesos soles
+`);
+
+/** What a speaker says before the entry itself, repeated: "ok so", "bueno pues". */
+export const FILLER_WORDS = `(?:${buildWordPattern('um+ uh+ erm? oh ok okay so hey also please bueno pues oye vale eh+ ah che porfa')},? )*`;
+
+/** Often quoted. A name with no capital is otherwise no sign of an author. */
+export const QUOTED_AUTHOR = buildWordPattern(`
+  aristotle aristoteles platon socrates seneca epictetus epicteto aurelius aurelio confucius confucio buddha
+  buda tzu rumi shakespeare cervantes quevedo gracian goethe voltaire nietzsche kafka camus tolstoy dostoevsky wilde
+  twain emerson thoreau hemingway orwell tolkien austen woolf angelou einstein darwin edison feynman sagan picasso
+  gandhi mandela churchill lincoln roosevelt borges cortazar neruda machado lorca unamuno benedetti galeano kahlo
 `);
 
 /** What has a name without being a person. */

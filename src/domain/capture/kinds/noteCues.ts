@@ -10,7 +10,28 @@ export const noteCues: Cue[] = [
     matchWords('(?:is|was) called|se llama(?:ba)?'),
   ],
   [3, matchOpening('turns out|apparently|til|fyi|resulta que|ojo|al parecer|parece que')],
-  [2.25, matchWords('[a-z]+days|weekends|los (?:lunes|martes|miercoles|jueves|viernes|sabados|domingos)')],
+  // With a time, as in "yoga Mondays at 7", the plural is a schedule.
+  [
+    2.25,
+    matchWords('[a-z]+days|weekends|los (?:lunes|martes|miercoles|jueves|viernes|sabados|domingos)'),
+    matchPlain('^(?!.*(?:days|es|os) (?:at|a las?|\\d))'),
+  ],
+  // A log entry and where it happened: "Oil change booked. Kwik Fit", "Ruedas cambiadas - Norauto".
+  [
+    5,
+    matchPlain(
+      '^(?:[a-z]+ ){1,3}(?:[a-z]{2,}[^e ]ed|done|paid|[a-z]{2,}[ai]d[oa]s?|hech[oa]s?)(?:\\.| [–—-]) \\S',
+    ),
+    (text) => !text.opensWithAction && !text.opensWithFunctionWord && !text.hasStatementVerb,
+  ],
+  // A verdict and its subject: "Great coffee - Blue Bottle".
+  [
+    5,
+    matchPlain(
+      '^(?:very |muy )?(?:good|great|nice|lovely|best|buen[oa]?s?|ric[oa]s?|excelente)(?: [a-z]+){1,2} [–—-] ',
+    ),
+    (text) => !text.hasAbstractNoun,
+  ],
   [
     2.25,
     matchWords(

@@ -4,6 +4,8 @@ import { PERSONAL_PREDICATE } from './lexicon';
 const PHONE_NUMBER =
   '(?:^|[ +(])\\d{3}[ )-]{0,2}\\d{2,4}(?:[ -]?\\d{2,4}){0,2}\\b(?<=\\d{4}|\\d{3} \\d{3}|\\d\\d \\d\\d)';
 
+const hasClockTime = matchWords('\\d\\d?(?::\\d\\d| ?[ap]m)|a las \\d\\d?');
+
 export const personCues: Cue[] = [
   [
     1.5,
@@ -35,9 +37,22 @@ export const personCues: Cue[] = [
     (text) => text.mayOpenWithName,
   ],
   [3, matchOriginal(/^A [A-ZÁÉÍÓÚ]\S+ (?:no )?le /)],
+  [4, matchPlain('^a [a-z]+ (?:no )?le (?:gusta|encanta)n?\\b')],
+  [
+    4.5,
+    matchPlain('\\d(?:[ -]?\\d){7}'),
+    matchWords(
+      'number|cell|mobile|phone|numero|celular|cel|movil|telefono|plumber|electrician|mechanic|fontanero|plomero|electricista|mecanico',
+    ),
+    (text) => text.hasLaterName && !text.opensWithAction,
+  ],
   [2.9, (text) => text.opensWithGivenName],
   [3.5, (text) => text.identifiesSomeone],
-  [3, (text) => text.hasRelation && text.hasLaterName && !text.opensWithAction && !text.isProse],
+  [
+    3,
+    (text) => text.hasRelation && text.hasLaterName && !text.opensWithAction && !text.isProse,
+    (text) => !hasClockTime(text),
+  ],
   [3, matchPlain(`^(?:\\S+ ){1,3}${PERSONAL_PREDICATE}\\b`), (text) => text.mayOpenWithName],
   [
     2.75,

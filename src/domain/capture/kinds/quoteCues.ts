@@ -3,10 +3,12 @@ import {
   matchLabel,
   matchOpening,
   matchOriginal,
+  matchPlain,
   matchWords,
   type Cue,
   type Predicate,
 } from './cue';
+import { QUOTED_AUTHOR } from './lexicon';
 
 /** Words that address anybody, at any time. */
 const hasGeneralWording = matchWords(
@@ -46,6 +48,17 @@ export const quoteCues: Cue[] = [
     matchOriginal(/ -|[–—~]/),
   ],
   [6, isAttributedSaying],
+  [
+    5,
+    matchPlain(`[.!?–—-] (?:[a-z]+ )?${QUOTED_AUTHOR}$`),
+    (text) => text.wordCount >= 6 && !text.hasDate && !text.hasEverydayNoun,
+  ],
+  [
+    8,
+    matchWords(
+      `${QUOTED_AUTHOR} (?:said|wrote|dijo|decia)|(?:dijo|decia|escribio) (?:[a-z]+ )?${QUOTED_AUTHOR}`,
+    ),
+  ],
   // After a verb such as "read" or "watch", quotation marks enclose a title.
   [5, matchOriginal(/["“«]\S+(?: \S+){3,}["”»]/), (text) => !text.opensWithAction],
   [

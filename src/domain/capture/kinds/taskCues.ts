@@ -40,6 +40,20 @@ export const taskCues: Cue[] = [
     (text) => !isMaxim(text),
   ],
   [3, matchOpening('must|need|should|i (?:must|need|should)|falta|faltan|toca|debo|deberia')],
+  [
+    3,
+    matchOpening(
+      "(?:we'?re |we |i'?m |i )?(?:ran |running |almost |nearly )?(?:out of|low on)|se (?:acabo|acabaron|ha acabado|termino)|no quedan?",
+    ),
+    (text) => !text.isProse && !text.hasAbstractNoun && text.wordCount <= 7,
+  ],
+  [
+    3,
+    matchOpening(
+      '(?:compra|llama|saca|recoge|paga|lleva|manda|envia|pide|busca|revisa|limpia|reserva|trae) (?:al?|el|la|los|las|una?)',
+    ),
+    (text) => !text.isProse,
+  ],
   [3.5, (text) => text.opensWithAction],
   [
     2,

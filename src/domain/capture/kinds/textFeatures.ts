@@ -6,6 +6,7 @@ import {
   ABSTRACT_NOUN,
   ENGLISH_ACTION,
   EVERYDAY_NOUN,
+  FILLER_WORDS,
   INVENTION,
   RELATION,
   SENTENCE_OPENER,
@@ -16,14 +17,14 @@ import {
 const END_LENGTH = 200;
 
 const OPENING_ACTION = new RegExp(
-  `^(?:please |por favor )?(?:${ENGLISH_ACTION}\\b(?! (?:is|was|are|were|has|of|(?!(?:if|what|who) )\\S+ (?:was|were))\\b| (?:size|colou?r|code|number)\\b| (?:in|at|from) the .* (?:is|was) )|` +
+  `^${FILLER_WORDS}(?:por favor )?(?:${ENGLISH_ACTION}\\b(?! (?:is|was|are|were|has|of|(?!(?:if|what|who) )\\S+ (?:was|were))\\b| (?:size|colou?r|code|number)\\b| (?:in|at|from) the .* (?:is|was) )|` +
     `${SPANISH_INFINITIVE}\\b(?! (?:no )?(?:es|era|is|was|on|for|the|of|in|to|with|and|that)\\b))`,
 );
 const OPENING_FUNCTION_WORD = new RegExp(`^[¿¡]?${SENTENCE_OPENER}\\b`);
 const STATEMENT_VERB =
   /\b(?:is|are|was|were|has|had|isn't|wasn't|es|son|era|fue|fueron|estan?|estaba|tienen?|hay|queda(?:n|ron)?)\b/;
 const PAST_VERB =
-  /[a-z]{2}(?:ó|é|í|aron|ieron)(?![a-zñ])|\b(?:[a-z]{2,}[^e\s]ed|went|came|did|got|paid|left|took|felt|saw|said|told|found|slept|spent|bought|ran|ate|drank|swam|drove|flew|made|gave|lost|won|broke|forgot|heard|sold|woke|dijo|hizo|dio|tuve|fui|(?:he|ha|hemos|han) (?!quedado)(?:[a-z]+[aií]do|hecho|visto|puesto|dicho|vuelto))\b/i;
+  /[a-z]{2}(?:ó|é|í|aron|ieron)(?![a-zñ])|\b(?:[a-z]{2,}[^e\s]ed|went|came|did|got|paid|left|took|felt|saw|said|told|found|slept|spent|bought|ran|ate|drank|swam|drove|flew|made|gave|lost|won|broke|forgot|heard|sold|woke|(?:se|le|nos) [a-z]{3,}o|me [a-z]{2,}io|dijo|hizo|dio|tuve|fui|(?:he|ha|hemos|han) (?!quedado)(?:[a-z]+[aií]do|hecho|visto|puesto|dicho|vuelto))\b/i;
 const ABSTRACT_WORD = new RegExp(`\\b${ABSTRACT_NOUN}\\b`);
 const EVERYDAY_WORD = new RegExp(`\\b${EVERYDAY_NOUN}\\b`);
 const INVENTION_WORD = new RegExp(`\\b${INVENTION}\\b`);
