@@ -8,7 +8,7 @@ import { storedRecordSchema, timestampSchema } from '../sync/versionedRecord';
 const FORMAT_NAME = 'mirador-export';
 const FORMAT_VERSION = 1;
 const FILE_START = new RegExp(`^\\{\\s*"format"\\s*:\\s*"${FORMAT_NAME}"`);
-const FILE_END = /\]\s*\}$/;
+const FILE_END = /\][\s,]*\}$/;
 
 export const MAX_EXPORT_MEGABYTES = 200;
 

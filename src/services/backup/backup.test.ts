@@ -73,6 +73,7 @@ test('accepts an export that an editor saved with a byte order mark and CRLF', a
 test.each([
   ['cut short', VERSION_1_TEXT.slice(0, 500), 'truncated'],
   ['complete but invalid JSON', VERSION_1_TEXT.replace('"recordCount"', ',"recordCount"'), 'damaged'],
+  ['ending in a trailing comma', VERSION_1_TEXT.replace(/\}\s*$/, ',}'), 'damaged'],
   ['missing a record', editExport({ recordCount: 7 }), 'truncated'],
   ['empty', '', 'foreign'],
   ['CSV', 'name,birthday\nAna,1990-09-03', 'foreign'],
