@@ -73,7 +73,8 @@ const config: ExpoConfig = {
       {
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // App Store Connect requires a purpose string for each API that a library links, used or not.
+        motionUsagePermission: english.ios.NSMotionUsageDescription,
       },
     ],
     ['expo-notifications', { icon: './assets/notification-icon.png' }],
@@ -83,7 +84,7 @@ const config: ExpoConfig = {
       {
         background: false,
         NSHealthShareUsageDescription: english.ios.NSHealthShareUsageDescription,
-        NSHealthUpdateUsageDescription: false,
+        NSHealthUpdateUsageDescription: english.ios.NSHealthUpdateUsageDescription,
       },
     ],
     '@react-native-community/datetimepicker',

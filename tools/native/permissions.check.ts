@@ -9,8 +9,10 @@ const PURPOSE_KEYS = [
   'NSContactsUsageDescription',
   'NSFaceIDUsageDescription',
   'NSHealthShareUsageDescription',
+  'NSHealthUpdateUsageDescription',
   'NSLocationWhenInUseUsageDescription',
   'NSMicrophoneUsageDescription',
+  'NSMotionUsageDescription',
   'NSRemindersFullAccessUsageDescription',
   'NSRemindersUsageDescription',
   'NSSpeechRecognitionUsageDescription',
@@ -27,7 +29,7 @@ function listAndroidPermissions({ isRemoved }) {
     .sort();
 }
 
-test('declares only the iOS purposes that the app uses', () => {
+test('declares only the iOS purposes that the app uses or its libraries link', () => {
   // expo-dev-client adds the local-network purpose, and its build phase removes it from release builds.
   const keys = Object.keys(infoPlist).filter(
     (key) => key.endsWith('UsageDescription') && key !== 'NSLocalNetworkUsageDescription',
