@@ -27,7 +27,8 @@ export default defineConfig({
   webServer: previewUrl
     ? undefined
     : {
-        command: `npm run export --workspace dev && serve dev/dist --single --no-clipboard --no-request-logging --listen tcp://127.0.0.1:${PORT}`,
+        // With ETags, `serve` leaks a file descriptor on each 304 reply and crashes during a long run.
+        command: `npm run export --workspace dev && serve dev/dist --single --no-etag --no-clipboard --no-request-logging --listen tcp://127.0.0.1:${PORT}`,
         env: { NO_UPDATE_CHECK: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
         port: PORT,
         timeout: 600_000,
