@@ -36,6 +36,8 @@ test.each([
   ['el viernes a las 5 de la tarde', '2027-01-15', '17:00'],
   ['Pay rent on the 31st', '2027-01-31', null],
   ['Pagar la renta el 31', '2027-01-31', null],
+  ['Dentist two weeks tomorrow', '2027-01-27', null],
+  ['Dentist a week today', '2027-01-19', null],
   ['Gym Tuesday', '2027-01-12', null],
   ['Gym next Friday', '2027-01-22', null],
   ['Friday ring the vet at half past four', '2027-01-15', '16:30'],

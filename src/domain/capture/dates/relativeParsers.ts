@@ -51,6 +51,12 @@ const trailingOffsetParser = defineParser(
   (groups, { now }) => shiftDate(now, groups, groups.past ? -1 : 1),
 );
 
+/** "Two weeks tomorrow", "a week today". */
+const weeksFromDayParser = defineParser(
+  '(?:in )?(?:(?<count>\\d\\d?) weeks|(?<!(?:times|once|twice) )(?:a|1) week) (?:today|(?<tomorrow>tomorrow))',
+  ({ count = '1', tomorrow }, { today }) => toParts(addDays(today, Number(count) * 7 + (tomorrow ? 1 : 0))),
+);
+
 const pastOffsetParser = defineParser(`(?<!desde )hace ${DURATION}`, (groups, { now }) =>
   shiftDate(now, groups, -1),
 );
@@ -181,6 +187,7 @@ export const relativeParsers = [
   ...namedDayParsers,
   futureOffsetParser,
   trailingOffsetParser,
+  weeksFromDayParser,
   pastOffsetParser,
   monthEndParser,
   weekendParser,

@@ -7,6 +7,8 @@ test.each([
   ['ten point five gallons', '10.5 gallons'],
   ['Préstamo ochocientos cincuenta euros', 'Préstamo 850 euros'],
   ['un millón 200 mil pesos', '1200000 pesos'],
+  ['2 mil 500 pesos', '2500 pesos'],
+  ['two thousand 50 dollars', '2050 dollars'],
   ['39 euros con noventa', '39.90 euros'],
   ['diez con cinco euros', '10.05 euros'],
 ])('writes "%s" as "%s"', (text, expectedText) => {

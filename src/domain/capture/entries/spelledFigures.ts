@@ -17,7 +17,8 @@ const MULTIPLIERS = new Map(
 );
 const MULTIPLIER = `(?:hundred|${buildAlternation(MULTIPLIERS)})`;
 const WORD = `(?:${buildAlternation(ADDENDS)}|(?:a )?${MULTIPLIER}|\\d{1,3}(?= ${MULTIPLIER}\\b))\\b`;
-const INTEGER = `${WORD}(?:(?:[ -]| and | y )${WORD}){0,9}`;
+// Digits may follow a multiplier, as in "2 mil 500".
+const INTEGER = `${WORD}(?:(?:[ -]| and | y )${WORD}){0,9}(?:(?<=${MULTIPLIER}) (?:and )?\\d{1,3})?`;
 const ANY_INTEGER = `(?:${INTEGER}|\\d{1,6})`;
 const FIGURE = new RegExp(
   `(?<![\\w.,])(?<integer>${ANY_INTEGER})(?: (?<separator>point|coma|punto|con) (?<fraction>${ANY_INTEGER}))? (?<unit>${UNIT})\\b` +
