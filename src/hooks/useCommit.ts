@@ -47,5 +47,8 @@ export function useCheckOff(): (completion: Completion, title: string) => Promis
   const runtime = useRuntime();
   const runAction = useUndoableAction();
   return (completion, title) =>
-    runAction(() => applyCompletion(runtime, completion), t('agenda.checkedOff', { title }));
+    runAction(
+      () => applyCompletion(runtime, completion),
+      t(completion.area === 'money' ? 'agenda.paid' : 'agenda.checkedOff', { title }),
+    );
 }
