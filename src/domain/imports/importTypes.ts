@@ -49,6 +49,7 @@ export interface FuelEntry extends Pick<FieldsOf<'vehicle'>, 'distanceUnit' | 'v
   /** In major units. The files name no currency. */
   cost: number;
   isFullTank: boolean;
+  isAfterMissedFill: boolean;
 }
 
 export type Numbered<Entry> = Entry & { rowNumber: number };

@@ -19,6 +19,7 @@ export function listTankIntervals(logs: readonly FuelLog[]): TankInterval[] {
   let startOdometer: number | null = null;
   let volume = 0;
   for (const log of logs) {
+    if (log.isAfterMissedFill) startOdometer = null;
     volume += log.volume;
     // A second fill at the same reading covers no distance, so its fuel counts in the next interval.
     if (!log.isFullTank || log.odometer === startOdometer) continue;

@@ -95,6 +95,15 @@ describe('fuel economy', () => {
     expect(await loadEconomy({ from: '2027-01-06', to: '2027-01-31' })).toBe(5);
   });
 
+  test('leaves out the interval that holds a missed fill', async () => {
+    const { loadEconomy } = await createGarage([
+      putFill('2026-12-20', 1000, 30),
+      putFill('2026-12-30', 2000, 30, { isAfterMissedFill: true }),
+      putFill('2027-01-05', 2500, 30),
+    ]);
+    expect(await loadEconomy()).toBe(6);
+  });
+
   test('adds a partial fill to the next full tank', async () => {
     const { loadEconomy } = await createGarage([
       putFill('2026-12-20', 1000, 30),

@@ -39,6 +39,8 @@ export const fuelLogSchema = mileageLogSchema.extend({
   costMinor: amountMinorSchema,
   currency: currencySchema,
   isFullTank: z.boolean().default(true),
+  /** An earlier fill was not logged, so the fuel used since the last full tank is unknown. */
+  isAfterMissedFill: z.boolean().default(false),
 });
 
 export const serviceLogSchema = mileageLogSchema.extend({

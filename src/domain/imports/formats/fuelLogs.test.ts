@@ -35,6 +35,19 @@ test('reads only the log section of a Fuelio backup', async () => {
   });
 });
 
+test.each([
+  [
+    'Fuelly',
+    'car_name,miles,odometer,gallons,price,fuelup_date,partial_fuelup,missed_fuelup\nVespa,0,900,2,3,2026-04-03,0,1',
+  ],
+  [
+    'Fuelio',
+    '## Vehicle\nName\nVespa\n## Log\nData,Odo (km),Fuel (litres),Full,Missed\n2026-04-03,900,2,1,1',
+  ],
+])('reads the missed fill-up flag of %s', async (_, file) => {
+  expect((await previewFile(file)).records[0].isAfterMissedFill).toBe(true);
+});
+
 test('follows the date format that a Fuelio backup declares', async () => {
   const file = buildFuelioFile({ dateFormat: 'dd.MM.yyyy', date: '03.04.2026' });
   expect((await previewFile(file)).records[0].date).toBe('2026-04-03');

@@ -21,7 +21,7 @@ const LITRES_PER_IMPERIAL_GALLON = 4.54609;
 
 /** How one app lays out its fill-ups. */
 interface FuelLayout extends Pick<FuelEntry, 'distanceUnit' | 'volumeUnit'> {
-  columns: { date: Column; odometer: Column; volume: Column; price: Column | null };
+  columns: { date: Column; odometer: Column; volume: Column; price: Column | null; missed: Column | null };
   declaredOrder: DateOrder | null;
   /** Converts the volume column to `volumeUnit`. */
   volumeFactor: number;
@@ -69,6 +69,7 @@ async function readFillUps(table: Table, layout: FuelLayout, context: ParseConte
       volume: volume * layout.volumeFactor,
       cost: layout.isUnitPrice ? volume * price : price,
       isFullTank: layout.isFullTank(row),
+      isAfterMissedFill: readFlag(row, columns.missed),
     });
   });
   return { kind: 'fuel', entries, skippedRows };
@@ -87,6 +88,7 @@ export const fuellyFormat: TableFormat = {
       odometer: requireColumn(header, 'odometer'),
       volume: requireColumn(header, 'gallons', 'litres', 'liters'),
       price: requireColumn(header, 'price'),
+      missed: findColumn(header, 'missed_fuelup'),
     };
     const layout: FuelLayout = {
       columns,
@@ -135,6 +137,7 @@ export const fuelioFormat: TableFormat = {
         'Fuel (uk gallons)',
       ),
       price: findColumn(header, 'Price'),
+      missed: findColumn(header, 'Missed'),
     };
     const layout: FuelLayout = {
       columns,

@@ -39,11 +39,11 @@ async function planVehicle(
   const entries = [firstEntry, ...otherEntries].sort(compareReadings);
   const { newRecords, skippedRows } = await planRecords(context, entries, (entry) => {
     if (!isValidVehicle) throw new RowError('outOfRange');
-    const { date, isFullTank } = entry;
+    const { date, isFullTank, isAfterMissedFill } = entry;
     const { odometer, volume } = convertFillUp(entry, vehicle);
     if (savedFillUpOdometers.has(odometer)) throw new RowError('duplicate', { title });
     const costMinor = toMinorUnits(entry.cost, currency);
-    const input = { vehicleId, date, odometer, volume, costMinor, currency, isFullTank };
+    const input = { vehicleId, date, odometer, volume, costMinor, currency, isFullTank, isAfterMissedFill };
     const id = deriveRecordId('fuelLog', 'import', vehicleId, date, `${entry.odometer} ${entry.volume}`);
     return {
       title,

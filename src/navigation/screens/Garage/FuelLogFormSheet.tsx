@@ -54,6 +54,13 @@ function FuelLogForm({
       </Columns>
       <OdometerField control={control} name="odometer" vehicle={vehicle} />
       <SwitchField control={control} name="isFullTank" label={t('garage.fuelLog.isFullTank')} />
+      {log && (
+        <SwitchField
+          control={control}
+          name="isAfterMissedFill"
+          label={t('garage.fuelLog.isAfterMissedFill')}
+        />
+      )}
       <CurrencyField control={control} name="currency" label={t('fields.currency')} />
     </FormSheet>
   );
