@@ -49,7 +49,7 @@ test('keeps the selected record when the window narrows', async () => {
 
 test('stays on the list after the selected record is deleted', async () => {
   await openNoteBesideList();
-  await pressButton('Delete');
+  await pressButton('Delete note');
   await waitFor(() => expect(screen.queryByTestId('detail-pane')).toBeNull());
   expect(screen.getByTestId('list-pane')).toBeVisible();
 });

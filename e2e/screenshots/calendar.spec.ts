@@ -15,7 +15,10 @@ defineScreenshots('calendar', {
   denied: { path: 'calendar', scenario: 'denied', height: 1700 },
   choice: { path: 'calendars' },
   event: { path: eventPath },
-  deletion: { path: eventPath, prepare: (page, t) => clickButton(page, t('common.delete')) },
+  deletion: {
+    path: eventPath,
+    prepare: (page, t) => clickButton(page, t('calendar.deletion.event.confirm')),
+  },
   reminder: { path: 'reminder/dryCleaning' },
   eventForm: { path: 'form/event?id=event-4&date=2027-06-08' },
   eventFormError: {

@@ -16,7 +16,7 @@ defineScreenshots('settings', {
   trash: {
     path: `record/note/${getSampleId('note', 'paint')}`,
     async prepare(page, t) {
-      await clickButton(page, t('common.delete'));
+      await clickButton(page, t('record.delete.note'));
       await clickButton(page, t('settings.title'));
       await clickButton(page, t('settings.trash.title'));
     },

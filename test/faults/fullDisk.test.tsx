@@ -44,9 +44,9 @@ test('stays on a note whose deletion was not written', async () => {
   const records = [putRecord('note', 'wifi', { title: 'Guest wifi', body: 'On the fridge' })];
   const { database } = await renderApp({ path: 'record/note/wifi', records });
   await simulateFullDisk(database);
-  await pressButton('Delete');
+  await pressButton('Delete note');
   await screen.findByText(/^Couldn’t save/);
-  expect(screen.getByRole('button', { name: 'Delete' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Delete note' })).toBeOnTheScreen();
 });
 
 test('reports a setting that was not written', async () => {

@@ -81,7 +81,7 @@ export function DeviceItemPage<Item extends WithCalendar<DeviceEvent | DeviceRem
           {writableItem && (
             <Row
               icon="trash-outline"
-              title={t('common.delete')}
+              title={t(`calendar.deletion.${kind}.confirm`)}
               titleTone="danger"
               onPress={() => void confirmDeletion(item)}
             />

@@ -1,13 +1,20 @@
 import { useTranslation } from 'react-i18next';
 
-import type { RecordReference } from '../../domain/records/collections';
 import { useDeleteRecord, type DeletionText } from '../../hooks/useDeleteRecord';
 import { useLeaveScreen } from '../../hooks/useSplitView';
+import type englishCore from '../../locales/en/core.json';
 import { Row } from '../UI/Row';
 import { RowGroup } from '../UI/RowGroup';
 
-/** The last row of a detail screen. It deletes the record with Undo and leaves the screen. */
-export function DeleteButton({ record, ...text }: { record: RecordReference } & DeletionText) {
+interface DeleteButtonProps extends DeletionText {
+  record: { collection: keyof typeof englishCore.record.delete; id: string };
+}
+
+/**
+ * The last row of a detail screen. It deletes the record with Undo and leaves the screen. The label
+ * names the record's kind, because the row often follows a list of other records.
+ */
+export function DeleteButton({ record, ...text }: DeleteButtonProps) {
   const { t } = useTranslation();
   const leaveScreen = useLeaveScreen();
   const deleteRecord = useDeleteRecord();
@@ -20,7 +27,7 @@ export function DeleteButton({ record, ...text }: { record: RecordReference } & 
     <RowGroup>
       <Row
         icon="trash-outline"
-        title={t('common.delete')}
+        title={t(`record.delete.${record.collection}`)}
         titleTone="danger"
         onPress={() => void deleteAndLeave()}
       />

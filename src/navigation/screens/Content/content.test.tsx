@@ -34,7 +34,7 @@ test('shows an edit on the detail screen', async () => {
 test('restores a deleted item with Undo', async () => {
   await renderApp({ records, path: 'area/content' });
   await pressButton(/^Desk tour/);
-  await pressButton('Delete');
+  await pressButton('Delete content');
   await screen.findByText(/^Take each post/);
   await pressButton('Undo');
   expect(await screen.findByText('Desk tour')).toBeOnTheScreen();

@@ -39,7 +39,7 @@ test('counts up after the date is edited to the past', async () => {
 test('restores a deleted countdown with Undo', async () => {
   await renderApp({ records, path: 'area/countdowns' });
   await pressButton('Race, in 39 days');
-  await pressButton('Delete');
+  await pressButton('Delete countdown');
   await screen.findByText(/^Add a day that you look forward to/);
   await pressButton('Undo');
   expect(await screen.findByText('39')).toBeOnTheScreen();

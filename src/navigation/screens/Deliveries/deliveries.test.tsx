@@ -35,7 +35,7 @@ test('shows an edit on the detail screen', async () => {
 test('restores a deleted delivery with Undo', async () => {
   await renderApp({ records, path: 'area/deliveries' });
   await pressButton(/^Desk lamp/);
-  await pressButton('Delete');
+  await pressButton('Delete delivery');
   await screen.findByText(/^Add what you have ordered/);
   await pressButton('Undo');
   expect(await screen.findByText('2 days late')).toBeOnTheScreen();

@@ -39,7 +39,7 @@ test('shows a new name on the detail screen', async () => {
 test('restores a deleted vehicle and its logs with Undo', async () => {
   await renderApp({ records, path: 'area/garage' });
   await pressButton(/^Civic/);
-  await deleteWithConfirmation('Delete Civic?');
+  await deleteWithConfirmation('Delete vehicle', 'Delete Civic?');
   await screen.findByText(/^Add a vehicle to track/);
   await pressButton('Undo');
   expect(await screen.findByText('50,000 km')).toBeOnTheScreen();

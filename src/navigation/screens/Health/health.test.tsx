@@ -84,7 +84,7 @@ describe('medications', () => {
   test('deletes a medication with its dose log', async () => {
     const log = putRecord('doseLog', 'log', { medicationId: 'vitamin', date: '2027-01-11', time: '08:00' });
     const { reader } = await renderApp({ path: 'record/medication/vitamin', records: [vitamin, log] });
-    await deleteWithConfirmation('Delete Vitamin D?');
+    await deleteWithConfirmation('Delete medication', 'Delete Vitamin D?');
     await screen.findByText('Medication deleted');
     expect(await reader.countRecords('doseLog')).toBe(0);
   });
@@ -135,7 +135,7 @@ describe('appointments', () => {
   test('restores a deleted appointment with Undo', async () => {
     await renderApp({ path: 'area/health', records: [eyeTest] });
     await pressButton(/^Eye test/);
-    await pressButton('Delete');
+    await pressButton('Delete appointment');
     await screen.findByText('Add an appointment, and it shows up in your week.');
     await pressButton('Undo');
     expect(await screen.findByText('Eye test')).toBeOnTheScreen();

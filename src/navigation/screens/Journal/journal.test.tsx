@@ -41,7 +41,7 @@ test('shows an edit on the detail screen', async () => {
 test('restores a deleted entry with Undo', async () => {
   await renderApp({ records, path: 'area/journal' });
   await pressButton(/Snow/);
-  await pressButton('Delete');
+  await pressButton('Delete entry');
   await screen.findByText(/^Write a few lines/);
   await pressButton('Undo');
   expect(await screen.findByText('Snow')).toBeOnTheScreen();

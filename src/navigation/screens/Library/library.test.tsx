@@ -34,7 +34,7 @@ test('shows edited notes on the detail screen', async () => {
 test('restores a deleted item with Undo', async () => {
   await renderApp({ records, path: 'area/library' });
   await pressButton(/^Stoner/);
-  await pressButton('Delete');
+  await pressButton('Delete from library');
   await screen.findByText(/^Keep the books/);
   await pressButton('Undo');
   expect(await screen.findByText('Stoner')).toBeOnTheScreen();

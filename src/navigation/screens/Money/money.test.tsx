@@ -88,7 +88,7 @@ describe('bills', () => {
   test('restores a deleted bill and its payment with Undo', async () => {
     await renderApp({ records, path: 'area/money' });
     await pressButton(/^Rent, January 20/);
-    await deleteWithConfirmation('Delete Rent?');
+    await deleteWithConfirmation('Delete bill', 'Delete Rent?');
     await screen.findByText(/^Add a bill, and/);
     await pressButton('Undo');
     expect(await screen.findByText('Paid on Dec 19, 2026')).toBeOnTheScreen();
@@ -121,7 +121,7 @@ describe('watchlist', () => {
   test('deletes a symbol', async () => {
     await renderApp({ records, path });
     await pressButton(/^AAPL/);
-    await pressButton('Delete');
+    await pressButton('Delete from watchlist');
     expect(await screen.findByText(/^Keep the last price/)).toBeOnTheScreen();
   });
 

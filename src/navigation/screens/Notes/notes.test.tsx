@@ -36,7 +36,7 @@ test('shows an edit on the detail screen', async () => {
 
 test('deletes a note', async () => {
   const { reader } = await renderApp({ records, path: 'record/note/wifi' });
-  await pressButton('Delete');
+  await pressButton('Delete note');
   await screen.findByText('Note deleted');
   expect(await reader.getRecord('note', 'wifi')).toBeNull();
 });

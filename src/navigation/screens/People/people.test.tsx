@@ -81,7 +81,7 @@ test('asks before discarding a changed birthday', async () => {
 test('restores a deleted person and their history with Undo', async () => {
   await renderApp({ records, path: 'area/people' });
   await pressButton(/^Ana Ruiz/);
-  await deleteWithConfirmation('Delete Ana Ruiz?');
+  await deleteWithConfirmation('Delete person', 'Delete Ana Ruiz?');
   await screen.findByText(/^Add someone to remember/);
   await pressButton('Undo');
   expect(await screen.findByText('Last spoke 34 days ago')).toBeOnTheScreen();

@@ -34,7 +34,7 @@ test('shows an edit on the detail screen', async () => {
 test('restores a deleted project and its tasks with Undo', async () => {
   await renderApp({ records, path: 'area/projects' });
   await pressButton(/^Move flat/);
-  await deleteWithConfirmation('Its 2 tasks go with it.');
+  await deleteWithConfirmation('Delete project', 'Its 2 tasks go with it.');
   await screen.findByText(/^Break something big/);
   await pressButton('Undo');
   expect(await screen.findByText('1 of 2 tasks')).toBeOnTheScreen();

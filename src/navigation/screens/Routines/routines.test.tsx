@@ -37,7 +37,7 @@ test('shows an edit on the detail screen', async () => {
 test('restores a deleted routine and its logs with Undo', async () => {
   await renderApp({ records, path: 'area/routines' });
   await pressButton(/^Stretch/);
-  await deleteWithConfirmation('The 2 days that you logged go with it.');
+  await deleteWithConfirmation('Delete routine', 'The 2 days that you logged go with it.');
   await screen.findByText(/^Add something you want to do/);
   await pressButton('Undo');
   expect(await screen.findByText('1 day in a row')).toBeOnTheScreen();

@@ -36,7 +36,7 @@ test('shows an edit on the detail screen', async () => {
 test('restores a deleted task with Undo', async () => {
   await renderApp({ records, path: 'area/tasks' });
   await pressButton(/Send the lease/);
-  await pressButton('Delete');
+  await pressButton('Delete task');
   await screen.findByText('Add a task, and it shows up on Today when it is due.');
   await pressButton('Undo');
   expect(await screen.findByText('Send the lease')).toBeOnTheScreen();

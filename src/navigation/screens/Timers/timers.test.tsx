@@ -73,7 +73,7 @@ test('shows an edit on the detail screen', async () => {
 test('restores a deleted timer with Undo', async () => {
   await renderApp({ records, path: 'area/timers' });
   await pressButton(/^Tea/);
-  await pressButton('Delete');
+  await pressButton('Delete timer');
   await screen.findByText(/^Tap a length above/);
   await pressButton('Undo');
   expect(await screen.findByText('Tea')).toBeOnTheScreen();

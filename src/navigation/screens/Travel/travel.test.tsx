@@ -59,7 +59,7 @@ test('shows an edit on the detail screen', async () => {
 test('restores a deleted trip and its packing list with Undo', async () => {
   await renderApp({ records, path: 'area/travel' });
   await pressButton(/Rome/);
-  await deleteWithConfirmation('Delete Rome?');
+  await deleteWithConfirmation('Delete trip', 'Delete Rome?');
   await screen.findByText(/^Add a trip to get a packing list/);
   await pressButton('Undo');
   expect(await screen.findByText(/0 of 1 packed/)).toBeOnTheScreen();
