@@ -1,7 +1,7 @@
 import type { RouteProp } from '@react-navigation/native';
 import type { ComponentType, ReactNode } from 'react';
 
-import type { CollectionName, RecordOf } from '../domain/records/collections';
+import type { AnyRecord, CollectionName, RecordOf } from '../domain/records/collections';
 
 /** Each feature adds its routes to this list in its own `index.ts`. */
 export type RouteParams = ReactNavigation.RootParamList;
@@ -43,6 +43,8 @@ export interface AreaScreenProps {
 
 export interface DetailProps<Name extends CollectionName> {
   record: RecordOf<Name>;
+  /** The record that was opened, when it has no detail screen and `record` is its parent. */
+  child?: AnyRecord;
 }
 
 export type DetailScreens = { [Name in CollectionName]?: ComponentType<DetailProps<Name>> };

@@ -17,11 +17,13 @@ import type { DetailProps } from '../../routeDefinition';
 
 type TripSection = TripList | 'away';
 
-export function TripDetailScreen({ record: trip }: DetailProps<'trip'>) {
+export function TripDetailScreen({ record: trip, child }: DetailProps<'trip'>) {
   const environment = useEnvironment();
   const { t, today } = environment;
   const navigation = useNavigation();
-  const [chosenSection, setChosenSection] = useState<TripSection>('packing');
+  const [chosenSection, setChosenSection] = useState<TripSection>(
+    child?.collection === 'tripItem' ? child.list : 'packing',
+  );
   const awayRange = getAwayRange(trip, today);
   const list = chosenSection === 'todo' ? 'todo' : 'packing';
   const isAwayShown = chosenSection === 'away' && awayRange !== null;
