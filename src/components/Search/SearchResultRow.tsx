@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { getRecordDestination } from '../../domain/agenda/agendaItem';
-import { describeRecord } from '../../domain/records/collections';
+import { citeHit } from '../../domain/ask/answer';
 import type { Localizer } from '../../domain/records/defineCollection';
 import { createExcerpt, hasMatch } from '../../domain/search/highlight';
 import type { AreaSearchEntry } from '../../domain/search/searchAreas';
@@ -35,18 +34,13 @@ function describeResult(localizer: Localizer, result: SearchResult) {
       body: '',
     };
   }
-  const { area, record, document } = result;
-  const description = describeRecord(record, localizer);
-  return (
-    description && { ...description, area, destination: getRecordDestination(record), body: document.body }
-  );
+  return { ...citeHit(localizer, result), body: result.document.body };
 }
 
 export function SearchResultRow({ result, terms }: { result: SearchResult; terms: readonly string[] }) {
   const palette = usePalette();
   const openDestination = useOpenDestination();
   const description = describeResult(useEnvironment(), result);
-  if (!description) return null;
 
   const title = createExcerpt(description.title, terms, EXCERPT_LENGTH);
   // The second line shows why the record matched when its title does not.

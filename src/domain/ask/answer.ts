@@ -11,6 +11,7 @@ import {
   type CollectionName,
 } from '../records/collections';
 import type { Localizer } from '../records/defineCollection';
+import type { SearchHit } from '../search/searchHit';
 
 export const MAX_CITATION_COUNT = 30;
 const MAX_CITATION_TEXT_LENGTH = 160;
@@ -87,6 +88,11 @@ export function citeRecord(localizer: Localizer, record: AnyRecord, subtitle?: s
     title: description?.title ?? localizer.t(`areas.${area}`),
     subtitle: subtitle ?? description?.subtitle ?? '',
   };
+}
+
+export function citeHit(localizer: Localizer, { record, parentTitle }: SearchHit): Citation {
+  const citation = citeRecord(localizer, record);
+  return { ...citation, subtitle: joinDetails(parentTitle, citation.subtitle) };
 }
 
 export function citeAgendaItem({ formatter }: Localizer, item: AgendaItem): Citation {

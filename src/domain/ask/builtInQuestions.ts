@@ -1,26 +1,38 @@
 import type { QueryContext } from '../context';
 import { splitWords } from '../search/words';
 import type { Answer } from './answer';
-import { parsePeriod } from './period';
+import { joinComparedAnswers, parseComparison } from './comparison';
+import { parsePeriod, type ParsedPeriod } from './period';
 import { createPattern, type Question, type QuestionTopic } from './questionTopic';
 import { agendaTopic, overdueTopic, pastAgendaTopic } from './topics/agenda';
 import { ageTopic, birthdayListTopic, birthdayTopic } from './topics/birthdays';
-import { lastContactTopic, reconnectTopic } from './topics/contact';
+import { lastContactTopic, phoneTopic, reconnectTopic } from './topics/contact';
 import { countdownTopic } from './topics/countdowns';
 import { arrivalsTopic, deliveriesTopic, deliveryStatusTopic } from './topics/deliveries';
-import { economyTopic, fuelSpendTopic, lastFillTopic } from './topics/fuel';
-import { lastServiceTopic, mileageTopic, vehicleSpendTopic } from './topics/garage';
+import { economyTopic, fuelComparisonTopic, fuelSpendTopic, lastFillTopic } from './topics/fuel';
+import { lastServiceTopic, mileageTopic, serviceSpendTopic, vehicleSpendTopic } from './topics/garage';
 import { sleepTopic, stepsTopic } from './topics/health';
 import { itemDateTopic } from './topics/itemDate';
 import { journalTopic } from './topics/journal';
-import { libraryTopic } from './topics/library';
+import { finishedTitlesTopic, queuedTitlesTopic, startedTitlesTopic } from './topics/library';
+import { doseLogTopic, medicationsTopic } from './topics/medications';
 import { notesTopic } from './topics/notes';
 import { billAmountTopic, owedTopic } from './topics/owed';
-import { paidTopic, pastCostTopic } from './topics/paid';
-import { routineLogTopic, streakTopic } from './topics/routines';
+import { billComparisonTopic, paidTopic, pastCostTopic } from './topics/paid';
+import { retirementTopic } from './topics/retirement';
+import { openRoutinesTopic, routineLogTopic, streakTopic } from './topics/routines';
+import { salesTopic } from './topics/sales';
+import {
+  doneTasksTopic,
+  draftsTopic,
+  openProjectsTopic,
+  openTasksTopic,
+  projectTasksTopic,
+} from './topics/tasks';
 import { nextTripTopic, tripsInPeriodTopic } from './topics/travel';
 import { packedItemsTopic, packingTopic, tripTodosTopic } from './topics/tripLists';
 import { weatherTopic } from './topics/weather';
+import { parseTripPeriod } from './tripPeriod';
 import { listContentWords } from './vocabulary';
 
 /** The first topic that explains every word answers. Those with the most specific triggers come first. */
@@ -32,8 +44,16 @@ const TOPICS: readonly QuestionTopic[] = [
   birthdayListTopic,
   reconnectTopic,
   lastContactTopic,
-  libraryTopic,
+  phoneTopic,
+  startedTitlesTopic,
+  queuedTitlesTopic,
+  finishedTitlesTopic,
+  salesTopic,
+  retirementTopic,
+  doseLogTopic,
+  medicationsTopic,
   streakTopic,
+  openRoutinesTopic,
   sleepTopic,
   stepsTopic,
   weatherTopic,
@@ -47,6 +67,7 @@ const TOPICS: readonly QuestionTopic[] = [
   paidTopic,
   fuelSpendTopic,
   lastFillTopic,
+  serviceSpendTopic,
   vehicleSpendTopic,
   owedTopic,
   pastCostTopic,
@@ -61,6 +82,22 @@ const TOPICS: readonly QuestionTopic[] = [
   itemDateTopic,
   pastAgendaTopic,
   agendaTopic,
+  doneTasksTopic,
+  openTasksTopic,
+  projectTasksTopic,
+  openProjectsTopic,
+  draftsTopic,
+];
+
+/** The topics that state a total, so that two periods can be set side by side. */
+const COMPARISON_TOPICS: readonly QuestionTopic[] = [
+  salesTopic,
+  sleepTopic,
+  stepsTopic,
+  billComparisonTopic,
+  fuelComparisonTopic,
+  serviceSpendTopic,
+  vehicleSpendTopic,
 ];
 
 const FIGURE_REQUEST = createPattern('when|how (?:much|many|long|old)', 'cuando|cuant[oa]s?');
@@ -69,25 +106,46 @@ function joinWords(text: string): string {
   return splitWords(text).join(' ');
 }
 
-function listTriggeredTopics(question: string): QuestionTopic[] {
-  const text = joinWords(question);
-  return TOPICS.filter(({ triggers }) => triggers.every((trigger) => trigger.test(text)));
+function listTriggeredTopics(topics: readonly QuestionTopic[], text: string): QuestionTopic[] {
+  return topics.filter(({ triggers }) => triggers.every((trigger) => trigger.test(text)));
 }
 
-function parseQuestion(context: QueryContext, question: string, topic: QuestionTopic): Question {
-  const period = topic.direction ? parsePeriod(context, question, topic.direction) : null;
+function buildQuestion(topic: QuestionTopic, text: string, period: ParsedPeriod | null): Question {
   const knownWords = new RegExp(
     [topic.vocabulary, ...topic.triggers].map(({ source }) => source).join('|'),
     'g',
   );
-  const subject = listContentWords(joinWords(period?.remainder ?? question).replace(knownWords, ' '));
-  return { text: joinWords(question), period: period?.range ?? null, subject };
+  const subject = listContentWords(joinWords(period?.remainder ?? text).replace(knownWords, ' '));
+  return { text, period: period?.range ?? null, subject };
+}
+
+async function answerComparison(context: QueryContext, text: string): Promise<Answer | null> {
+  const comparison = parseComparison(context, text);
+  if (!comparison) return null;
+  const { remainder } = comparison;
+  for (const topic of listTriggeredTopics(COMPARISON_TOPICS, text)) {
+    const [current, previous] = await Promise.all(
+      [comparison.current, comparison.previous].map((range) =>
+        topic.answer(context, buildQuestion(topic, text, { range, remainder })),
+      ),
+    );
+    if (current && previous) return joinComparedAnswers(context, current, previous);
+  }
+  return null;
 }
 
 /** Null when no topic understands the whole question. */
 export async function answerBuiltInQuestion(context: QueryContext, question: string): Promise<Answer | null> {
-  for (const topic of listTriggeredTopics(question)) {
-    const answer = await topic.answer(context, parseQuestion(context, question, topic));
+  const text = joinWords(question);
+  const comparisonAnswer = await answerComparison(context, text);
+  if (comparisonAnswer) return comparisonAnswer;
+  const tripPeriod = await parseTripPeriod(context, text);
+  for (const topic of listTriggeredTopics(TOPICS, text)) {
+    const period =
+      topic.acceptsTripPeriod && tripPeriod
+        ? tripPeriod
+        : topic.direction && parsePeriod(context, question, topic.direction);
+    const answer = await topic.answer(context, buildQuestion(topic, text, period ?? null));
     if (answer) return answer;
   }
   return null;
@@ -95,8 +153,8 @@ export async function answerBuiltInQuestion(context: QueryContext, question: str
 
 /** True when `question` asks for a figure on a built-in topic. Only code may supply that, never the model. */
 export function requiresExactAnswer(question: string): boolean {
+  const text = joinWords(question);
   return (
-    FIGURE_REQUEST.test(joinWords(question)) &&
-    listTriggeredTopics(question).some((topic) => !topic.hasBroadTriggers)
+    FIGURE_REQUEST.test(text) && listTriggeredTopics(TOPICS, text).some((topic) => !topic.hasBroadTriggers)
   );
 }

@@ -15,7 +15,7 @@ import {
 } from '../dates/localDate';
 import type { Localizer } from '../records/defineCollection';
 
-interface ParsedPeriod {
+export interface ParsedPeriod {
   range: DateRange;
   /** The text without the period. */
   remainder: string;
@@ -41,7 +41,7 @@ function getYearRange(year: number): DateRange {
 }
 
 /** The calendar week, weekend, month or year that is `offset` of them from today's. */
-function getCalendarRange(unit = '', offset: number, options: PeriodOptions): DateRange {
+export function getCalendarRange(unit = '', offset: number, options: PeriodOptions): DateRange {
   const { today, firstWeekday } = options;
   if (unit === 'week' || unit === 'semana') return getWeekRange(addDays(today, offset * 7), firstWeekday);
   if (unit === 'month' || unit === 'mes') return getMonthRange(addMonths(today, offset));

@@ -19,6 +19,8 @@ export interface QuestionTopic {
   vocabulary: RegExp;
   /** Absent when the topic takes no period, so that "April" can be a name. */
   direction?: DateDirection;
+  /** Set when a trip may name the period, as in "while I'm in Lisbon". */
+  acceptsTripPeriod?: boolean;
   /** Set when the triggers also occur in questions that the model may answer. */
   hasBroadTriggers?: boolean;
   /** Null unless every word of `subject` is accounted for, usually as the name of a record. */

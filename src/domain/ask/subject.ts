@@ -10,10 +10,14 @@ export function filterBySubject<Item>(
 ): Item[] {
   const subjectKeys = subject.map(getKey);
   if (subjectKeys.length === 0) return [...items];
-  return items.filter((item) => {
-    const nameKeys = splitWords(getName(item)).map(getKey);
-    return subjectKeys.every((key) => nameKeys.includes(key));
-  });
+  // The occurrences of a repeating item share a name, which is matched once.
+  const matchingNames = new Set(
+    [...new Set(items.map(getName))].filter((name) => {
+      const nameKeys = splitWords(name).map(getKey);
+      return subjectKeys.every((key) => nameKeys.includes(key));
+    }),
+  );
+  return items.filter((item) => matchingNames.has(getName(item)));
 }
 
 /** Like `filterBySubject`, but a name that is `subject` in full excludes longer names. */

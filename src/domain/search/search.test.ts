@@ -104,3 +104,33 @@ test.each([
   });
   expect((await findIds(context, query)).sort()).toEqual(expectedIds);
 });
+
+test.each([
+  ['fuel', ['card', 'vespaFill', 'civicFill']],
+  ['Gasolina', ['vespaFill', 'civicFill']],
+  ['civic petr', ['civicFill']],
+  ['fuel card', ['card']],
+])(
+  'lists the fuel logs that %j names, newest first and after the text matches',
+  async (query, expectedIds) => {
+    const putVehicle = (name, date) => [
+      putRecord('vehicle', name, { name, distanceUnit: 'km', volumeUnit: 'L' }),
+      putRecord('fuelLog', `${name}Fill`, {
+        vehicleId: name,
+        date,
+        odometer: 100,
+        volume: 5,
+        costMinor: 800,
+        currency: 'EUR',
+      }),
+    ];
+    const { context } = await createTestRuntime({
+      records: [
+        putRecord('note', 'card', { title: 'Fuel card' }),
+        ...putVehicle('civic', '2027-01-02'),
+        ...putVehicle('vespa', '2027-01-05'),
+      ],
+    });
+    expect(await findIds(context, query)).toEqual(expectedIds);
+  },
+);

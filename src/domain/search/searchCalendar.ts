@@ -51,7 +51,10 @@ function joinWords(text: string): string {
 }
 
 /** The open reminders, then the next occurrence of each event within a year. Load once, not per keystroke. */
-export async function loadCalendarEntries({ sources, today }: QueryContext): Promise<CalendarSearchEntry[]> {
+export async function loadCalendarEntries(
+  { sources, today }: QueryContext,
+  isIncluded: (item: DeviceEvent | DeviceReminder) => boolean = () => true,
+): Promise<CalendarSearchEntry[]> {
   const [reminders, events] = await Promise.all([
     sources.calendar.listOpenReminders(),
     sources.calendar.listEvents(getHorizonRange('year', today)),
@@ -60,7 +63,10 @@ export async function loadCalendarEntries({ sources, today }: QueryContext): Pro
   for (const event of events) {
     if (!nextOccurrences.has(event.id)) nextOccurrences.set(event.id, event);
   }
-  return [...reminders.map(buildReminderEntry), ...[...nextOccurrences.values()].map(buildEventEntry)];
+  return [
+    ...reminders.filter(isIncluded).map(buildReminderEntry),
+    ...[...nextOccurrences.values()].filter(isIncluded).map(buildEventEntry),
+  ];
 }
 
 /** The entries with a word that starts with a term of every group. */

@@ -4,6 +4,7 @@ import { groupBy, sumBy } from '../../utils/collections';
 import type { AreaKey } from '../areas/areaKeys';
 import type { QueryContext } from '../context';
 import { correctTerm } from './correctTerm';
+import { isFuelTerm, searchFuelLogs } from './searchFuelLogs';
 import { loadSearchHits, type SearchHit } from './searchHit';
 import type { TermGroup } from './searchReader';
 import { splitWords } from './words';
@@ -48,14 +49,21 @@ function rankHits(hits: readonly SearchHit[], termGroups: readonly TermGroup[]):
 
 /** The best `limit` records that match every word of `query`. */
 export async function searchRecords(
-  { search, reader }: QueryContext,
+  context: QueryContext,
   query: string,
   limit = SEARCH_PAGE_SIZE,
 ): Promise<SearchResults> {
+  const { search, reader } = context;
   const queryTerms = [...new Set(splitWords(query))].slice(0, MAX_TERM_COUNT);
-  const termGroups = await Promise.all(queryTerms.map((term) => correctTerm(search, term)));
-  const hits = await loadSearchHits(reader, await search.findCandidateIds(termGroups, limit + 1));
-  const hitsByArea = groupBy(rankHits(hits, termGroups).slice(0, limit), ({ area }) => area);
+  const termGroups = await Promise.all(
+    queryTerms.map(async (term) => (isFuelTerm(term) ? [term] : correctTerm(search, term))),
+  );
+  const indexedHits = await loadSearchHits(reader, await search.findCandidateIds(termGroups, limit + 1));
+  const hits = [
+    ...rankHits(indexedHits, termGroups),
+    ...(await searchFuelLogs(context, queryTerms, limit + 1)),
+  ];
+  const hitsByArea = groupBy(hits.slice(0, limit), ({ area }) => area);
   return {
     groups: [...hitsByArea].map(([area, areaHits]) => ({ area, hits: areaHits })),
     termGroups: queryTerms.map((term, index) => [...new Set([term, ...(termGroups[index] ?? [])])]),

@@ -1,6 +1,7 @@
-import { citeRecord, createAnswer, type Answer } from '../../domain/ask/answer';
+import { citeHit, createAnswer, type Answer } from '../../domain/ask/answer';
 import { answerBuiltInQuestion, requiresExactAnswer } from '../../domain/ask/builtInQuestions';
 import { buildEvidence, hasUnsupportedFigure, takeWithinContextLimit } from '../../domain/ask/evidence';
+import { describeNamedRecords } from '../../domain/ask/namedRecord';
 import { listSearchTerms } from '../../domain/ask/vocabulary';
 import type { QueryContext } from '../../domain/context';
 import { Unsupported } from '../../domain/errors';
@@ -10,6 +11,7 @@ import { applyTimeout } from '../../utils/timeout';
 import { ASSISTANT_TIMEOUT_MS, type Assistant } from './assistant';
 
 export const MAX_QUESTION_LENGTH = 300;
+const CANDIDATE_COUNT = 20;
 const RETRIEVED_RECORD_COUNT = 6;
 // A question is full of short, correctly spelled words that no record has, such as "than" and "most".
 const MIN_CORRECTED_TERM_LENGTH = 5;
@@ -17,6 +19,9 @@ const MIN_CORRECTED_TERM_LENGTH = 5;
 interface Retrieval {
   question: string;
   terms: string[];
+  /** The records that the question may name, most relevant first. */
+  candidates: SearchHit[];
+  /** The leading candidates, which the model reads. */
   hits: SearchHit[];
 }
 
@@ -27,14 +32,14 @@ async function retrieveRecords({ search, reader }: QueryContext, question: strin
     ),
   );
   const terms = termGroups.flat();
-  const hits = await loadSearchHits(reader, await search.findRelatedIds(terms, RETRIEVED_RECORD_COUNT));
-  return { question, terms, hits };
+  const candidates = await loadSearchHits(reader, await search.findRelatedIds(terms, CANDIDATE_COUNT));
+  return { question, terms, candidates, hits: candidates.slice(0, RETRIEVED_RECORD_COUNT) };
 }
 
 function citeHits(context: QueryContext, text: string, hits: readonly SearchHit[]): Answer {
   return createAnswer(
     text,
-    hits.map(({ record }) => citeRecord(context, record)),
+    hits.map((hit) => citeHit(context, hit)),
   );
 }
 
@@ -66,7 +71,7 @@ async function requestModelAnswer(
 
 /**
  * Answers by code when the question is a built-in one, and otherwise by the model from retrieved
- * records. Rejects with `TimeoutError` when the model takes too long.
+ * records. Without a model, it quotes the record that the question names. Rejects with `TimeoutError` when the model takes too long.
  */
 export async function askQuestion(
   context: QueryContext,
@@ -80,13 +85,20 @@ export async function askQuestion(
   if (builtInAnswer) return builtInAnswer;
 
   const retrieval = await retrieveRecords(context, question);
-  if (requiresExactAnswer(question)) return citeHits(context, t('ask.notUnderstood'), retrieval.hits);
-  if (retrieval.hits.length === 0) return createAnswer(t('ask.noEvidence'));
+  const needsExactFigure = requiresExactAnswer(question);
+  async function answerWithoutModel(declineText: string): Promise<Answer> {
+    // Beside a request for a figure that was not understood, a record's own amount could pass for the answer.
+    const options = { allowsMissingWord: !needsExactFigure };
+    const facts = await describeNamedRecords(context, question, retrieval.candidates, options);
+    return facts ?? citeHits(context, declineText, retrieval.hits);
+  }
+  if (needsExactFigure) return answerWithoutModel(t('ask.notUnderstood'));
+  if (retrieval.hits.length === 0) return answerWithoutModel(t('ask.noEvidence'));
   try {
     const answer = await requestModelAnswer(context, assistant, retrieval);
     return answer ?? citeHits(context, t('ask.noAnswerInRecords'), retrieval.hits);
   } catch (error) {
-    if (error instanceof Unsupported) return citeHits(context, t('ask.matchingRecords'), retrieval.hits);
+    if (error instanceof Unsupported) return answerWithoutModel(t('ask.matchingRecords'));
     throw error;
   }
 }

@@ -8,7 +8,7 @@ import { createPattern, PAST_TENSE, type Question, type QuestionTopic } from '..
 import { citeAgendaItem, createAnswer, createListAnswer, joinSentences, type Answer } from '../answer';
 import { describePeriod } from '../period';
 
-const MAX_DAY_COUNT = 366;
+export const MAX_DAY_COUNT = 366;
 
 const TASK_WORDS = 'tasks?|to ?dos|reminders?|tareas?|recordatorios?';
 export const EVENT_WORDS = 'events?|meetings?|appointments?|eventos?|reunion(?:es)?|citas?';
@@ -118,6 +118,7 @@ export const agendaTopic: QuestionTopic = {
     '(?:previst|planead|programad|agendad|ocupad|liad|apuntad)[oa]s?|por la (?:manana|tarde|noche)',
   ),
   direction: 'future',
+  acceptsTripPeriod: true,
   hasBroadTriggers: true,
   answer: async (context, question) =>
     PAST_TENSE.test(question.text) ? null : answerAgenda(context, question),
@@ -128,6 +129,7 @@ export const pastAgendaTopic: QuestionTopic = {
   ...agendaTopic,
   triggers: [PAST_TENSE, createPattern(EVENT_WORDS, 'calendar|calendario|agenda')],
   direction: 'past',
+  acceptsTripPeriod: false,
   async answer(context, question) {
     const isOver = question.period !== null && question.period.to < context.today;
     return isOver ? answerAgenda(context, { ...question, text: 'events' }) : null;

@@ -92,6 +92,7 @@ export const birthdayListTopic: QuestionTopic = {
     'quien(?:es)?|alguien|anos|celebran?|caen?',
   ),
   direction: 'future',
+  acceptsTripPeriod: true,
   async answer(context, { text, period, subject }) {
     const { t } = context;
     // The owner has no record, and "April's birthday" names a person, not a month.

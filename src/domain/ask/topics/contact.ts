@@ -54,8 +54,8 @@ export const lastContactTopic: QuestionTopic = {
   triggers: [
     CONTACT_WORDS,
     createPattern(
-      'last|latest|since|ago|when did',
-      'ultim[oa]|hace|desde|llevo|cuando(?= (?:le )?(?:hable|hablamos|llame|vi|visite|escribi|quede)\\b)',
+      'last|latest|since|ago|when did|recently|lately',
+      'ultim[oa]|ultimamente|hace|desde|llevo|cuando(?= (?:le )?(?:hable|hablamos|llame|vi|visite|escribi|quede)\\b)',
     ),
   ],
   vocabulary: createPattern(
@@ -68,8 +68,23 @@ export const lastContactTopic: QuestionTopic = {
     ),
 };
 
+export const phoneTopic: QuestionTopic = {
+  triggers: [createPattern('phone|telephone|mobile|cell|number', 'telefono|movil|celular|numero')],
+  vocabulary: createPattern('need|contact|call', 'necesito|pasame|contacto'),
+  hasBroadTriggers: true,
+  async answer(context, question) {
+    // "Did I phone Dad?" uses the word as a verb.
+    if (createPattern('(?:i|to) phone').test(question.text)) return null;
+    return answerAboutPerson(context, question.subject, (person) => {
+      const { name, phone } = person;
+      const text = context.t(phone ? 'ask.phone.saved' : 'ask.phone.unknown', { name, phone });
+      return createAnswer(text, [citeRecord(context, person)], phone || null);
+    });
+  },
+};
+
 const RECONNECT_WORDS =
-  'reconnect(?:ing)?|reach out|neglect(?:ed|ing)|reconectar|retomar|(?:descuidad|abandonad|olvidad)[oa]s?';
+  'reconnect(?:ing)?|reach out|neglect(?:ed|ing)|ponerme al dia|reconectar|retomar|(?:descuidad|abandonad|olvidad)[oa]s?';
 
 export const reconnectTopic: QuestionTopic = {
   triggers: [
@@ -86,7 +101,7 @@ export const reconnectTopic: QuestionTopic = {
   ],
   vocabulary: createPattern(
     'back|while|ages|long|time|lately|recently|today|next|soon|this week',
-    'no|mucho|tiempo|llevo|hoy|volver|ponerme|recuperar|ultimamente|esta semana',
+    'no|mucho|tiempo|llevo|hoy|volver|ponerme(?! al dia)|recuperar|ultimamente|esta semana',
   ),
   async answer(context, { subject }) {
     if (subject.length > 0) return null;

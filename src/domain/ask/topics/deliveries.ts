@@ -11,7 +11,7 @@ import { filterBySubject } from '../subject';
 
 const DELIVERY_WORDS =
   'deliver(?:y|ies)|packages?|parcels?|orders?|shipments?|paquetes?|pedidos?|envios?|entregas?';
-const ARRIVED_WORDS = 'arrived?|delivered|came|llegado|llego|llegaron';
+const ARRIVED_WORDS = 'arrived?|delivered|came|(?:turn|show)(?:ed)? up|llegado|llego|llegaron';
 const RECENT_ARRIVALS = { limit: 50, offset: 0 };
 
 export const deliveriesTopic: QuestionTopic = {
@@ -27,6 +27,7 @@ export const deliveriesTopic: QuestionTopic = {
     'esper(?:o|ando)|pendientes?|vienen?|quedan?|faltan?|recibir|previst[oa]s?|proxim[oa]s?',
   ),
   direction: 'future',
+  acceptsTripPeriod: true,
   hasBroadTriggers: true,
   async answer(context, { text, period, subject }) {
     const { t } = context;

@@ -11,15 +11,13 @@ import { findNamedVehicle, VEHICLE_WORDS } from './vehicle';
 const FUEL_WORDS = 'fuel|gas|gasoline|petrol|diesel|gasolina|gasoil|gasoleo|combustible|carburante';
 const FILL_WORDS =
   'fill(?:ed|ing)? ?ups?|fill(?:ed)?|tank|refuel(?:l?ed|l?ing)?|pump|repost(?:e|ar|ado|ando|ajes?)|llene|gasolinera';
+const SPEND_WORDS = createPattern(
+  'spen[dt]|spending|costs?|pa(?:y|id)|expenses?|bill|how much (?:on|for|in)|many times|often',
+  'gast(?:e|o|os|ado|amos)|cost(?:o|e|ado)|pag(?:ue|ado)|ido|fue|dej(?:e|ado)|eche|echado|cuanto (?:llevo )?(?:en|de)|cuantas veces',
+);
 
 export const fuelSpendTopic: QuestionTopic = {
-  triggers: [
-    createPattern(FUEL_WORDS, FILL_WORDS),
-    createPattern(
-      'spen[dt]|spending|costs?|pa(?:y|id)|expenses?|bill|how much (?:on|for|in)|many times|often',
-      'gast(?:e|o|os|ado|amos)|cost(?:o|e|ado)|pag(?:ue|ado)|ido|fue|dejado|eche|echado|cuanto (?:llevo )?(?:en|de)|cuantas veces',
-    ),
-  ],
+  triggers: [createPattern(FUEL_WORDS, FILL_WORDS), SPEND_WORDS],
   vocabulary: createPattern(VEHICLE_WORDS, 'money|during|over|dinero|llevo|durante|sido'),
   direction: 'past',
   async answer(context, { text, period, subject }) {
@@ -39,6 +37,13 @@ export const fuelSpendTopic: QuestionTopic = {
       figure,
     );
   },
+};
+
+/** In a comparison, naming the fuel is enough. */
+export const fuelComparisonTopic: QuestionTopic = {
+  ...fuelSpendTopic,
+  triggers: [createPattern(FUEL_WORDS, FILL_WORDS)],
+  vocabulary: createPattern(fuelSpendTopic.vocabulary.source, SPEND_WORDS.source),
 };
 
 export const economyTopic: QuestionTopic = {
@@ -83,8 +88,8 @@ export const lastFillTopic: QuestionTopic = {
   ],
   vocabulary: createPattern(
     VEHICLE_WORDS,
-    'time|put|buy|bought|cost|spen[dt]',
-    'vez|eche|puse|costo|gaste|deposito',
+    'time|put|buy|bought|cost|spen[dt]|pa(?:y|id)',
+    'vez|eche|puse|costo|gaste|pague|deposito',
   ),
   hasBroadTriggers: true,
   async answer(context, { subject }) {

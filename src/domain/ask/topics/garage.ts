@@ -1,8 +1,11 @@
 import { formatDistance } from '../../areas/garage/format';
 import { getLogCost, loadMileage } from '../../areas/garage/logs';
 import { findMainVehicle } from '../../areas/garage/queries';
+import type { QueryContext } from '../../context';
+import type { DateRange } from '../../dates/localDate';
 import { sumByCurrency } from '../../numbers/money';
-import { citeRecord, createAnswer, createListAnswer } from '../answer';
+import type { RecordOf } from '../../records/collections';
+import { citeRecord, createAnswer, createListAnswer, type Answer } from '../answer';
 import { describePeriod } from '../period';
 import { createPattern, type QuestionTopic } from '../questionTopic';
 import { filterBySubject } from '../subject';
@@ -31,13 +34,31 @@ export const mileageTopic: QuestionTopic = {
   },
 };
 
+function answerLogTotal(
+  context: QueryContext,
+  sentenceKey: 'vehicleSpend' | 'serviceSpend',
+  logs: RecordOf<'fuelLog' | 'serviceLog'>[],
+  range: DateRange,
+): Answer {
+  const { t, formatter } = context;
+  const period = describePeriod(context, range);
+  if (logs.length === 0) return createAnswer(t(`ask.${sentenceKey}.none`, { period }));
+  const figure = formatter.formatTotals(sumByCurrency(logs.map(getLogCost)));
+  return createListAnswer(
+    t(`ask.${sentenceKey}.some`, { figure, period }),
+    logs,
+    (log) => citeRecord(context, log),
+    figure,
+  );
+}
+
 export const vehicleSpendTopic: QuestionTopic = {
   triggers: [createPattern('spen[dt]|spending|cost me', 'gast(?:e|os|ado|amos)|me (?:ha )?cost(?:o|ado)')],
   vocabulary: createPattern(VEHICLE_WORDS, 'money|during', 'dinero|llevo|durante'),
   direction: 'past',
   hasBroadTriggers: true,
   async answer(context, { text, period, subject }) {
-    const { t, formatter, reader, today } = context;
+    const { reader, today } = context;
     const named = await findNamedVehicle(context, subject);
     if (!named || named.otherWords.length > 0 || !period || period.from > today) return null;
     if (!named.vehicle && !createPattern(VEHICLE_WORDS).test(text)) return null;
@@ -46,15 +67,22 @@ export const vehicleSpendTopic: QuestionTopic = {
       ...(await reader.listRecords('serviceLog', filter)),
       ...(await reader.listRecords('fuelLog', filter)),
     ];
-    const periodText = describePeriod(context, period);
-    if (logs.length === 0) return createAnswer(t('ask.vehicleSpend.none', { period: periodText }));
-    const figure = formatter.formatTotals(sumByCurrency(logs.map(getLogCost)));
-    return createListAnswer(
-      t('ask.vehicleSpend.some', { figure, period: periodText }),
-      logs,
-      (log) => citeRecord(context, log),
-      figure,
-    );
+    return answerLogTotal(context, 'vehicleSpend', logs, period);
+  },
+};
+
+export const serviceSpendTopic: QuestionTopic = {
+  triggers: [
+    ...vehicleSpendTopic.triggers,
+    createPattern(SERVICE_WORDS, 'services|servicing|repairs|reparaciones'),
+  ],
+  vocabulary: vehicleSpendTopic.vocabulary,
+  direction: 'past',
+  async answer(context, { period, subject }) {
+    const named = await findNamedVehicle(context, subject);
+    if (!named || named.otherWords.length > 0 || !period || period.from > context.today) return null;
+    const logs = await context.reader.listRecords('serviceLog', { ...period, parentId: named.vehicle?.id });
+    return answerLogTotal(context, 'serviceSpend', logs, period);
   },
 };
 

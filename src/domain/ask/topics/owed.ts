@@ -103,6 +103,7 @@ export const owedTopic: QuestionTopic = {
     'no he pagado|sin pagar|pendientes?|quedan?|faltan?|tocan?|vienen?|llegan?|tendre|proxim[oa]s?|siguiente',
   ),
   direction: 'future',
+  acceptsTripPeriod: true,
   answer: answerOwed,
 };
 

@@ -1,8 +1,8 @@
 import { attachBills, type Bill, type PaidOccurrence } from '../../areas/money/billOccurrences';
-import { listPaymentHistory } from '../../areas/money/billQueries';
+import { listBillOccurrences, listPaymentHistory } from '../../areas/money/billQueries';
 import type { QueryContext } from '../../context';
 import { addMonths, getMonthRange, isInRange, type DateRange } from '../../dates/localDate';
-import { citeRecord, createAnswer, createListAnswer, type Answer } from '../answer';
+import { citeRecord, createAnswer, createListAnswer, joinSentences, type Answer } from '../answer';
 import { describePeriod } from '../period';
 import { createPattern, PAST_TENSE, type Question, type QuestionTopic } from '../questionTopic';
 import {
@@ -17,6 +17,10 @@ import {
 
 // Payments are indexed by due date, so those made in a period are looked for this far around it.
 const PAYMENT_MARGIN_MONTHS = 12;
+
+const LAST_BILL = createPattern(
+  '(?:last|latest|ultim[oa])(?! (?:week|month|year|semana|mes|ano))(?=.* (?:bill|payment|factura|recibo|pago)\\b)',
+);
 
 async function listPaymentsMade(context: QueryContext, range: DateRange): Promise<PaidOccurrence[]> {
   const payments = await context.reader.listRecords('billPayment', {
@@ -39,7 +43,19 @@ async function answerLastPayment(context: QueryContext, bill: Bill): Promise<Ans
     figure,
     day: formatter.formatOnDay(last.payment.paidOn),
   });
-  return createAnswer(text, [citeOccurrence(context, last, last.payment.paidOn)], figure);
+  // Alone, last year's payment would read as "yes" to "Is the insurance paid?"
+  const [unpaid] = await listBillOccurrences(context, bill.id);
+  const reminder =
+    unpaid &&
+    t('ask.paid.unpaid', {
+      amount: formatter.formatMoney(unpaid.amount),
+      day: formatter.formatOnDay(unpaid.dueDate),
+    });
+  return createAnswer(
+    joinSentences(text, reminder),
+    [citeOccurrence(context, last, last.payment.paidOn)],
+    figure,
+  );
 }
 
 async function answerPaid(
@@ -53,8 +69,9 @@ async function answerPaid(
     bills !== null || createPattern(BILL_WORDS, 'paid|pay|pague|pagamos|pagad[oa]s?').test(text);
   const range = period ?? getMonthRange(today);
   if (bills?.length === 0 || !isAboutBills || range.from > today) return null;
+  if (period && LAST_BILL.test(text)) return null;
   if (!period && bills?.[0]) return bills.length === 1 ? answerLastPayment(context, bills[0]) : null;
-  if (!period && createPattern('last|ultima').test(text)) return null;
+  if (!period && createPattern('last|latest|ultim[oa]').test(text)) return null;
 
   const payments = filterByBills(await listPaymentsMade(context, range), bills);
   const periodText = describePeriod(context, range);
@@ -80,9 +97,19 @@ export const paidTopic: QuestionTopic = {
       '(?<!han? )pagad[oa]s?|pague|pagamos|gaste|gastado|gastamos|se me (?:fue|fueron|han? ido)',
     ),
   ],
-  vocabulary: createPattern(BILL_WORDS, MONEY_WORDS, 'last time|ultima vez|llevo'),
+  vocabulary: createPattern(BILL_WORDS, MONEY_WORDS, 'last time|ultima vez|llevo', LAST_BILL.source),
   direction: 'past',
   answer: answerPaid,
+};
+
+/** In a comparison, naming the bills is enough. */
+export const billComparisonTopic: QuestionTopic = {
+  ...paidTopic,
+  triggers: [],
+  vocabulary: createPattern(
+    ...[paidTopic.vocabulary, ...paidTopic.triggers].map(({ source }) => source),
+    COST_WORDS,
+  ),
 };
 
 /** "What did the electricity come to in April?" names no verb of paying, only a time that is over. */

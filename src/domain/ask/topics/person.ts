@@ -4,19 +4,21 @@ import { citeRecord, createAnswer, type Answer } from '../answer';
 import { findBySubject } from '../subject';
 import { getNameKey } from '../vocabulary';
 
+export async function findNamedPeople(
+  { reader }: QueryContext,
+  subject: readonly string[],
+): Promise<Person[]> {
+  if (subject.length === 0) return [];
+  return findBySubject(await reader.listRecords('person'), subject, ({ name }) => name, getNameKey);
+}
+
 /** Answers about the one person whom `subject` names. With several it asks which, and with none it is null. */
 export async function answerAboutPerson(
   context: QueryContext,
   subject: readonly string[],
   answer: (person: Person) => Answer | Promise<Answer>,
 ): Promise<Answer | null> {
-  if (subject.length === 0) return null;
-  const people = findBySubject(
-    await context.reader.listRecords('person'),
-    subject,
-    ({ name }) => name,
-    getNameKey,
-  );
+  const people = await findNamedPeople(context, subject);
   if (people.length > 1) {
     return createAnswer(
       context.t('ask.whichOne'),

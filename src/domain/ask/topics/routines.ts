@@ -1,8 +1,11 @@
-import { describeStreak, loadRoutineHistory } from '../../areas/routines/queries';
-import { citeRecord, createAnswer } from '../answer';
+import { describeStreak, listDueRoutines, loadRoutineHistory } from '../../areas/routines/queries';
+import type { QueryContext } from '../../context';
+import type { DateRange } from '../../dates/localDate';
+import { citeRecord, createAnswer, type Answer, type Citation } from '../answer';
 import { describePeriod } from '../period';
-import { createPattern, type QuestionTopic } from '../questionTopic';
+import { createPattern, PAST_TENSE, type QuestionTopic } from '../questionTopic';
 import { findBySubject } from '../subject';
+import { answerWithRecords } from './recordList';
 
 const LONGEST_WORDS = 'longest|best|record|mejor|mas larga|maxima';
 
@@ -34,6 +37,35 @@ export const streakTopic: QuestionTopic = {
   },
 };
 
+export const openRoutinesTopic: QuestionTopic = {
+  triggers: [createPattern('routines|habits', 'rutinas|habitos')],
+  vocabulary: createPattern(
+    'left|remaining|due|need|today',
+    'quedan?|faltan?|tocan?|pendientes|por|hacer|hoy',
+  ),
+  hasBroadTriggers: true,
+  async answer(context, { text, subject }) {
+    if (subject.length > 0 || PAST_TENSE.test(text)) return null;
+    const dueRoutines = await listDueRoutines(context, context.today);
+    const routines = dueRoutines.filter(({ isDone }) => !isDone).map(({ routine }) => routine);
+    return answerWithRecords(context, 'openRoutines', routines);
+  },
+};
+
+/** Says that the routine or medication of `citation` was logged `count` times in `range`. */
+export function answerLogCount(
+  context: QueryContext,
+  citation: Citation,
+  count: number,
+  range: DateRange,
+): Answer {
+  const { t } = context;
+  const values = { title: citation.title, period: describePeriod(context, range) };
+  if (count === 0) return createAnswer(t('ask.routineLog.none', values), [citation]);
+  const figure = t('ask.counts.times', { count });
+  return createAnswer(t('ask.routineLog.some', { ...values, figure }), [citation], figure);
+}
+
 const COUNT_WORDS = 'how many (?:times|days)|how often|cuantas veces|cuantos dias';
 
 /** Anchored to the start, because "how far did I run?" asks for something that a log does not hold. */
@@ -64,10 +96,7 @@ export const routineLogTopic: QuestionTopic = {
     const citations = [citeRecord(context, routine)];
     if (period) {
       const count = await reader.countRecords('routineLog', { parentId, ...period });
-      const values = { title, period: describePeriod(context, period) };
-      if (count === 0) return createAnswer(t('ask.routineLog.none', values), citations);
-      const figure = t('ask.counts.times', { count });
-      return createAnswer(t('ask.routineLog.some', { ...values, figure }), citations, figure);
+      return answerLogCount(context, citeRecord(context, routine), count, period);
     }
     if (createPattern(COUNT_WORDS).test(text)) return null;
     const [date] = await reader.listDates('routineLog', { parentId, order: 'desc', limit: 1 });

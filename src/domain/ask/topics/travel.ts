@@ -44,8 +44,8 @@ export const nextTripTopic: QuestionTopic = {
   triggers: [
     createPattern(
       TRIP_WORDS,
-      'trips|viajes|(?:leave|leaving|go|going|fly|flying|off) (?:to|for|away)|(?:back|return|home) from',
-      '(?:voy|vamos|salgo|salimos) (?:a|para|hacia)|(?:vuelvo|volvemos|regreso) de',
+      'trips|viajes|(?:leave|leaving|go|going|fly|flying|off) (?:to|for|away)|(?:back|return|home) from|(?:fly|flying|come|coming) back',
+      '(?:voy|vamos|salgo|salimos) (?:a|para|hacia)|(?:vuelvo|volvemos|regreso)(?: de|$)',
     ),
   ],
   vocabulary: createPattern(

@@ -43,10 +43,7 @@ export const packingTopic: QuestionTopic = {
 /** "Did I pack my shoes?" and "What have I packed?", both for the soonest trip. */
 export const packedItemsTopic: QuestionTopic = {
   triggers: [
-    createPattern(
-      '(?:did|have) i (?:already )?pack(?:ed)?|packed',
-      '(?:ya|meti|(?<!no )he metido)(?=.* maleta)',
-    ),
+    createPattern('(?:did|have) i (?:already )?pack(?:ed)?|packed', 'ya(?=.* maleta)|meti|(?<!no )he metido'),
   ],
   vocabulary: createPattern(TRIP_WORDS, 'suitcase', 'maleta|llevo'),
   hasBroadTriggers: true,
