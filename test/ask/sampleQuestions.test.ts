@@ -40,7 +40,7 @@ test.each([
   ['When do I fly back?', 'Lisbon: 9–12 June'],
   ['¿Qué tareas tengo pendientes?', 'Tienes 9 tareas pendientes.'],
   ['What did I get done yesterday?', 'You completed 1 task yesterday.'],
-  ['What’s left to do for the move?', 'Move flat has 2 open tasks.'],
+  ['What’s left to do for the move?', 'You have 2 open tasks for Move flat.'],
   ['¿Qué proyectos tengo en marcha?', 'Tienes 2 proyectos en curso.'],
   ['What posts am I drafting?', 'You have 2 drafts.'],
   ['¿Qué hábitos me faltan hoy?', 'Hoy tienes 1 rutina por hacer.'],
