@@ -109,6 +109,8 @@ test.each([
   ['What am I reading?', ['Stoner']],
   ['What am I watching?', ['The Bear']],
   ['When is the registration due?', ['Civic registration']],
+  ['When does my car registration expire?', ['Civic']],
+  ['¿Cuándo le toca la ITV al coche?', ['Civic']],
 ])('cites the record that %j asks about', async (question, expectedTitles) => {
   const records = [
     putRecord('libraryItem', 'stoner', { title: 'Stoner', format: 'book', status: 'inProgress' }),

@@ -10,7 +10,13 @@ import { lastContactTopic, phoneTopic, reconnectTopic } from './topics/contact';
 import { countdownTopic } from './topics/countdowns';
 import { arrivalsTopic, deliveriesTopic, deliveryStatusTopic } from './topics/deliveries';
 import { economyTopic, fuelComparisonTopic, fuelSpendTopic, lastFillTopic } from './topics/fuel';
-import { lastServiceTopic, mileageTopic, serviceSpendTopic, vehicleSpendTopic } from './topics/garage';
+import {
+  lastServiceTopic,
+  mileageTopic,
+  registrationTopic,
+  serviceSpendTopic,
+  vehicleSpendTopic,
+} from './topics/garage';
 import { sleepTopic, stepsTopic } from './topics/health';
 import { itemDateTopic } from './topics/itemDate';
 import { journalTopic } from './topics/journal';
@@ -80,6 +86,7 @@ const TOPICS: readonly QuestionTopic[] = [
   countdownTopic,
   billAmountTopic,
   itemDateTopic,
+  registrationTopic,
   pastAgendaTopic,
   agendaTopic,
   doneTasksTopic,

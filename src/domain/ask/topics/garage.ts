@@ -1,5 +1,5 @@
 import { formatDistance } from '../../areas/garage/format';
-import { getLogCost, loadMileage } from '../../areas/garage/logs';
+import { getLogCost, listVehicles, loadMileage } from '../../areas/garage/logs';
 import { findMainVehicle } from '../../areas/garage/queries';
 import type { QueryContext } from '../../context';
 import type { DateRange } from '../../dates/localDate';
@@ -7,7 +7,7 @@ import { sumByCurrency } from '../../numbers/money';
 import type { RecordOf } from '../../records/collections';
 import { citeRecord, createAnswer, createListAnswer, type Answer } from '../answer';
 import { describePeriod } from '../period';
-import { createPattern, type QuestionTopic } from '../questionTopic';
+import { createPattern, PAST_TENSE, type QuestionTopic } from '../questionTopic';
 import { filterBySubject } from '../subject';
 import { findNamedVehicle, VEHICLE_WORDS } from './vehicle';
 
@@ -31,6 +31,36 @@ export const mileageTopic: QuestionTopic = {
     if (mileage === null) return createAnswer(t('ask.mileage.none', { name: vehicle.name }), citations);
     const figure = formatDistance(context, mileage, vehicle);
     return createAnswer(t('ask.mileage.current', { name: vehicle.name, figure }), citations, figure);
+  },
+};
+
+export const registrationTopic: QuestionTopic = {
+  triggers: [createPattern('registration|mot|itv'), createPattern('when', 'cuando')],
+  vocabulary: createPattern(
+    VEHICLE_WORDS,
+    'next|due|expires?|renew|need',
+    'proxima|vence|caduca|toca|pasar|renovar',
+  ),
+  hasBroadTriggers: true,
+  async answer(context, { text, subject }) {
+    const { t, formatter } = context;
+    const named = await findNamedVehicle(context, subject);
+    if (!named || named.otherWords.length > 0 || PAST_TENSE.test(text)) return null;
+    const vehicles = named.vehicle ? [named.vehicle] : await listVehicles(context);
+    const datedVehicles = vehicles.filter(({ registrationDue }) => registrationDue !== null);
+    if (datedVehicles.length === 0) return null;
+    const sentences = vehicles.flatMap(({ name, registrationDue }) =>
+      registrationDue
+        ? t('ask.itemDate.sentence', {
+            title: t('garage.registration.title', { name }),
+            figure: formatter.formatOnDay(registrationDue),
+          })
+        : [],
+    );
+    return createAnswer(
+      sentences.join(' '),
+      datedVehicles.map((vehicle) => citeRecord(context, vehicle)),
+    );
   },
 };
 
