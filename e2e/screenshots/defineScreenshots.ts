@@ -1,8 +1,9 @@
 import AxeBuilder from '@axe-core/playwright';
-import { test as baseTest, expect } from '@playwright/test';
+import { expect } from '@playwright/test';
 
 import { getTranslator } from '../../src/services/localization';
-import { openPreview, runWithErrorCheck } from '../preview';
+import { openPreview } from '../preview';
+import { test } from './reusedPage';
 
 const VARIANTS = [
   {
@@ -31,27 +32,6 @@ const VARIANTS = [
 ];
 const SETTLE_MS = 400;
 const SCANNED_VARIANT_COUNT = 2;
-
-/**
- * Each worker keeps one page, which starts the app three times as fast as a new one because the bundle
- * stays compiled. Every state still reloads the page and seeds its scenario afresh.
- */
-const test = baseTest.extend({
-  workerPage: [
-    async ({ browser }, runWorker, { project }) => {
-      const { baseURL, timezoneId, reducedMotion } = project.use;
-      const context = await browser.newContext({ baseURL, timezoneId, reducedMotion });
-      await runWorker(await context.newPage());
-      await context.close();
-    },
-    { scope: 'worker' },
-  ],
-  async page({ workerPage }, runTest) {
-    // The pointer of the previous state would hover over a control.
-    await workerPage.mouse.move(-1, -1);
-    await runWithErrorCheck(workerPage, runTest);
-  },
-});
 
 /** A page renders its body after its header, and then its queries and animations run. */
 async function waitUntilSettled(page) {
