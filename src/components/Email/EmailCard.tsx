@@ -1,6 +1,9 @@
+import { StyleSheet, View } from 'react-native';
+
 import type { UnreadMail } from '../../domain/areas/email/types';
 import { useEnvironment } from '../../hooks/useEnvironment';
 import { useNow } from '../../hooks/useNow';
+import { MIN_TOUCH_SIZE } from '../../theme/measurements';
 import { joinDetails } from '../../utils/text';
 import { AreaCard } from '../Areas/AreaCard';
 import { Figure } from '../UI/Figure';
@@ -23,8 +26,19 @@ export function EmailCard() {
   return (
     <AreaCard area="email">
       <QueryContent query={query} variant="inline">
-        {(mail) => (mail ? <UnreadFigure {...mail} /> : <InlineNotice message={t('common.nothingYet')} />)}
+        {(mail) =>
+          mail ? (
+            <UnreadFigure {...mail} />
+          ) : (
+            <View style={styles.empty}>
+              <InlineNotice message={t('common.nothingYet')} />
+            </View>
+          )
+        }
       </QueryContent>
     </AreaCard>
   );
 }
+
+// As high as the Add button of the empty card beside it.
+const styles = StyleSheet.create({ empty: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' } });

@@ -25,7 +25,7 @@ function CollapsedInsight({ insight, onExpand }: { insight: Insight; onExpand():
     <Touchable aria-label={insight.text} aria-expanded={false} onPress={onExpand}>
       <Card variant="muted" style={styles.collapsed}>
         {reference && <IconTile area={reference.area} />}
-        <Typography variant="label" weight="regular" numberOfLines={3} style={styles.text}>
+        <Typography variant="label" weight="regular" style={styles.text}>
           {insight.text}
         </Typography>
         <Icon name="chevron-down" size={16} color={palette.secondaryText} />
