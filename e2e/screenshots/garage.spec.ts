@@ -19,6 +19,7 @@ defineScreenshots('garage', {
   fuelFormWithoutVehicle: { path: 'form/fuelLog', scenario: 'empty' },
   vehicleFormError: { path: 'form/vehicle', prepare: (page, t) => clickButton(page, t('common.save')) },
   fuelForm: { path: 'form/fuelLog?volume=42&cost=78.4&currency=CHF' },
+  fuelEditForm: { path: `form/fuelLog?id=${getSampleId('fuelLog', '49880')}`, height: 1200 },
   mileageForm: { path: `form/mileageLog?vehicleId=${vehicleId}` },
   longNames: {
     path: 'area/garage',
